@@ -1,0 +1,61 @@
+const compileAlso = packages => [`node_modules/(?!(${packages.join('|')})/)`];
+
+const SERVER_MODULES = ['jose', 'fastify-type-provider-zod', 'marked'];
+const PHONE_MODULES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'lucide-react-native',
+  '@noble',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'yaml',
+];
+
+const onNode = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: compileAlso(SERVER_MODULES),
+};
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    {
+      ...onNode,
+      displayName: 'server',
+      testMatch: ['<rootDir>/{contract,server,test/api}/**/*.test.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/{src,test/screens,test/acceptance}/**/*.test.{ts,tsx}',
+      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: compileAlso([
+        ...SERVER_MODULES,
+        ...PHONE_MODULES,
+      ]),
+    },
+    {
+      ...onNode,
+      displayName: 'journeys',
+      testMatch: ['<rootDir>/test/journeys/**/*.test.ts'],
+      globalSetup: '<rootDir>/dev/browser/buildPreview.ts',
+    },
+  ],
+};
