@@ -1,0 +1,3 @@
+export interface CallEvents {}
+
+export interface CallRequests {}

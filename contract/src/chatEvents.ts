@@ -1,0 +1,5 @@
+export interface ChatEvents {}
+
+export interface ChatRequests {
+  'thread:read': { input: { sequence: number }; result: void };
+}
