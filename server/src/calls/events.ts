@@ -1,0 +1,3 @@
+import type { Connection } from '../realtime/answer';
+
+export const callsEvents = (_connection: Connection) => {};

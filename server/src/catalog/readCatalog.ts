@@ -1,0 +1,72 @@
+import type {
+  Catalog,
+  Clinic,
+  Provider,
+  Service,
+} from '@andante/contract/catalog';
+import { serviceId, SERVICES } from '@andante/contract/services';
+import type { Context } from '../context';
+import type { Db } from '../database/connect';
+import { Refusal } from '../errors';
+import { selectOfferedServices } from './findService';
+
+export const readClinic = (db: Db): Promise<Clinic> =>
+  db
+    .selectFrom('clinic')
+    .select(['name', 'phone', 'timezone', 'chatHours'])
+    .executeTakeFirstOrThrow(
+      () =>
+        new Refusal(
+          503,
+          'clinic_not_open',
+          'The clinic hasn’t opened yet. Please check back soon.',
+        ),
+    );
+
+export const listServices = async (db: Db): Promise<Service[]> => {
+  const rows = await selectOfferedServices(db).execute();
+  const order = serviceId.options;
+
+  return rows
+    .map(row => ({ ...row, ...SERVICES[row.id] }))
+    .sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
+};
+
+const listProviders = (db: Db): Promise<Provider[]> =>
+  db
+    .selectFrom('providers')
+    .innerJoin('users', 'users.id', 'providers.userId')
+    .select([
+      'id',
+      'preferredName as name',
+      'shortName',
+      'pronouns',
+      'title',
+      'bio',
+      'prescribes',
+      'serviceIds',
+      'locationIds',
+      'licensedStates',
+    ])
+    .where('deletedAt', 'is', null)
+    .orderBy('preferredName')
+    .execute();
+
+export const readCatalog = async ({
+  db,
+  gateway,
+}: Context): Promise<Catalog> => {
+  const [clinic, services, providers, locations] = await Promise.all([
+    readClinic(db),
+    listServices(db),
+    listProviders(db),
+    db
+      .selectFrom('locations')
+      .select(['id', 'name', 'addressText', 'timezone'])
+      .where('closedAt', 'is', null)
+      .orderBy('name')
+      .execute(),
+  ]);
+
+  return { clinic, billing: gateway.billing, services, providers, locations };
+};

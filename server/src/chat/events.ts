@@ -1,0 +1,3 @@
+import type { Connection } from '../realtime/answer';
+
+export const chatEvents = (_connection: Connection) => {};

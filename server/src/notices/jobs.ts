@@ -1,0 +1,3 @@
+import type { AnyJob } from '../jobs/queue';
+
+export const noticeJobs: AnyJob[] = [];

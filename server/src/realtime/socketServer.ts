@@ -1,0 +1,63 @@
+import type { Server as HttpServer } from 'node:http';
+import type { ServerEvents } from '@andante/contract/events';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Pool, type PoolClient } from 'pg';
+import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
+
+export type SocketServer = Server<DefaultEventsMap, ServerEvents>;
+export type ClientSocket = Socket<DefaultEventsMap, ServerEvents>;
+
+const MAX_EVENT_BYTES = 200_000;
+// NOTIFY carries under 8,000 bytes, and the adapter's default loses an event right at that limit.
+const MAX_NOTIFY_BYTES = 7000;
+
+/** The adapter never gives back a listening connection that drops, so this pool does it. */
+const createAdapterPool = (
+  databaseUrl: string,
+  onError: (error: Error) => void,
+) => {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: 5,
+    connectionTimeoutMillis: 10_000,
+  });
+  const borrowed = new Set<PoolClient>();
+
+  pool.on('error', onError);
+  pool.on('acquire', client => borrowed.add(client));
+  pool.on('release', (_error, client) => borrowed.delete(client));
+  pool.on('connect', client => {
+    client.on('error', onError);
+    client.on('end', () => {
+      if (borrowed.has(client)) {
+        client.release(true);
+      }
+    });
+  });
+  return pool;
+};
+
+/** A Socket.IO server whose events reach the sockets of every instance. */
+export const createSocketServer = (
+  httpServer: HttpServer,
+  databaseUrl: string,
+  onError: (error: Error) => void,
+) => {
+  const pool = createAdapterPool(databaseUrl, onError);
+  const io: SocketServer = new Server(httpServer, {
+    // Long-polling would need sticky routing. The app falls back to REST instead.
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    adapter: createAdapter(pool, {
+      payloadThreshold: MAX_NOTIFY_BYTES,
+      errorHandler: onError,
+    }),
+  });
+
+  const close = async () => {
+    await io.close();
+    await pool.end();
+  };
+  return { io, close };
+};
