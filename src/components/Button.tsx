@@ -1,0 +1,102 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ColorName } from '../styles/colors';
+import { CONTROL_HEIGHT, radii, TOUCH_TARGET } from '../styles/spacing';
+import { useTheme } from '../styles/theme';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Variant = 'primary' | 'accent' | 'soft' | 'outline' | 'danger' | 'text';
+
+interface Look {
+  ink: ColorName;
+  ground?: ColorName;
+  border?: ColorName;
+}
+
+const LOOKS: Record<Variant, Look> = {
+  primary: { ink: 'onPrimary', ground: 'primary' },
+  accent: { ink: 'onAccent', ground: 'accent' },
+  soft: { ink: 'primaryInk', ground: 'primarySoft' },
+  outline: { ink: 'primaryInk', ground: 'card', border: 'outline' },
+  danger: { ink: 'danger', ground: 'card', border: 'outline' },
+  text: { ink: 'primaryInk' },
+};
+
+const disabledLook = (variant: Variant): Look => ({
+  ink: 'muted',
+  ground: variant === 'text' ? undefined : 'neutral',
+});
+
+export interface ButtonProps {
+  title: string;
+  onPress(): void;
+  variant?: Variant;
+  icon?: IconShape;
+  /** For screen readers, where the title alone says too little. */
+  label?: string;
+  compact?: boolean;
+  /** Shares a Row equally with its neighbours. */
+  fill?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export const Button = ({
+  title,
+  onPress,
+  variant = 'primary',
+  icon,
+  label,
+  compact,
+  fill,
+  busy,
+  disabled,
+}: ButtonProps) => {
+  const { colors } = useTheme();
+  const { ink, ground, border } = disabled
+    ? disabledLook(variant)
+    : LOOKS[variant];
+
+  return (
+    <Touchable
+      aria-label={label ?? title}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        fill && styles.fill,
+        ground && { backgroundColor: colors[ground] },
+        border && { borderColor: colors[border] },
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[ink]} />
+      ) : (
+        icon && <Icon icon={icon} color={ink} />
+      )}
+      <Text variant="label" color={ink} centered style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  compact: { minHeight: TOUCH_TARGET },
+  fill: { flex: 1 },
+  title: { flexShrink: 1 },
+});

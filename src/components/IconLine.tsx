@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../styles/colors';
+import { Icon, type IconShape } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconShape;
+  color?: ColorName;
+  centered?: boolean;
+  children: ReactNode;
+}
+
+/** One fact, after a small icon. */
+export const IconLine = ({
+  icon,
+  color = 'muted',
+  centered,
+  children,
+}: Props) => (
+  <Row gap={6} align="flex-start" justify={centered ? 'center' : undefined}>
+    <View style={styles.icon}>
+      <Icon icon={icon} size={17} color={color} />
+    </View>
+    <Text color={color} style={styles.text}>
+      {children}
+    </Text>
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  icon: { paddingTop: 2 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { fonts } from '../../styles/fonts';
+import { CONTROL_HEIGHT, radii } from '../../styles/spacing';
+import { themedStyles } from '../../styles/theme';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  /** At the end of the label's line, such as "Optional". */
+  note?: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export const Field = ({
+  label,
+  note,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }) => (
+  <Column gap={6}>
+    <Row>
+      <Text variant="strong" fill>
+        {label}
+      </Text>
+      {note ? (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Row>
+    {children}
+    {error ? (
+      <Text role="alert" aria-live="polite" color="danger">
+        {error}
+      </Text>
+    ) : null}
+    {hint && !error ? <Text color="muted">{hint}</Text> : null}
+  </Column>
+);
+
+export const useFieldStyles = themedStyles(({ colors }) => ({
+  box: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `inset 0 0 0 1px ${colors.danger}`,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 12,
+    paddingHorizontal: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+  },
+  multiline: { lineHeight: 23, textAlignVertical: 'top' },
+}));

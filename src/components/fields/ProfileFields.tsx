@@ -1,0 +1,99 @@
+import { STATE_NAMES } from '@andante/contract/states';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../shared/hooks/useNow';
+import { Row } from '../Layout';
+import { FormDate, FormSelect, FormText, useFormField } from './FormFields';
+import { SelectField } from './SelectField';
+
+export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(
+  ([value, label]) => ({ value, label }),
+);
+
+const USUAL_PRONOUNS = [
+  'she/her',
+  'she/they',
+  'they/them',
+  'he/they',
+  'he/him',
+];
+const OWN_WORDS = 'own words';
+const UNSAID = 'unsaid';
+const PRONOUN_OPTIONS = [
+  ...USUAL_PRONOUNS.map(value => ({ value, label: value })),
+  { value: OWN_WORDS, label: 'My own' },
+  { value: UNSAID, label: 'Leave out' },
+];
+
+/** A member's name, birth date, pronouns, state and phone, inside a form. */
+export const ProfileFields = () => {
+  const today = useToday();
+  const pronouns = useFormField<string>('pronouns');
+  const [choice, setChoice] = useState<string | null>(null);
+  const savedChoice =
+    !pronouns.value || USUAL_PRONOUNS.includes(pronouns.value)
+      ? pronouns.value
+      : OWN_WORDS;
+  const shownChoice = choice ?? savedChoice;
+
+  const choosePronouns = (chosen: string) => {
+    setChoice(chosen);
+    pronouns.onChange(USUAL_PRONOUNS.includes(chosen) ? chosen : '');
+  };
+
+  return (
+    <>
+      <FormText
+        name="preferredName"
+        label="Preferred name"
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Row gap={12} align="flex-start" wrap>
+        <View style={styles.half}>
+          <FormDate
+            name="dateOfBirth"
+            label="Birth date"
+            latest={today}
+            opensAt="2000-01-01"
+          />
+        </View>
+        <View style={styles.half}>
+          <SelectField
+            label="Pronouns"
+            note="Optional"
+            options={PRONOUN_OPTIONS}
+            value={shownChoice}
+            onChange={choosePronouns}
+          />
+        </View>
+      </Row>
+      {shownChoice === OWN_WORDS && (
+        <FormText
+          name="pronouns"
+          label="Your pronouns"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onFocus={() => setChoice(OWN_WORDS)}
+        />
+      )}
+      <FormSelect
+        name="state"
+        label="State"
+        hint="So we show providers licensed where you live."
+        options={STATE_OPTIONS}
+        searchable
+      />
+      <FormText
+        name="phone"
+        label="Phone for reminders"
+        note="Optional"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 160 } });

@@ -1,0 +1,89 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useMemo } from 'react';
+import { Dropdown } from 'react-native-element-dropdown';
+import { fonts } from '../../styles/fonts';
+import { CONTROL_HEIGHT, radii } from '../../styles/spacing';
+import { themedStyles, useTheme } from '../../styles/theme';
+import { Icon } from '../Icon';
+import type { Option } from '../Tabs';
+import { Field, type FieldProps, useFieldStyles } from './Field';
+
+export interface SelectFieldProps extends FieldProps {
+  options: Option<string>[];
+  value: string | null;
+  onChange(value: string): void;
+  searchable?: boolean;
+}
+
+const renderChevron = () => <Icon icon={ChevronDown} />;
+
+export const SelectField = ({
+  options,
+  value,
+  onChange,
+  searchable,
+  ...field
+}: SelectFieldProps) => {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // The dropdown writes into the items that it is given.
+  const items = useMemo(
+    () => options.map(option => ({ ...option })),
+    [options],
+  );
+
+  return (
+    <Field {...field}>
+      <Dropdown
+        accessibilityLabel={field.label}
+        data={items}
+        labelField="label"
+        valueField="value"
+        value={value}
+        onChange={option => onChange(option.value)}
+        placeholder="Choose"
+        search={searchable}
+        searchPlaceholder="Search"
+        searchPlaceholderTextColor={colors.muted}
+        autoScroll={false}
+        inverted={false}
+        maxHeight={280}
+        fontFamily={fonts.regular}
+        activeColor={colors.primarySoft}
+        iconColor={colors.muted}
+        renderRightIcon={renderChevron}
+        selectedTextProps={{ numberOfLines: 1 }}
+        style={[
+          fieldStyles.box,
+          styles.box,
+          field.error ? fieldStyles.invalid : null,
+        ]}
+        containerStyle={styles.list}
+        placeholderStyle={styles.placeholder}
+        selectedTextStyle={styles.text}
+        itemTextStyle={styles.text}
+        inputSearchStyle={styles.search}
+      />
+    </Field>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  box: {
+    height: CONTROL_HEIGHT,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 0,
+  },
+  list: {
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  placeholder: { color: colors.muted },
+  text: { color: colors.ink },
+  search: { color: colors.ink, borderRadius: 8, borderColor: colors.outline },
+}));

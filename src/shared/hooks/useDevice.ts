@@ -1,0 +1,24 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+import { uuidFrom } from '../../utils/uuid';
+import { useServices } from '../services/services';
+
+export const useIsOnline = (): boolean =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+
+export const useIsAppInFront = (): boolean => {
+  const { device } = useServices();
+  return useSyncExternalStore(device.onFrontChange, device.isInFront);
+};
+
+/** The phone's time zone, read again each time the app comes back. */
+export const useDeviceZone = (): string => {
+  const { device } = useServices();
+  return useSyncExternalStore(device.onFrontChange, device.timeZone);
+};
+
+/** Makes the ids that let the server recognise a repeated request. */
+export const useNewId = () => {
+  const { device } = useServices();
+  return useCallback(() => uuidFrom(device.randomBytes(16)), [device]);
+};

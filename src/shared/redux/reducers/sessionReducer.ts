@@ -1,0 +1,35 @@
+import type { User } from '@andante/contract/account';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface SessionState {
+  user: User | null;
+  /** Whose unsent work is on the phone. It outlives a sign-in that merely expired. */
+  ownerId: string | null;
+}
+
+const initialState: SessionState = { user: null, ownerId: null };
+
+const session = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    signedIn: (_state, { payload }: PayloadAction<User>) => ({
+      user: payload,
+      ownerId: payload.id,
+    }),
+    userChanged: (state, { payload }: PayloadAction<User>) => {
+      if (state.user?.id === payload.id) {
+        state.user = payload;
+      }
+    },
+    signInExpired: state => {
+      state.user = null;
+    },
+    /** Every reducer forgets everything. */
+    phoneErased: () => initialState,
+  },
+});
+
+export const { signedIn, userChanged, signInExpired, phoneErased } =
+  session.actions;
+export const sessionReducer = session.reducer;

@@ -1,0 +1,3 @@
+export interface ArticleViewService {}
+
+export const createPhoneArticleView = (): ArticleViewService => ({});

@@ -1,0 +1,3 @@
+export interface CallsService {}
+
+export const createPhoneCalls = (): CallsService => ({});

@@ -1,0 +1,3 @@
+export interface NotificationsService {}
+
+export const createPhoneNotifications = (): NotificationsService => ({});

@@ -1,0 +1,3 @@
+export interface PhotosService {}
+
+export const createPhonePhotos = (): PhotosService => ({});

@@ -1,0 +1,3 @@
+export interface PushService {}
+
+export const createPhonePush = (): PushService => ({});

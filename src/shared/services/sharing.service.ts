@@ -1,0 +1,3 @@
+export interface SharingService {}
+
+export const createPhoneSharing = (): SharingService => ({});

@@ -1,0 +1,35 @@
+/** "1,200" */
+export const formatCount = (count: number): string =>
+  count.toLocaleString('en-US');
+
+/** "1 topic", "3 topics" */
+export const countOf = (count: number, one: string, many = `${one}s`): string =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+/** "$75.00" */
+export const formatMoney = (cents: number): string =>
+  (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+
+/** "$75", with cents only if there are any. */
+export const formatPrice = (cents: number): string =>
+  formatMoney(cents).replace(/\.00$/, '');
+
+/** +15185550142 as "(518) 555-0142". */
+export const formatPhone = (phone: string): string =>
+  phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+
+/** "Dr. Amara Okafor" gives AO, and "Sam Reyes, NP" gives SR. */
+export const initialsOf = (name: string): string => {
+  const words = name
+    .replace(/^Dr\.? /, '')
+    .split(',')[0]
+    .split(' ')
+    .filter(Boolean);
+  const outerWords =
+    words.length > 1 ? [words[0], words[words.length - 1]] : words;
+
+  return outerWords.map(word => Array.from(word)[0].toUpperCase()).join('');
+};
+
+/** "Tess Marlow" gives Tess. */
+export const firstNameOf = (name: string): string => name.split(' ')[0];
