@@ -1,0 +1,4 @@
+export const useNoticeBadges = (): {
+  visits?: number;
+  myHealth?: number;
+} => ({});

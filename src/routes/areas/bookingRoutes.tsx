@@ -1,0 +1,14 @@
+import type { Role } from '@andante/contract/account';
+import type {
+  ConfirmParams,
+  SlotsParams,
+} from '../../screens/common/bookingParams';
+
+export type BookingRoutes = {
+  Slots: SlotsParams;
+  Confirm: ConfirmParams;
+  PaymentMethods: undefined;
+  OpeningAlerts: undefined;
+};
+
+export const bookingScreens = (_role: Role) => null;

@@ -1,0 +1,73 @@
+import { birthDateProblem, onboardingInput } from '@andante/contract/account';
+import { Form } from 'react-final-form';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/fields/FormFields';
+import { ProfileFields } from '../../components/fields/ProfileFields';
+import { Header } from '../../components/Header';
+import { Column } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useFinishOnboarding, useSignOut } from '../../network/signIn';
+import { useDeviceZone } from '../../shared/hooks/useDevice';
+import { useToday } from '../../shared/hooks/useNow';
+import { formHandlers } from '../../utils/forms';
+import { ConsentFields } from './ConsentFields';
+
+const formOn = (today: string) =>
+  onboardingInput.omit({ zone: true }).extend({
+    dateOfBirth: onboardingInput.shape.dateOfBirth.superRefine(
+      (dateOfBirth, context) => {
+        const problem = birthDateProblem(dateOfBirth, today);
+        if (problem) {
+          context.addIssue(problem);
+        }
+      },
+    ),
+  });
+
+export const OnboardingScreen = () => {
+  const zone = useDeviceZone();
+  const today = useToday();
+  const finish = useFinishOnboarding();
+  const signOut = useSignOut();
+
+  return (
+    <Form
+      {...formHandlers(formOn(today), values =>
+        finish.mutateAsync({ ...values, zone }),
+      )}
+    >
+      {({ handleSubmit, submitting, submitFailed, hasValidationErrors }) => (
+        <Screen
+          header={<Header title="About you" onBack={signOut.mutate} />}
+          footer={
+            <>
+              <FormError />
+              {submitFailed && hasValidationErrors && (
+                <Text color="danger" centered>
+                  Something above needs another look.
+                </Text>
+              )}
+              <Button
+                title="Finish setting up"
+                busy={submitting}
+                onPress={handleSubmit}
+              />
+            </>
+          }
+        >
+          <Column gap={16}>
+            <Column gap={4}>
+              <Text variant="title">Let’s start with you</Text>
+              <Text color="muted">
+                A few details so your care fits from day one.
+              </Text>
+            </Column>
+            <ProfileFields />
+            <ConsentFields />
+          </Column>
+        </Screen>
+      )}
+    </Form>
+  );
+};

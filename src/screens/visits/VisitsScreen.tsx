@@ -1,0 +1,6 @@
+import { HillHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+
+export const VisitsScreen = () => (
+  <Screen hero={<HillHeader title="Visits" />} />
+);
