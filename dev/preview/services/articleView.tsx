@@ -1,0 +1,3 @@
+import type { ArticleViewService } from '../../../src/shared/services/articleView.service';
+
+export const createBrowserArticleView = (): ArticleViewService => ({});

@@ -1,0 +1,3 @@
+import type { CallsService } from '../../../src/shared/services/calls.service';
+
+export const createBrowserCalls = (): CallsService => ({});

@@ -1,0 +1,3 @@
+import type { NotificationsService } from '../../../src/shared/services/notifications.service';
+
+export const createBrowserNotifications = (): NotificationsService => ({});

@@ -1,0 +1,3 @@
+import type { PhotosService } from '../../../src/shared/services/photos.service';
+
+export const createBrowserPhotos = (): PhotosService => ({});

@@ -1,0 +1,3 @@
+import type { SharingService } from '../../../src/shared/services/sharing.service';
+
+export const createBrowserSharing = (): SharingService => ({});

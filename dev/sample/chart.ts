@@ -1,0 +1,4 @@
+import type { Sample } from './sample';
+import type { SampleVisits } from './visits';
+
+export const seedChart = async (_sample: Sample, _visits: SampleVisits) => {};
