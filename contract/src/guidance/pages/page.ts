@@ -1,0 +1,23 @@
+import type { HelplineId } from '../helplines';
+import type { UrgentNeedId } from '../urgentNeeds';
+
+export interface ServicePage {
+  summary: string;
+  covers: string[];
+  /** What happens, in order. */
+  steps: string[];
+  /** Whether an exam is usual, and that it can be declined. */
+  exam: string;
+  prepare: string[];
+  /** Preparation that only matters at the clinic. */
+  prepareInPerson?: string[];
+  /** Video or clinic, and why. */
+  where: string;
+  /** Video is allowed, but most people need the clinic. */
+  bestInPerson?: boolean;
+  notIncluded: string;
+  urgentIf: UrgentNeedId[];
+  /** Not an emergency, but not something to leave either. */
+  dontWait?: string;
+  helplines?: HelplineId[];
+}

@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import type { Tint } from '../styles/colors';
+import { radii } from '../styles/spacing';
+import { useTheme } from '../styles/theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+/** A short list, with a check before each line. */
+export const Points = ({ points }: { points: string[] }) => (
+  <Column gap={8}>
+    {points.map(point => (
+      <Row key={point} align="flex-start">
+        <Icon icon={Check} color="primary" />
+        <Text fill>{point}</Text>
+      </Row>
+    ))}
+  </Column>
+);
+
+export const NumberedPoints = ({
+  points,
+  tint,
+}: {
+  points: string[];
+  tint: Tint;
+}) => {
+  const { tints } = useTheme();
+
+  return (
+    <Column gap={12}>
+      {points.map((point, index) => (
+        <Row key={point} accessible gap={12} align="flex-start">
+          <View style={[styles.number, { backgroundColor: tints[tint].soft }]}>
+            <Text variant="captionStrong" tint={tint}>
+              {index + 1}
+            </Text>
+          </View>
+          <Text fill style={styles.point}>
+            {point}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  number: {
+    minWidth: 26,
+    minHeight: 26,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  point: { paddingTop: 2 },
+});
