@@ -1,0 +1,18 @@
+import type { Db } from '../database/connect';
+import { userRoom } from '../realtime/rooms';
+
+/** The socket rooms of the providers who can see a member's chart. */
+export const careTeamRooms = async (
+  db: Db,
+  memberId: string,
+): Promise<string[]> => {
+  const team = await db
+    .selectFrom('appointments')
+    .select('providerId')
+    .distinct()
+    .where('memberId', '=', memberId)
+    .where('status', 'not in', ['held', 'released', 'cancelled'])
+    .execute();
+
+  return team.map(({ providerId }) => userRoom(providerId));
+};
