@@ -1,0 +1,60 @@
+import { STATE_NAMES } from '@andante/contract/states';
+import { isWaiting } from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
+import { useMutation } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { ErrorNote, Note } from '../../components/Note';
+import { usePhoneToCall } from '../../network/calls';
+import { useServices } from '../../shared/services/services';
+import { formatPhone } from '../../utils/words';
+
+const PhoneRequest = ({ name, phone }: { name: string; phone: string }) => {
+  const { device } = useServices();
+  const dial = useMutation({
+    mutationFn: () => device.openUrl(`tel:${phone}`),
+  });
+
+  return (
+    <Column gap={8}>
+      <Note
+        icon={Phone}
+        tint="accent"
+        title={`${name} asked for a phone call`}
+      />
+      <Button
+        title={`Call ${formatPhone(phone)}`}
+        variant="outline"
+        compact
+        onPress={dial.mutate}
+      />
+      <ErrorNote
+        error={dial.error && 'This device can’t dial. Call from a phone.'}
+      />
+    </Column>
+  );
+};
+
+/** What a provider must know before a call. Draws nothing when all is well. */
+export const CallAlerts = ({ visit }: { visit: Visit }) => {
+  const phone = usePhoneToCall(visit.id);
+  const isOpen = isWaiting(visit) || visit.status === 'in_progress';
+
+  return (
+    <>
+      {isOpen && visit.licenceMismatch && visit.memberState && (
+        <Note
+          icon={MapPin}
+          tint="danger"
+          title={`${visit.member.name} is in ${STATE_NAMES[visit.memberState]}`}
+        >
+          You aren’t licensed there. Cancel with a full refund, or have a
+          coordinator move the visit for free.
+        </Note>
+      )}
+      {phone && <PhoneRequest name={visit.member.name} phone={phone} />}
+    </>
+  );
+};
