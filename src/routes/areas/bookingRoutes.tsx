@@ -7,6 +7,7 @@ import type {
 export type BookingRoutes = {
   Slots: SlotsParams;
   Confirm: ConfirmParams;
+  Visit: { visitId: string };
   PaymentMethods: undefined;
   OpeningAlerts: undefined;
 };
