@@ -42,16 +42,10 @@ export const instant = z.iso
   .datetime('Give a time in UTC, such as 2027-01-07T14:00:00Z.')
   .refine(hasLikelyYear, UNLIKELY_YEAR);
 
-export const zone = z
-  .string('Give a time zone.')
-  .regex(/^[A-Za-z][\w/+-]{1,63}$/, {
-    error: 'Give a time zone such as America/New_York.',
-    abort: true,
-  })
-  .refine(
-    name => Boolean(moment.tz.zone(name)),
-    'Give a time zone such as America/New_York.',
-  );
+const ZONES = new Set(moment.tz.names());
+const ZONE_MESSAGE = 'Give a time zone such as America/New_York.';
+
+export const zone = z.string(ZONE_MESSAGE).refine(name => ZONES.has(name), ZONE_MESSAGE);
 
 export const email = z
   .string('Enter your email.')
