@@ -48,6 +48,7 @@ const listProviders = (db: Db): Promise<Provider[]> =>
       'locationIds',
       'licensedStates',
     ])
+    .where('role', '=', 'provider')
     .where('deletedAt', 'is', null)
     .orderBy('preferredName')
     .execute();

@@ -2,12 +2,13 @@ import { Logger, run, type RunnerOptions } from 'graphile-worker';
 import { forgetLapsedAlerts } from '../alerts/alerts';
 import { matchAlerts } from '../alerts/matchAlerts';
 import { forgetExpired } from '../auth/forgetExpired';
+import { closeSockets, welcomeStaff } from '../clinic/jobs';
 import type { Context } from '../context';
 import { noticeJobs } from '../notices/jobs';
 import { sweepPayments } from '../payments/sweep';
 import type { AnyJob } from './queue';
 
-const JOBS: AnyJob[] = [matchAlerts, ...noticeJobs];
+const JOBS: AnyJob[] = [matchAlerts, welcomeStaff, closeSockets, ...noticeJobs];
 
 export const workerOptions = (context: Context): RunnerOptions => ({
   pgPool: context.pool,

@@ -1,0 +1,50 @@
+import { email, id } from '@andante/contract/fields';
+import type { Db } from '../database/connect';
+import { transact } from '../database/transact';
+import { endSignIns } from './jobs';
+
+/** Finds an account by its address or, as a deleted one has none, by its id. */
+export const findAccount = (db: Db, emailOrId: string) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where(
+      id.safeParse(emailOrId).success ? 'id' : 'email',
+      '=',
+      emailOrId.trim().toLowerCase(),
+    )
+    .executeTakeFirstOrThrow(
+      () => new Error(`No account matches ${emailOrId}.`),
+    );
+
+/** Forgets the password and ends every sign-in, so that a mailed code works again, at a new address if need be. */
+export const restoreSignIn = (
+  db: Db,
+  emailOrId: string,
+  newEmail: string | undefined,
+  now: Date,
+): Promise<void> =>
+  transact(db, async tx => {
+    const user = await findAccount(tx, emailOrId);
+    const address = email.optional().parse(newEmail);
+    if (
+      address &&
+      (await tx
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', address)
+        .where('id', '!=', user.id)
+        .executeTakeFirst())
+    ) {
+      throw new Error(`${address} already has an account.`);
+    }
+
+    await tx
+      .updateTable('users')
+      .set({ passwordHash: null, passwordRequired: false, email: address })
+      .where('id', '=', user.id)
+      .where('deletedAt', 'is', null)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Error('This account is closed.'));
+    await endSignIns(tx, user.id, now);
+  });

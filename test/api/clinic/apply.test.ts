@@ -1,0 +1,145 @@
+import { applyClinicFile } from '../../../server/src/clinic/applyClinicFile';
+import { readClinicFile } from '../../../server/src/clinic/readClinicFile';
+import { ALDER_HOUSE, MILLPOND } from '../../builders/catalog';
+import { CLINIC_FILE } from '../../builders/clinicFile';
+import { nextEvent } from '../../support/person';
+import { setUpClinic } from '../../support/setUpClinic';
+
+const clinic = setUpClinic();
+
+const apply = (source = CLINIC_FILE, options = {}) =>
+  applyClinicFile(clinic.db, readClinicFile(source), {
+    now: clinic.clock.now(),
+    ...options,
+  });
+const catalog = async () =>
+  (await (await clinic.member()).get('/catalog')).body;
+
+test('members are offered what the file lists, and nothing else', async () => {
+  await apply();
+
+  expect(await catalog()).toMatchObject({
+    clinic: { name: 'Fernhill Health', phone: '+15185550100' },
+    services: [{ id: 'birth-control', priceCents: 7500, durationMin: 45 }],
+    locations: [{ name: 'Alder House' }],
+    providers: [
+      {
+        name: 'Dr. Amara Okafor',
+        locationIds: [ALDER_HOUSE],
+        licensedStates: ['NY'],
+      },
+    ],
+  });
+});
+
+test('applying the same file again changes nothing', async () => {
+  await apply();
+
+  expect(await apply()).toEqual([]);
+});
+
+test('a change is described', async () => {
+  await apply();
+
+  expect(await apply(CLINIC_FILE.replace('$75', '$80'))).toEqual([
+    'Change service Birth control: price cents from 7500 to 8000',
+  ]);
+});
+
+test('a dry run describes the same changes and makes none', async () => {
+  const planned = await apply(CLINIC_FILE, { dryRun: true });
+
+  expect(await apply()).toEqual(planned);
+});
+
+test('new staff get one mail each', async () => {
+  await apply();
+  await apply();
+
+  await clinic.runJobs();
+
+  expect(clinic.mailbox.sent.map(mail => mail.to).sort()).toEqual([
+    'okafor@clinic.invalid',
+    'tess@clinic.invalid',
+  ]);
+});
+
+test('a member’s address is refused', async () => {
+  await clinic.member({ email: 'tess@clinic.invalid' });
+
+  await expect(apply()).rejects.toThrow(
+    'tess@clinic.invalid is a member’s address',
+  );
+});
+
+test('a refusal leaves everything as it was', async () => {
+  await clinic.member({ email: 'okafor@clinic.invalid' });
+  const before = await catalog();
+
+  await Promise.allSettled([apply()]);
+
+  expect(await catalog()).toEqual(before);
+});
+
+test('someone who is left out loses access at once', async () => {
+  const editor = await clinic.editor();
+
+  await apply();
+
+  expect((await editor.get('/me')).status).toBe(401);
+});
+
+test('someone who is left out loses their socket', async () => {
+  const closed = nextEvent(
+    await (await clinic.editor()).connect(),
+    'disconnect',
+  );
+
+  await apply();
+  await clinic.runJobs();
+
+  expect(await closed).toBe('io server disconnect');
+});
+
+test('a provider with a visit to come can’t be removed', async () => {
+  await clinic.bookedVisit({
+    provider: await clinic.provider({ preferredName: 'Sam Reyes' }),
+  });
+
+  await expect(apply()).rejects.toThrow('Sam Reyes can’t be removed yet');
+});
+
+test('a location with a visit to come can’t be removed', async () => {
+  await clinic.bookedVisit({ locationId: MILLPOND });
+
+  await expect(apply()).rejects.toThrow('Millpond can’t be removed yet');
+});
+
+test('a renamed location is still the same one', async () => {
+  await apply(CLINIC_FILE.replaceAll('Alder House', 'The Alders'));
+
+  expect((await catalog()).locations).toMatchObject([
+    { id: ALDER_HOUSE, name: 'The Alders' },
+  ]);
+});
+
+test('a provider’s own bio is kept', async () => {
+  await clinic.provider({
+    email: 'okafor@clinic.invalid',
+    bio: 'In my own words',
+  });
+
+  await apply(`${CLINIC_FILE}    bio: From the file`);
+
+  expect((await catalog()).providers[0].bio).toBe('In my own words');
+});
+
+test('a provider who becomes a coordinator leaves the catalog', async () => {
+  await clinic.provider({ email: 'tess@clinic.invalid' });
+
+  await apply();
+
+  expect((await catalog()).providers.map(provider => provider.name)).toEqual([
+    'Dr. Amara Okafor',
+  ]);
+});
