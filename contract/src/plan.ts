@@ -42,12 +42,12 @@ export type GoalInput = z.output<typeof goalInput>;
 
 export const actionItemContent = z.object({
   text: requiredText(ACTION_ITEM_LENGTH, 'Say what to do.'),
+  goalId: z.uuid('Choose a goal.'),
   dueDate: day.nullable().default(null),
 });
 
 export const actionItemInput = actionItemContent.extend({
   version: seenVersion,
-  goalId: id,
   /** Read only when the item is added. */
   visitId: id.optional(),
 });

@@ -50,13 +50,9 @@ export const journalRoutes = (api: Api, context: Context) => {
       schema: {
         summary: 'Add a journal entry, once for each id',
         body: journalEntryInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, body }, reply) => {
-      await addEntry(context, caller, body);
-      reply.status(204);
-    },
+    ({ caller, body }) => addEntry(context, caller, body),
   );
 
   api.put(
@@ -67,13 +63,9 @@ export const journalRoutes = (api: Api, context: Context) => {
         summary: 'Edit an entry in its first 24 hours',
         params: idParams,
         body: journalContent,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await editEntry(context, caller, params.id, body);
-      reply.status(204);
-    },
+    ({ caller, params, body }) => editEntry(context, caller, params.id, body),
   );
 
   api.put(
@@ -84,13 +76,10 @@ export const journalRoutes = (api: Api, context: Context) => {
         summary: 'Share or unshare an entry, at any time',
         params: idParams,
         body: sharingInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await setSharing(context, caller, params.id, body.sharedWithCareTeam);
-      reply.status(204);
-    },
+    ({ caller, params, body }) =>
+      setSharing(context, caller, params.id, body.sharedWithCareTeam),
   );
 
   api.delete(
@@ -100,12 +89,8 @@ export const journalRoutes = (api: Api, context: Context) => {
       schema: {
         summary: 'Delete an entry in its first 24 hours',
         params: idParams,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params }, reply) => {
-      await deleteEntry(context, caller, params.id);
-      reply.status(204);
-    },
+    ({ caller, params }) => deleteEntry(context, caller, params.id),
   );
 };

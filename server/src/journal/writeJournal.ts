@@ -27,7 +27,10 @@ const changeJournal = (
 
     const team = showsToTeam ? await careTeamRooms(tx, caller.id) : [];
     const rooms = [userRoom(caller.id), ...team];
-    afterCommit(tx, () => announceChange(io, ['journal', caller.id], rooms));
+    afterCommit(tx, () => {
+      announceChange(io, ['journal', 'entries', caller.id], rooms);
+      announceChange(io, ['journal', 'moods', caller.id], rooms);
+    });
   });
 
 const findOwnEntry = (tx: Tx, caller: Caller, id: string) =>

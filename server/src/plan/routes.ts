@@ -51,13 +51,9 @@ export const planRoutes = (api: Api, context: Context) => {
         summary: 'Add or edit a goal',
         params: chartEntryParams,
         body: goalInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await saveGoal(context, caller, params, body);
-      reply.status(204);
-    },
+    ({ caller, params, body }) => saveGoal(context, caller, params, body),
   );
 
   api.delete(
@@ -68,13 +64,10 @@ export const planRoutes = (api: Api, context: Context) => {
         summary: 'Retract a goal and its action items',
         params: chartEntryParams,
         querystring: retractQuery,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, query }, reply) => {
-      await retractGoal(context, caller, { ...params, ...query });
-      reply.status(204);
-    },
+    ({ caller, params, query }) =>
+      retractGoal(context, caller, { ...params, ...query }),
   );
 
   api.put(
@@ -85,13 +78,9 @@ export const planRoutes = (api: Api, context: Context) => {
         summary: 'Add or edit an action item',
         params: chartEntryParams,
         body: actionItemInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await saveActionItem(context, caller, params, body);
-      reply.status(204);
-    },
+    ({ caller, params, body }) => saveActionItem(context, caller, params, body),
   );
 
   api.delete(
@@ -102,13 +91,10 @@ export const planRoutes = (api: Api, context: Context) => {
         summary: 'Retract an action item',
         params: chartEntryParams,
         querystring: retractQuery,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, query }, reply) => {
-      await retractActionItem(context, caller, { ...params, ...query });
-      reply.status(204);
-    },
+    ({ caller, params, query }) =>
+      retractActionItem(context, caller, { ...params, ...query }),
   );
 
   api.put(
@@ -119,13 +105,10 @@ export const planRoutes = (api: Api, context: Context) => {
         summary: 'Tick an action item, or undo the tick',
         params: idParams,
         body: tickInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await tickActionItem(context, caller, params.id, body);
-      reply.status(204);
-    },
+    ({ caller, params, body }) =>
+      tickActionItem(context, caller, params.id, body),
   );
 
   api.get(
@@ -149,13 +132,10 @@ export const planRoutes = (api: Api, context: Context) => {
         summary: 'Set a caution for the care team',
         params: chartParams,
         body: cautionInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await addCaution(context, caller, params.memberId, body);
-      reply.status(204);
-    },
+    ({ caller, params, body }) =>
+      addCaution(context, caller, params.memberId, body),
   );
 
   api.put(
@@ -165,13 +145,9 @@ export const planRoutes = (api: Api, context: Context) => {
       schema: {
         summary: 'Acknowledge a colleague’s caution',
         params: chartEntryParams,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params }, reply) => {
-      await acknowledgeCaution(context, caller, params);
-      reply.status(204);
-    },
+    ({ caller, params }) => acknowledgeCaution(context, caller, params),
   );
 
   api.delete(
@@ -181,12 +157,8 @@ export const planRoutes = (api: Api, context: Context) => {
       schema: {
         summary: 'Lift a caution',
         params: chartEntryParams,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params }, reply) => {
-      await liftCaution(context, caller, params);
-      reply.status(204);
-    },
+    ({ caller, params }) => liftCaution(context, caller, params),
   );
 };

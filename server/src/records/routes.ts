@@ -31,13 +31,9 @@ export const recordsRoutes = (api: Api, context: Context) => {
         summary: 'Add or edit a record',
         params: chartEntryParams,
         body: recordInput,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await saveRecord(context, caller, params, body);
-      reply.status(204);
-    },
+    ({ caller, params, body }) => saveRecord(context, caller, params, body),
   );
 
   api.delete(
@@ -48,12 +44,9 @@ export const recordsRoutes = (api: Api, context: Context) => {
         summary: 'Retract a record',
         params: chartEntryParams,
         querystring: retractQuery,
-        response: { 204: z.undefined() },
       },
     },
-    async ({ caller, params, query }, reply) => {
-      await retractRecord(context, caller, { ...params, ...query });
-      reply.status(204);
-    },
+    ({ caller, params, query }) =>
+      retractRecord(context, caller, { ...params, ...query }),
   );
 };

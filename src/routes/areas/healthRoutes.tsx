@@ -1,5 +1,19 @@
 import type { Role } from '@andante/contract/account';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  type ActionItemFormParams,
+  ActionItemFormScreen,
+} from '../../screens/staff/chart/forms/ActionItemFormScreen';
 
-export type HealthRoutes = { Members: undefined; Chart: { memberId: string } };
+export type HealthRoutes = {
+  Members: undefined;
+  Chart: { memberId: string };
+  ActionItemForm: ActionItemFormParams;
+};
 
-export const healthScreens = (_role: Role) => null;
+const Stack = createNativeStackNavigator<HealthRoutes>();
+
+export const healthScreens = (role: Role) =>
+  role === 'provider' && (
+    <Stack.Screen name="ActionItemForm" component={ActionItemFormScreen} />
+  );

@@ -1,12 +1,17 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { phoneErased, signInExpired } from './sessionReducer';
 
-const MAX_COPIES = 40;
+export const MAX_COPIES = 40;
+/** Android reads about 2 MB from one storage entry, and escaping and base64 each add to the size. */
+export const MAX_SAVED_BYTES = 900_000;
 
 export interface SavedCopy {
   queryHash: string;
   queryKey: unknown[];
   data: unknown;
+  bytes: number;
+  /** Outlasts every other copy when room runs out. */
+  isEssential: boolean;
 }
 
 interface SavedState {
@@ -17,6 +22,23 @@ interface SavedState {
 
 const initialState: SavedState = { copies: [], updatedAt: null };
 
+const withinBounds = (latestFirst: SavedCopy[]): SavedCopy[] => {
+  const byWorth = [
+    ...latestFirst.filter(copy => copy.isEssential),
+    ...latestFirst.filter(copy => !copy.isEssential),
+  ];
+  const kept: SavedCopy[] = [];
+  let room = MAX_SAVED_BYTES;
+
+  for (const copy of byWorth) {
+    if (kept.length < MAX_COPIES && copy.bytes <= room) {
+      kept.push(copy);
+      room -= copy.bytes;
+    }
+  }
+  return kept;
+};
+
 const savedCopies = createSlice({
   name: 'savedCopies',
   initialState,
@@ -25,7 +47,7 @@ const savedCopies = createSlice({
       const others = state.copies.filter(
         copy => copy.queryHash !== payload.queryHash,
       );
-      state.copies = [payload, ...others].slice(0, MAX_COPIES);
+      state.copies = withinBounds([payload, ...others]);
     },
     serverAnswered: (state, { payload }: PayloadAction<string>) => {
       state.updatedAt = payload;

@@ -1,1 +1,18 @@
-export type PlanWork = { lane: 'plan' };
+import type { JournalEntry } from '@andante/contract/journal';
+
+export interface TickWork {
+  lane: 'plan';
+  kind: 'tick';
+  itemId: string;
+  /** Null undoes the tick. */
+  doneAt: string | null;
+}
+
+export interface JournalWork {
+  lane: 'plan';
+  kind: 'write' | 'edit' | 'share' | 'delete';
+  /** The entry as the member left it. */
+  entry: JournalEntry;
+}
+
+export type PlanWork = TickWork | JournalWork;
