@@ -45,6 +45,7 @@ export const GYNECOLOGY_PAGES = {
     ],
     where:
       'Video works for talking it through, and for the pill, patch or ring. Come in for a shot, anything hands-on with an IUD or implant, or a blood pressure reading.',
+    videoLimit: 'Not for a shot, implant or IUD',
     notIncluded:
       'Medication, lab tests, and an IUD or implant with its placement or removal.',
     urgentIf: [
@@ -94,6 +95,7 @@ export const GYNECOLOGY_PAGES = {
     prepare: ['Note when it began, and what makes it better or worse.'],
     where:
       'Video works for questions and advice. Come in for pain or bleeding with sex, a sore, a lump or a skin change. PrEP needs a blood test first.',
+    videoLimit: 'Not for pain or bleeding',
     notIncluded: 'Medication, lab tests and pelvic floor therapy.',
     urgentIf: [
       'severePain',
@@ -145,6 +147,7 @@ export const GYNECOLOGY_PAGES = {
     ],
     where:
       'Video works for follow-ups. Come in for a first assessment, after 3 months without a period, or for hair growth or a deeper voice that came on fast and unexpectedly.',
+    videoLimit: 'Best for a follow-up',
     notIncluded: 'Medication, blood tests and ultrasound.',
     urgentIf: ['severePain', 'heavyBleeding', 'pregnancyPain'],
   },

@@ -15,6 +15,8 @@ export interface ServicePage {
   where: string;
   /** Video is allowed, but most people need the clinic. */
   bestInPerson?: boolean;
+  /** Said beside a video opening, where no short check would catch it. */
+  videoLimit?: string;
   notIncluded: string;
   urgentIf: UrgentNeedId[];
   /** Not an emergency, but not something to leave either. */

@@ -1,0 +1,117 @@
+import type { ServiceId } from '../../services';
+import type { UrgentNeedId } from '../urgentNeeds';
+
+/** Searches that show what to do now, above any service. */
+export const URGENT_WORDS: { need: UrgentNeedId; words: string }[] = [
+  {
+    need: 'emergency',
+    words:
+      '911, ambulance, emergency room, chest pain, cant breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, fainting, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
+  },
+  {
+    need: 'crisis',
+    words:
+      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, dont want to live, dont want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, hurt my baby, harm my baby',
+  },
+  {
+    need: 'unsafeAtHome',
+    words:
+      'domestic violence, abuse, hits me, choked, strangled, scared of partner, scared of boyfriend, scared of girlfriend, not safe at home',
+  },
+  {
+    need: 'pregnancyPain',
+    words:
+      'ectopic, miscarriage, pregnant bleeding, pregnant spotting, pregnant pain, pregnant cramps, pregnant dizzy, pregnant with iud',
+  },
+  {
+    need: 'heavyBleeding',
+    words:
+      'heavy bleeding, soaking, wont stop bleeding, cant stop bleeding, hemorrhage',
+  },
+  {
+    need: 'severePain',
+    words: 'severe pain, unbearable pain, torsion, burst cyst, appendicitis',
+  },
+  {
+    need: 'tamponFever',
+    words: 'toxic shock, tss, tampon fever, tampon rash, cup fever',
+  },
+  {
+    need: 'pregnancyIllness',
+    words:
+      'preeclampsia, pregnant fever, pregnant headache, postpartum fever, postpartum bleeding, water broke, baby not moving',
+  },
+  {
+    need: 'swollenLeg',
+    words: 'swollen leg, swollen calf, calf pain, leg pain, leg clot, dvt',
+  },
+  {
+    need: 'notEating',
+    words: 'not eaten days, havent eaten days, purging faint, starving myself',
+  },
+  {
+    need: 'urinaryFever',
+    words:
+      'kidney infection, kidney pain, uti fever, pee fever, uti back pain, pee back pain, uti chills, pee chills, cant pee',
+  },
+  {
+    need: 'pelvicFever',
+    words:
+      'pid, pelvic fever, belly fever, discharge fever, iud fever, stuck tampon, lost tampon',
+  },
+  { need: 'urinaryPregnancy', words: 'uti pregnant, burning pee pregnant' },
+  {
+    need: 'emergencyContraception',
+    words:
+      'plan b, planb, morning after, emergency contraception, emergency pill, ella, condom broke, condom came off, no condom, unprotected, missed pill, forgot pill',
+  },
+  {
+    need: 'hivExposure',
+    words:
+      'pep, hiv exposure, shared needle, condom broke, condom came off, no condom, unprotected',
+  },
+  {
+    need: 'recentAssault',
+    words: 'rape, assault, forced sex, drugged, roofied',
+  },
+];
+
+export interface CareElsewhere {
+  title: string;
+  advice: string;
+  words: string;
+  /** The nearest thing that Andante does offer. */
+  instead?: ServiceId;
+}
+
+const ASK_COORDINATOR = 'Your coordinator can help you find someone who does.';
+const TIME_SENSITIVE =
+  'This care is time-sensitive, so try to reach a provider in the next few days. Your coordinator can help you find one.';
+
+/** Care that people look for and Andante doesn't give. */
+export const CARE_ELSEWHERE: CareElsewhere[] = [
+  {
+    title: 'We don’t offer pregnancy care',
+    advice: TIME_SENSITIVE,
+    words:
+      'pregnant, prenatal, antenatal, obstetrician, midwife, maternity, having a baby',
+  },
+  {
+    title: 'We don’t offer abortion care',
+    advice: TIME_SENSITIVE,
+    words: 'abortion, termination, end pregnancy, mifepristone, misoprostol',
+  },
+  {
+    title: 'We don’t offer fertility treatment',
+    advice: ASK_COORDINATOR,
+    words:
+      'fertility, infertility, ivf, iui, egg freezing, freeze eggs, conceive',
+  },
+  {
+    title: 'We don’t offer gender-affirming hormones or surgery',
+    advice: ASK_COORDINATOR,
+    words:
+      'hrt, hormone therapy, gender affirming, testosterone, puberty blockers, top surgery',
+    instead: 'gender-identity',
+  },
+];

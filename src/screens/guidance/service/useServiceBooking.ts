@@ -1,0 +1,65 @@
+import type { Opening } from '@andante/contract/booking';
+import type { Suggestion } from '@andante/contract/guidance/finder/steps';
+import { usualModeOf } from '@andante/contract/guidance/servicePages';
+import type { ServiceId } from '@andante/contract/services';
+import type { BookingFor } from '../../common/bookingParams';
+import {
+  useContinueBooking,
+  useStartBooking,
+} from '../../common/useStartBooking';
+import { useOffers } from '../useOffers';
+
+export interface ServiceParams {
+  serviceId: ServiceId;
+  forMember?: BookingFor;
+  /** From the finder, which has asked the short check and chosen the mode. */
+  suggestion?: Suggestion;
+}
+
+/** Whether and when one service can be booked, and the way on to its times. */
+export const useServiceBooking = ({
+  serviceId,
+  forMember,
+  suggestion,
+}: ServiceParams) => {
+  const startBooking = useStartBooking();
+  const continueBooking = useContinueBooking();
+  const { catalog, nextOpenings, offerOf } = useOffers(forMember);
+  const offer = offerOf(serviceId);
+  const canBook = offer !== undefined && !offer.isTooYoung;
+  const openings = offer?.openings?.filter(
+    ({ opening }) => !suggestion || opening.mode === suggestion.mode,
+  );
+
+  const book = (opening?: Opening) => {
+    if (suggestion) {
+      const { mode, inPersonOnly } = suggestion;
+      continueBooking({ serviceId, mode, inPersonOnly, opening });
+      return;
+    }
+
+    const soonest = opening ?? openings?.[0]?.opening;
+    startBooking({
+      serviceId,
+      forMember,
+      mode: soonest?.mode ?? usualModeOf(serviceId),
+      opening,
+    });
+  };
+
+  return {
+    serviceId,
+    suggestion,
+    catalog,
+    nextOpenings,
+    queries: [catalog, nextOpenings],
+    offer,
+    openings,
+    canBook,
+    /** A member who can't book is offered the coordinator instead. */
+    hasAction: canBook || (catalog.data !== undefined && !forMember),
+    book,
+  };
+};
+
+export type ServiceBooking = ReturnType<typeof useServiceBooking>;
