@@ -6,6 +6,7 @@ import { isTypoOf, wordsOf } from './spelling';
 import {
   CARE_ELSEWHERE,
   type CareElsewhere,
+  type Trigger,
   URGENT_WORDS,
 } from './urgentWords';
 
@@ -28,9 +29,10 @@ const mainWord = (word: string) => MAIN_WORDS.get(word) ?? word;
 const phrasesOf = (words: string): Phrase[] =>
   words.split(',').map(phrase => wordsOf(phrase).map(mainWord));
 
-const withPhrases = <Entry extends { words: string }>(entry: Entry) => ({
+const withPhrases = <Entry extends Trigger>(entry: Entry) => ({
   ...entry,
   phrases: phrasesOf(entry.words),
+  exceptions: entry.unless ? phrasesOf(entry.unless) : [],
 });
 
 const URGENT = URGENT_WORDS.map(withPhrases);
@@ -43,7 +45,7 @@ const KNOWN_WORDS = [
   ...new Set([
     ...MAIN_WORDS.keys(),
     ...[...URGENT, ...ELSEWHERE, ...OFFERED].flatMap(entry =>
-      wordsOf(entry.words),
+      wordsOf(`${entry.words} ${entry.unless ?? ''}`),
     ),
   ]),
 ];
@@ -109,11 +111,12 @@ export const searchCare = (text: string): CareFound => {
   }
 
   const words = new Set(typed.flatMap(meaningsOf));
-  const isMatch = ({ phrases }: { phrases: Phrase[] }) =>
-    longestMatch(phrases, words) > 0;
-  const urgent = mostUrgentFirst(
-    URGENT.filter(isMatch).map(({ need }) => need),
-  );
+  const isMatch = (entry: { phrases: Phrase[]; exceptions: Phrase[] }) =>
+    longestMatch(entry.phrases, words) > 0 &&
+    longestMatch(entry.exceptions, words) === 0;
+  const urgent = mostUrgentFirst([
+    ...new Set(URGENT.filter(isMatch).map(({ need }) => need)),
+  ]);
   const elsewhere = ELSEWHERE.filter(isMatch);
 
   // Once the need is clear, a loose guess only distracts: "plan b" is not about meal plans.

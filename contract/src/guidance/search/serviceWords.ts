@@ -33,7 +33,7 @@ export const SERVICE_WORDS: Record<ServiceId, string> = {
     'trauma, assault, sexual assault, rape, abuse, ptsd, flashbacks, molested',
   'body-image':
     'hate my body, self esteem, confidence, dysmorphia, ugly, appearance',
-  adhd: 'add, focus, attention, concentrate, procrastination, distracted, forgetful',
+  adhd: 'add, focus, cant focus, attention, concentrate, procrastination, distracted, forgetful',
   'nutrition-education':
     'nutrition, nutritionist, diet, dietitian, food, healthy eating, vegan, vegetarian, iron, vitamins, supplements',
   exercise:
@@ -74,7 +74,8 @@ export const SAME_WORDS = [
   'suicide suicidal',
   'kill killing',
   'harm harming',
-  'cut cutting',
+  'cant cannot',
+  'sexual sexually',
   'overdose overdosed',
   'rape raped',
   'assault assaulted',

@@ -2,12 +2,13 @@
 const SHORTEST_WITH_ONE_SLIP = 5;
 const SHORTEST_WITH_TWO_SLIPS = 9;
 
-/** Lower-case words, without accents, apostrophes or punctuation. */
+/** Lower-case words, without accents, apostrophes or punctuation. "U.T.I." is one word. */
 export const wordsOf = (text: string): string[] =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/\b([a-z])\./g, '$1')
     .match(/[a-z0-9]+/g) ?? [];
 
 /** A slip is a letter added, dropped, changed, or swapped with the next. */

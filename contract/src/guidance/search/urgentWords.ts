@@ -1,17 +1,24 @@
 import type { ServiceId } from '../../services';
 import type { UrgentNeedId } from '../urgentNeeds';
 
+/** Any phrase in `words` is a match, unless one in `unless` was typed too. */
+export interface Trigger {
+  words: string;
+  unless?: string;
+}
+
 /** Searches that show what to do now, above any service. */
-export const URGENT_WORDS: { need: UrgentNeedId; words: string }[] = [
+export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   {
     need: 'emergency',
     words:
-      '911, ambulance, emergency room, chest pain, cant breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, fainting, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
+      '911, ambulance, emergency room, chest pain, cant breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
   },
+  { need: 'emergency', words: 'fainting', unless: 'faint line' },
   {
     need: 'crisis',
     words:
-      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, dont want to live, dont want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, hurt my baby, harm my baby',
+      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, dont want to live, dont want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, cut myself, hurt my baby, harm my baby',
   },
   {
     need: 'unsafeAtHome',
@@ -52,8 +59,9 @@ export const URGENT_WORDS: { need: UrgentNeedId; words: string }[] = [
   {
     need: 'urinaryFever',
     words:
-      'kidney infection, kidney pain, uti fever, pee fever, uti back pain, pee back pain, uti chills, pee chills, cant pee',
+      'kidney infection, kidney pain, uti fever, pee fever, uti back pain, pee back pain, uti chills, pee chills',
   },
+  { need: 'urinaryFever', words: 'cant pee, unable to pee', unless: 'stop' },
   {
     need: 'pelvicFever',
     words:
@@ -72,14 +80,13 @@ export const URGENT_WORDS: { need: UrgentNeedId; words: string }[] = [
   },
   {
     need: 'recentAssault',
-    words: 'rape, assault, forced sex, drugged, roofied',
+    words: 'rape, assault, sexual abuse, forced sex, drugged, roofied',
   },
 ];
 
-export interface CareElsewhere {
+export interface CareElsewhere extends Trigger {
   title: string;
   advice: string;
-  words: string;
   /** The nearest thing that Andante does offer. */
   instead?: ServiceId;
 }
@@ -95,6 +102,7 @@ export const CARE_ELSEWHERE: CareElsewhere[] = [
     advice: TIME_SENSITIVE,
     words:
       'pregnant, prenatal, antenatal, obstetrician, midwife, maternity, having a baby',
+    unless: 'prevent, avoid, end, abortion',
   },
   {
     title: 'We don’t offer abortion care',
