@@ -36,7 +36,9 @@ module.exports = {
     {
       ...onNode,
       displayName: 'server',
-      testMatch: ['<rootDir>/{contract,server,test/api}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{contract,server,test/api,test/release}/**/*.test.ts',
+      ],
     },
     {
       displayName: 'app',

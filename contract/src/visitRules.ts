@@ -1,3 +1,4 @@
+import type { Role } from './account';
 import { addHours, addMinutes } from './time';
 import type { Visit, VisitStatus } from './visits';
 
@@ -55,6 +56,15 @@ export const canChangeForFree = (visit: ChangeTerms, now: Date): boolean => {
 
   return (isWaiting(visit) && inTime) || isProviderLate(visit, now);
 };
+
+/** Staff also change a visit for free when its provider isn't licensed where the member will be. */
+export const isFreeChangeFor = (
+  person: { role: Role },
+  visit: Visit,
+  now: Date,
+): boolean =>
+  canChangeForFree(visit, now) ||
+  (person.role !== 'member' && visit.licenceMismatch);
 
 /** In-person times are the location's; virtual times are the phone's. */
 export const zoneOfVisit = (

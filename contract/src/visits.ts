@@ -32,6 +32,7 @@ export const visitSchema = z.object({
     id: z.string(),
     name: z.string(),
     pronouns: z.string().nullable(),
+    state: z.string().nullable(),
   }),
   mode,
   location: locationSchema.nullable(),

@@ -40,6 +40,7 @@ create unique index provider_start on appointments (provider_id, starts_at)
   where status not in ('cancelled', 'released');
 create index on appointments (member_id, starts_at, id);
 create index on appointments (provider_id, member_id);
+create index cancelled_visits on appointments (provider_id, starts_at) where status = 'cancelled';
 create index live_holds on appointments (provider_id, hold_expires_at) where status = 'held';
 create index live_holds_by_member on appointments (member_id) where status = 'held';
 create index unseen_changes on appointments (change_unseen_since) where change_unseen_since is not null;

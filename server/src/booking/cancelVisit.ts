@@ -1,5 +1,5 @@
 import type { CancelInput } from '@andante/contract/booking';
-import { canChangeForFree, isWaiting } from '@andante/contract/visitRules';
+import { isFreeChangeFor, isWaiting } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { lookForOpenings } from '../alerts/matchAlerts';
 import type { Caller, Context } from '../context';
@@ -11,15 +11,6 @@ import { lockVisit } from '../visits/lockVisit';
 import { findVisit } from '../visits/readVisits';
 import { recordChange } from './recordChange';
 import { recordWaiver } from './waiveFee';
-
-/** Staff also change a visit for free when its provider isn't licensed where the member will be. */
-export const isFreeChangeFor = (
-  caller: Caller,
-  visit: Visit,
-  now: Date,
-): boolean =>
-  canChangeForFree(visit, now) ||
-  (caller.role !== 'member' && visit.licenceMismatch);
 
 /** Cancels a visit from `lockVisit`. After commit, `sendRefunds` or the next sweep sends any refund. */
 export const cancelLockedVisit = async (

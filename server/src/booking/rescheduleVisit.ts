@@ -1,6 +1,6 @@
 import type { RescheduleInput } from '@andante/contract/booking';
 import { minutesBetween } from '@andante/contract/time';
-import { isWaiting } from '@andante/contract/visitRules';
+import { isFreeChangeFor, isWaiting } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { lookForOpenings } from '../alerts/matchAlerts';
 import { findService } from '../catalog/findService';
@@ -10,7 +10,6 @@ import { conflict } from '../errors';
 import { scheduleReminders } from '../notices/reminders';
 import { announceVisit } from '../visits/announceVisit';
 import { lockVisit } from '../visits/lockVisit';
-import { isFreeChangeFor } from './cancelVisit';
 import { claimTime } from './claimTime';
 import { findLiveHold, stillConfirming } from './liveHold';
 import { recordChange } from './recordChange';

@@ -1,6 +1,7 @@
 import type {
   Catalog,
   Clinic,
+  Location,
   Provider,
   Service,
 } from '@andante/contract/catalog';
@@ -53,6 +54,14 @@ const listProviders = (db: Db): Promise<Provider[]> =>
     .orderBy('preferredName')
     .execute();
 
+export const listLocations = (db: Db): Promise<Location[]> =>
+  db
+    .selectFrom('locations')
+    .select(['id', 'name', 'addressText', 'timezone'])
+    .where('closedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+
 export const readCatalog = async ({
   db,
   gateway,
@@ -61,12 +70,7 @@ export const readCatalog = async ({
     readClinic(db),
     listServices(db),
     listProviders(db),
-    db
-      .selectFrom('locations')
-      .select(['id', 'name', 'addressText', 'timezone'])
-      .where('closedAt', 'is', null)
-      .orderBy('name')
-      .execute(),
+    listLocations(db),
   ]);
 
   return { clinic, billing: gateway.billing, services, providers, locations };

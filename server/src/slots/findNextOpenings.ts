@@ -1,6 +1,7 @@
 import { BOOK_AHEAD_DAYS, type NextOpenings } from '@andante/contract/booking';
+import { nearbyLocations } from '@andante/contract/nearbyLocations';
 import { memberActedFor } from '../access';
-import { listServices } from '../catalog/readCatalog';
+import { listLocations, listServices } from '../catalog/readCatalog';
 import type { Caller, Context } from '../context';
 import { firstOpening } from './findSlots';
 import { loadCalendars } from './loadCalendars';
@@ -23,7 +24,20 @@ export const findNextOpenings = async (
   const now = clock.now();
   const memberId = await memberActedFor(db, caller, query.memberId);
   const [earliest] = bookablePeriod(now);
-  const services = await listServices(db);
+  const [services, locations, member] = await Promise.all([
+    listServices(db),
+    listLocations(db),
+    db
+      .selectFrom('users')
+      .select('timezone')
+      .where('id', '=', memberId)
+      .executeTakeFirstOrThrow(),
+  ]);
+  const nearby = nearbyLocations(locations, {
+    state: query.state,
+    zone: member.timezone,
+  }).map(location => location.id);
+
   const sought = new Set(
     services.flatMap(service => service.modes.map(mode => ({ service, mode }))),
   );
@@ -55,7 +69,8 @@ export const findNextOpenings = async (
       };
       const schedules = calendars
         .filter(calendar => calendar.serviceIds.includes(service.id))
-        .flatMap(calendar => schedulesOf(calendar, wish, now));
+        .flatMap(calendar => schedulesOf(calendar, wish, now))
+        .filter(({ locationId }) => !locationId || nearby.includes(locationId));
 
       const opening = firstOpening(schedules, mode);
       if (opening) {

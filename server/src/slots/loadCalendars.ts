@@ -40,7 +40,7 @@ const SPAN = sql`array[(date_part('epoch', starts_at) / 60)::int, (date_part('ep
 const PLACE = sql`'locationId', location_id, 'zone', coalesce(locations.timezone, providers.timezone)`;
 const AT_OWN_PLACE = sql`(location_id is null or location_id = any(providers.location_ids))`;
 
-export const calendarQuery = ({
+const calendarQuery = ({
   memberId,
   serviceIds,
   providerId,

@@ -30,7 +30,12 @@ export const selectVisits = (db: Db) =>
       jsonObjectFrom(
         eb
           .selectFrom('users')
-          .select(['users.id', 'users.preferredName as name', 'users.pronouns'])
+          .select([
+            'users.id',
+            'users.preferredName as name',
+            'users.pronouns',
+            'users.state',
+          ])
           .whereRef('users.id', '=', 'appointments.memberId'),
       )
         .$notNull()

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo } from 'react';
 import { Dropdown } from 'react-native-element-dropdown';
 import { fonts } from '../../styles/fonts';
-import { CONTROL_HEIGHT, radii } from '../../styles/spacing';
+import { radii } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
 import { Icon } from '../Icon';
 import type { Option } from '../Tabs';
@@ -60,8 +60,8 @@ export const SelectField = ({
           field.error ? fieldStyles.invalid : null,
         ]}
         containerStyle={styles.list}
-        placeholderStyle={styles.placeholder}
-        selectedTextStyle={styles.text}
+        placeholderStyle={[styles.value, styles.placeholder]}
+        selectedTextStyle={[styles.value, styles.text]}
         itemTextStyle={styles.text}
         inputSearchStyle={styles.search}
       />
@@ -71,7 +71,6 @@ export const SelectField = ({
 
 const useStyles = themedStyles(({ colors }) => ({
   box: {
-    height: CONTROL_HEIGHT,
     flexDirection: 'column',
     alignItems: 'stretch',
     gap: 0,
@@ -83,6 +82,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Only the text takes taps, so it fills the box.
+  value: { paddingVertical: 14 },
   placeholder: { color: colors.muted },
   text: { color: colors.ink },
   search: { color: colors.ink, borderRadius: 8, borderColor: colors.outline },

@@ -167,6 +167,21 @@ test('a service’s next opening is found weeks ahead', async () => {
   );
 });
 
+test('a service’s next opening is not across the country', async () => {
+  await clinic.provider({
+    serviceIds: ['sleep'],
+    hours: { locationId: MILLPOND },
+  });
+  await clinic.provider({
+    serviceIds: ['sleep'],
+    hours: { weekdays: [3], locationId: ALDER_HOUSE },
+  });
+
+  expect((await member.get('/slots/next', { state: 'NY' })).body).toMatchObject(
+    [{ locationId: ALDER_HOUSE }],
+  );
+});
+
 test('a search of more than 31 days is refused', async () => {
   expect(
     (await member.get('/slots', { ...SEARCH, to: '2027-02-08' })).body.message,
