@@ -1,8 +1,10 @@
+import type { CancelInput, RescheduleInput } from '@andante/contract/booking';
 import type { Page } from '@andante/contract/paging';
 import type { Visit, VisitListQuery } from '@andante/contract/visits';
 import {
   type InfiniteData,
   useInfiniteQuery,
+  useMutation,
   useQuery,
 } from '@tanstack/react-query';
 import { useClient, useHttp } from './client';
@@ -41,5 +43,57 @@ export const useVisit = (visitId: string) => {
         })
         .flatMap(([, pages]) => itemsOf(pages))
         .find(visit => visit.id === visitId),
+  });
+};
+
+/** Shows a changed booking at once, and refreshes the lists, open times, alerts and bill that follow from it. */
+export const useVisitChanged = () => {
+  const { queryClient } = useClient();
+
+  return (visit: Visit) => {
+    queryClient.setQueryData(['visits', 'one', visit.id], visit);
+    for (const subject of ['visits', 'slots', 'alerts']) {
+      queryClient.invalidateQueries({ queryKey: [subject] });
+    }
+  };
+};
+
+export const useCancelVisit = (visitId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (input: Partial<CancelInput>) =>
+      http.post<Visit>(`/appointments/${visitId}/cancel`, input),
+    onSuccess: useVisitChanged(),
+  });
+};
+
+export const useMoveVisit = (visitId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (input: RescheduleInput) =>
+      http.post<Visit>(`/appointments/${visitId}/reschedule`, input),
+    onSuccess: useVisitChanged(),
+  });
+};
+
+export const useWaiveFee = (visitId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (input: { reason: string }) =>
+      http.post<Visit>(`/appointments/${visitId}/waive-fee`, input),
+    onSuccess: useVisitChanged(),
+  });
+};
+
+export const useMarkChangeSeen = () => {
+  const { http, queryClient } = useClient();
+
+  return useMutation({
+    mutationFn: (visitId: string) =>
+      http.post(`/appointments/${visitId}/change-seen`),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
   });
 };

@@ -8,7 +8,7 @@ export interface BookingFor {
   state: string;
 }
 
-interface BookingParams {
+type BookingParams = {
   serviceId: ServiceId;
   /** Where the member will be. Their profile's state by default. */
   state?: string;
@@ -17,18 +17,20 @@ interface BookingParams {
   movingVisitId?: string;
   /** The completed visit whose unanswered topics carry over. */
   followUpOf?: string;
-}
-
-export interface SlotsParams extends BookingParams {
-  mode?: Mode;
   /** The member's answers ruled out video, so the mode can't be changed. */
   inPersonOnly?: boolean;
+};
+
+export type SlotsParams = BookingParams & {
+  mode?: Mode;
   providerId?: string;
   locationId?: string;
   /** The first day shown. */
   from?: string;
-}
+  /** Starts with the first time shown already chosen. */
+  choosesSoonest?: boolean;
+};
 
-export interface ConfirmParams extends BookingParams {
+export type ConfirmParams = BookingParams & {
   opening: Opening;
-}
+};

@@ -1,4 +1,68 @@
-import { HillHeader } from '../../components/Header';
+import { useNavigation } from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { Card, ListCard } from '../../components/Card';
+import { IconTile } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { useFeed } from '../../network/community';
+import { BookVisitButton } from '../common/BookVisitButton';
+import { LatestReads } from '../common/LatestReads';
+import { UnreadNotices } from '../common/UnreadNotices';
+import { useMyVisits } from '../common/useMyVisits';
+import { BookAgain } from './BookAgain';
+import { ChangedVisitCard } from './ChangedVisitCard';
+import { HomeHero } from './HomeHero';
+import { HomeTiles } from './HomeTiles';
+import { NextVisit } from './NextVisit';
+import { NothingBooked } from './NothingBooked';
 
-export const HomeScreen = () => <Screen hero={<HillHeader title="Home" />} />;
+export const HomeScreen = () => {
+  const navigation = useNavigation();
+  const feed = useFeed();
+  const { upcoming, past } = useMyVisits();
+  const next = upcoming.visits.at(0);
+  const changed = [...upcoming.visits, ...past.visits].filter(
+    visit => visit.hasUnseenChange,
+  );
+  const isNewMember = past.query.data !== undefined && past.visits.length === 0;
+
+  return (
+    <Screen
+      queries={[upcoming.query, past.query, feed]}
+      hero={
+        <HomeHero>
+          <Card>
+            <QueryState query={upcoming.query} compact>
+              {() =>
+                next ? (
+                  <NextVisit visit={next} />
+                ) : (
+                  <NothingBooked isNewMember={isNewMember} />
+                )
+              }
+            </QueryState>
+          </Card>
+        </HomeHero>
+      }
+    >
+      {changed.map(visit => (
+        <ChangedVisitCard key={visit.id} visit={visit} />
+      ))}
+      <UnreadNotices />
+      <BookVisitButton />
+      <HomeTiles />
+      <LatestReads />
+      <BookAgain pastVisits={past.visits} />
+      <ListCard>
+        <ListRow
+          title="Get help now"
+          subtitle="Emergency and crisis lines"
+          label="Get help now"
+          leading={<IconTile icon={LifeBuoy} tint="danger" />}
+          onPress={() => navigation.navigate('HelpNow')}
+        />
+      </ListCard>
+    </Screen>
+  );
+};

@@ -1,0 +1,68 @@
+import type { Bill, PaymentMethod } from '@andante/contract/payments';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type {
+  CardDetails,
+  CardsService,
+} from '../shared/services/cards.service';
+import { ApiError } from '../utils/apiError';
+import { useClient, useHttp } from './client';
+
+const cardsKey = (memberId = 'mine') => ['paymentMethods', memberId];
+
+/** The signed-in member's saved cards, or those of the member that a coordinator names. */
+export const useCards = (memberId?: string) => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: cardsKey(memberId),
+    queryFn: () => http.get<PaymentMethod[]>('/payment-methods', { memberId }),
+  });
+};
+
+/** Every change answers with the whole list. */
+const useCardChange = <Input>(
+  change: (input: Input) => Promise<PaymentMethod[]>,
+) => {
+  const { queryClient } = useClient();
+
+  return useMutation({
+    mutationFn: change,
+    onSuccess: cards => queryClient.setQueryData(cardsKey(), cards),
+  });
+};
+
+export const useAddCard = (processor: CardsService) => {
+  const http = useHttp();
+
+  return useCardChange(async (details: CardDetails) => {
+    const card = await processor
+      .tokenize(details)
+      .catch(({ message }: Error) => {
+        throw new ApiError(402, { code: 'card_refused', message });
+      });
+    return http.post('/payment-methods', card);
+  });
+};
+
+export const useChooseDefaultCard = () => {
+  const http = useHttp();
+  return useCardChange((cardId: string) =>
+    http.post(`/payment-methods/${cardId}/default`),
+  );
+};
+
+export const useRemoveCard = () => {
+  const http = useHttp();
+  return useCardChange((cardId: string) =>
+    http.delete(`/payment-methods/${cardId}`),
+  );
+};
+
+export const useBill = () => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['visits', 'bill'],
+    queryFn: () => http.get<Bill>('/bill'),
+  });
+};

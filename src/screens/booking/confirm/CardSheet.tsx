@@ -1,0 +1,61 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { RadioRow } from '../../../components/Choices';
+import { IconTile } from '../../../components/Icon';
+import { Column } from '../../../components/Layout';
+import { Sheet } from '../../../components/Sheet';
+import { useToday } from '../../../shared/hooks/useNow';
+import { cardName } from '../../common/bookingWords';
+import { AddCardForm } from '../payments/AddCardForm';
+import { describeExpiry } from '../payments/cardRules';
+import type { CardChoice } from './useCardChoice';
+
+interface Props {
+  cards: CardChoice;
+  canAdd: boolean;
+  onClose(): void;
+}
+
+export const CardSheet = ({ cards, canAdd, onClose }: Props) => {
+  const today = useToday();
+  const [isAdding, setIsAdding] = useState(canAdd && cards.usable.length === 0);
+
+  /** Null goes back to the default, which a new card becomes. */
+  const choose = (cardId: string | null) => {
+    cards.choose(cardId);
+    onClose();
+  };
+
+  return (
+    <Sheet title={isAdding ? 'Add a card' : 'Pay with'} onClose={onClose}>
+      {isAdding ? (
+        <AddCardForm onAdded={() => choose(null)} />
+      ) : (
+        <>
+          <Column role="radiogroup">
+            {cards.usable.map(card => (
+              <RadioRow
+                key={card.id}
+                title={cardName(card)}
+                subtitle={describeExpiry(card, today)}
+                leading={<IconTile icon={CreditCard} />}
+                checked={card.id === cards.chosen?.id}
+                onChange={() => choose(card.id)}
+              />
+            ))}
+          </Column>
+          {canAdd && (
+            <Button
+              title="Add a card"
+              icon={Plus}
+              variant="soft"
+              onPress={() => setIsAdding(true)}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+};

@@ -1,0 +1,117 @@
+import {
+  MAX_SEARCH_DAYS,
+  type Opening,
+  type SlotQuery,
+} from '@andante/contract/booking';
+import { STATE_NAMES } from '@andante/contract/states';
+import { dayIn } from '@andante/contract/time';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { emptyOpeningsArt } from '../../../assets/art/scenes';
+import { Art } from '../../../components/Art';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { IconTile } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Note } from '../../../components/Note';
+import { Text } from '../../../components/Text';
+import { useCoordinatorName } from '../../../network/chat';
+import { useToday } from '../../../shared/hooks/useNow';
+import { formatMoment } from '../../../utils/dates';
+import { firstNameOf } from '../../../utils/words';
+import { useOpenChat } from '../../common/useOpenTab';
+import { WatchButton } from '../alerts/WatchButton';
+import type { Booking } from '../BookingGate';
+import { whoAndWhere } from '../whoAndWhere';
+import { type DayRange, providersFor, rangeFrom, WEEK_DAYS } from './filters';
+
+interface Props {
+  booking: Booking;
+  search: SlotQuery;
+  nextOpening: Opening | null;
+  onChangeDates(range: DayRange): void;
+}
+
+const MessageButton = ({ serviceName }: { serviceName: string }) => {
+  const coordinator = useCoordinatorName();
+  const openChat = useOpenChat();
+
+  return (
+    <Button
+      fill
+      title={`Message ${coordinator ? firstNameOf(coordinator) : 'us'}`}
+      variant="soft"
+      onPress={() => openChat(`I can’t find a time for ${serviceName}. `)}
+    />
+  );
+};
+
+const NextOpening = ({
+  booking,
+  search,
+  nextOpening,
+  onChangeDates,
+}: Props) => {
+  const today = useToday();
+  if (!nextOpening) {
+    return null;
+  }
+
+  const { location } = whoAndWhere(booking.catalog, nextOpening);
+  const zone = location?.timezone ?? search.zone;
+  return (
+    <ListCard>
+      <ListRow
+        title={location ? `Next at ${location.name}` : 'Next opening'}
+        subtitle={formatMoment(nextOpening.start, zone)}
+        leading={<IconTile icon={CalendarClock} tint="accent" />}
+        onPress={() =>
+          onChangeDates(
+            rangeFrom(dayIn(nextOpening.start, zone), WEEK_DAYS, today),
+          )
+        }
+      />
+    </ListCard>
+  );
+};
+
+export const NoOpenings = (props: Props) => {
+  const { booking, search, onChangeDates } = props;
+  const widest = rangeFrom(search.from, MAX_SEARCH_DAYS, useToday());
+  const isMember = search.memberId === undefined;
+  const isUnlicensed =
+    search.mode === 'virtual' && providersFor(booking, search).length === 0;
+
+  return (
+    <>
+      <Column gap={8} align="center">
+        <Art art={emptyOpeningsArt} width={250} height={179} />
+        <Text variant="heading" role="heading" centered>
+          No openings match — widen dates or message your coordinator.
+        </Text>
+      </Column>
+      {isUnlicensed && (
+        <Note icon={MapPin} tint="accent">
+          Nobody who offers this visit is licensed in{' '}
+          {STATE_NAMES[search.state]} yet, so it can’t be joined from there.
+        </Note>
+      )}
+      <NextOpening {...props} />
+      <Column gap={8}>
+        {isMember && <WatchButton search={search} />}
+        <Row align="stretch">
+          {widest.to > search.to && (
+            <Button
+              fill
+              title="Widen dates"
+              variant="soft"
+              onPress={() => onChangeDates(widest)}
+            />
+          )}
+          {isMember && <MessageButton serviceName={booking.service.name} />}
+        </Row>
+      </Column>
+    </>
+  );
+};

@@ -1,0 +1,22 @@
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { formatMoney } from '../../utils/words';
+
+interface Props {
+  title: string;
+  cents: number;
+  isTotal?: boolean;
+}
+
+export const AmountLine = ({ title, cents, isTotal }: Props) => (
+  <Row accessible>
+    <Text
+      variant={isTotal ? 'label' : 'body'}
+      color={isTotal ? 'ink' : 'muted'}
+      fill
+    >
+      {title}
+    </Text>
+    <Text variant={isTotal ? 'heading' : 'body'}>{formatMoney(cents)}</Text>
+  </Row>
+);

@@ -1,0 +1,58 @@
+import { minutesBetween } from '@andante/contract/time';
+import { canJoin, zoneOfVisit } from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
+import { useNavigation } from '@react-navigation/native';
+import Video from 'lucide-react-native/icons/video';
+import { CategoryArch } from '../../components/Arches';
+import { Column, Row } from '../../components/Layout';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { VisitStatusTag } from '../../components/VisitStatusTag';
+import { useDeviceZone } from '../../shared/hooks/useDevice';
+import { useNow } from '../../shared/hooks/useNow';
+import { formatNearMoment, zoneAbbreviation } from '../../utils/dates';
+import { VisitDayActions } from '../common/VisitDayActions';
+
+export const NextVisit = ({ visit }: { visit: Visit }) => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const zone = zoneOfVisit(visit, useDeviceZone());
+  const { start, end, service, location } = visit;
+
+  return (
+    <>
+      <Row>
+        <Text color="muted" fill>
+          Your next visit
+        </Text>
+        {canJoin(visit, now) ? (
+          <Tag title="Ready to join" tint="accent" icon={Video} />
+        ) : (
+          <VisitStatusTag status={visit.status} />
+        )}
+      </Row>
+      <Touchable
+        onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
+      >
+        <Row gap={14}>
+          <CategoryArch category={service.category} size={56} />
+          <Column fill>
+            <Text variant="heading">
+              {formatNearMoment(start, zone, now)}{' '}
+              <Text variant="caption" color="muted">
+                {zoneAbbreviation(start, zone)}
+              </Text>
+            </Text>
+            <Text color="muted">
+              {service.name} · {location?.name ?? 'Virtual'} ·{' '}
+              {minutesBetween(start, end)}&nbsp;min
+            </Text>
+            <Text color="muted">{visit.provider.name}</Text>
+          </Column>
+        </Row>
+      </Touchable>
+      <VisitDayActions visit={visit} />
+    </>
+  );
+};

@@ -1,0 +1,82 @@
+import {
+  canChangeForFree,
+  freeChangeDeadline,
+  isUpcoming,
+  isWaiting,
+} from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useEffect } from 'react';
+import { ListCard } from '../../../components/Card';
+import { IconTile } from '../../../components/Icon';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { useReadNotices } from '../../../network/notices';
+import { useMarkChangeSeen } from '../../../network/visits';
+import { useIsAppInFront, useIsOnline } from '../../../shared/hooks/useDevice';
+import { useIsCovered } from '../../../shared/hooks/useIsCovered';
+import { useNow } from '../../../shared/hooks/useNow';
+import { ArrivalButton } from '../../common/ArrivalButton';
+import { DelayNote } from '../../common/DelayNote';
+import { HowToPrepare } from '../../common/HowToPrepare';
+import { JoinButton } from '../../common/JoinButton';
+import { EarlierTimeAlert } from './EarlierTimeAlert';
+
+/** Coordinators phone a member about a change until it is seen, so it counts only while they can be looking. */
+const useSeeChange = ({ id, hasUnseenChange }: Visit) => {
+  const { mutate: markSeen } = useMarkChangeSeen();
+  const isFocused = useIsFocused();
+  const isInFront = useIsAppInFront();
+  const isCovered = useIsCovered();
+  const isOnline = useIsOnline();
+  const isSeen =
+    hasUnseenChange && isFocused && isInFront && !isCovered && isOnline;
+
+  useEffect(() => {
+    if (isSeen) {
+      markSeen(id);
+    }
+  }, [isSeen, id, markSeen]);
+};
+
+export const MemberParts = ({ visit }: { visit: Visit }) => {
+  const navigation = useNavigation();
+  const now = useNow();
+  useSeeChange(visit);
+  useReadNotices(['visit_changed', 'visit_reminder'], visit.id);
+
+  const isAhead = isUpcoming(visit, now);
+  const canMoveEarlier =
+    canChangeForFree(visit, now) && now < freeChangeDeadline(visit.start);
+  return (
+    <>
+      <DelayNote visit={visit} />
+      {visit.mode === 'virtual' && (isAhead || isWaiting(visit)) && (
+        <Row>
+          <JoinButton visit={visit} />
+        </Row>
+      )}
+      <ArrivalButton visit={visit} />
+      {visit.status === 'completed' && (
+        <ListCard>
+          <ListRow
+            title="After-visit summary"
+            subtitle="What you talked about, and next steps"
+            label="After-visit summary"
+            leading={<IconTile icon={FileText} />}
+            onPress={() =>
+              navigation.navigate('Summary', { visitId: visit.id })
+            }
+          />
+        </ListCard>
+      )}
+      {isAhead && (
+        <>
+          <HowToPrepare visit={visit} />
+        </>
+      )}
+      {canMoveEarlier && <EarlierTimeAlert visit={visit} />}
+    </>
+  );
+};

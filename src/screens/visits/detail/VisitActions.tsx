@@ -1,0 +1,113 @@
+import { addDays, dayIn } from '@andante/contract/time';
+import {
+  isFreeChangeFor,
+  isProviderLate,
+  isUpcoming,
+  isWaiting,
+  zoneOfVisit,
+} from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { useCoordinatorName } from '../../../network/chat';
+import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
+import { useNow } from '../../../shared/hooks/useNow';
+import { useUser } from '../../../shared/hooks/useUser';
+import { firstNameOf } from '../../../utils/words';
+import { AskToMoveButton } from '../../common/AskToMoveButton';
+import { changeTerms } from '../../common/bookingWords';
+import { useBookAgain } from '../../common/useBookAgain';
+import { useOpenChat } from '../../common/useOpenTab';
+import { sameKindAs } from './sameKindAs';
+
+/** The week of new times that is offered first has the visit in its middle. */
+const DAYS_BEFORE_VISIT = 3;
+
+/** A member who was left waiting keeps their way to a refund after the visit's time has passed. */
+export const canBeChanged = (
+  visit: Visit,
+  now: Date,
+  isMember: boolean,
+): boolean =>
+  isWaiting(visit) &&
+  (!isMember || isUpcoming(visit, now) || isProviderLate(visit, now));
+
+export const hasFeeToWaive = ({ status, payment }: Visit): boolean =>
+  (status === 'cancelled' || status === 'no_show') &&
+  payment?.status === 'succeeded';
+
+export const ChangeActions = ({
+  visit,
+  onCancel,
+}: {
+  visit: Visit;
+  onCancel(): void;
+}) => {
+  const navigation = useNavigation();
+  const user = useUser();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const zone = zoneOfVisit(visit, useDeviceZone());
+  const isMember = user.role === 'member';
+
+  const reschedule = () => {
+    const search = sameKindAs(visit);
+    const { id, name } = visit.member;
+
+    navigation.navigate('Slots', {
+      ...search,
+      from: addDays(dayIn(visit.start, zone), -DAYS_BEFORE_VISIT),
+      forMember: isMember ? undefined : { id, name, state: search.state },
+    });
+  };
+
+  return (
+    <>
+      <Text color="muted" centered>
+        {isOnline ? changeTerms(visit, zone, now) : 'Changes need a connection'}
+      </Text>
+      <Row align="stretch">
+        {isMember && !isFreeChangeFor(user, visit, now) ? (
+          <AskToMoveButton fill variant="outline" visit={visit} />
+        ) : (
+          <Button
+            fill
+            title="Reschedule"
+            variant="outline"
+            disabled={!isOnline}
+            onPress={reschedule}
+          />
+        )}
+        <Button
+          fill
+          title="Cancel visit"
+          variant="danger"
+          disabled={!isOnline}
+          onPress={onCancel}
+        />
+      </Row>
+    </>
+  );
+};
+
+export const AfterVisitActions = ({ visit }: { visit: Visit }) => {
+  const coordinator = useCoordinatorName();
+  const openChat = useOpenChat();
+  const bookAgain = useBookAgain();
+
+  return (
+    <Row align="stretch">
+      <Button
+        fill
+        title={`Ask ${firstNameOf(coordinator ?? 'us')}`}
+        icon={MessageCircle}
+        variant="soft"
+        onPress={openChat}
+      />
+      <Button fill title="Book again" onPress={() => bookAgain(visit)} />
+    </Row>
+  );
+};

@@ -1,0 +1,228 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addMinutes } from '@andante/contract/time';
+import { MILLPOND } from '../../builders/catalog';
+import { createFakePhone } from '../../fakes/phone/phone';
+import { at, hold, openStarts, SEARCH } from '../../support/booking';
+import { openApp, openTab, tap, type } from '../../support/openApp';
+import { setUpClinic } from '../../support/setUpClinic';
+import {
+  continueWith,
+  FRIDAY_MORNINGS,
+  holdTenTomorrow,
+  openTimes,
+  see,
+  TEN_TOMORROW,
+} from './steps';
+
+const clinic = setUpClinic();
+const REASON = 'I keep missing pills.';
+const BOOKED = 'You’re booked, Noa';
+let member;
+let provider;
+
+beforeEach(async () => {
+  clinic.gateway.billing = 'card';
+  member = await clinic.memberWithCard();
+  provider = await clinic.provider({ hours: FRIDAY_MORNINGS });
+});
+
+const bookedReasons = async () => {
+  const visits = await clinic.db
+    .selectFrom('appointments')
+    .select('reason')
+    .where('status', '=', 'booked')
+    .execute();
+  return visits.map(visit => visit.reason);
+};
+
+const searchFromTexas = async () => {
+  await openApp(clinic, { as: member });
+  await openTimes();
+  await tap('Joining from: New York');
+  await tap('Texas', 'radio');
+};
+
+describe('choosing a time', () => {
+  test('"More times" shows the rest of a full day', async () => {
+    await openApp(clinic, { as: member });
+    await openTimes();
+
+    await tap(/^More times: Tomorrow/);
+
+    expect(await screen.findAllByLabelText(/^Tomorrow at /)).toHaveLength(11);
+  });
+
+  test('times at a location in another zone are that location’s', async () => {
+    await clinic.provider({
+      shortName: 'Dr. Tran',
+      hours: { ...FRIDAY_MORNINGS, locationId: MILLPOND },
+    });
+    await openApp(clinic, { as: member });
+    await openTimes();
+
+    await tap('Visit type: Virtual');
+    await tap(/^In person/, 'radio');
+    await tap('Location: Alder House');
+    await tap(/^Millpond/, 'radio');
+
+    expect(
+      await see('Pacific Time (PST), local to Millpond'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Tomorrow at 9:00 AM with Dr. Tran'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a state where nobody is licensed has no openings', async () => {
+    await searchFromTexas();
+
+    expect(
+      await see('No openings match — widen dates or message your coordinator.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('"Tell me when one opens" watches the empty search', async () => {
+    await searchFromTexas();
+
+    await tap('Tell me when one opens');
+    await see('We’re keeping watch');
+
+    expect((await member.get('/alerts')).body).toMatchObject([
+      { serviceId: 'birth-control', from: '2027-01-07', to: '2027-01-13' },
+    ]);
+  });
+
+  test('offline, Continue is off and says why', async () => {
+    const app = await openApp(clinic, { as: member });
+    await openTimes();
+    await tap(TEN_TOMORROW, 'radio');
+
+    await app.goOffline();
+
+    expect(await see('Booking needs a connection')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Continue')).toBeDisabled();
+  });
+});
+
+describe('the hold', () => {
+  test('going back releases it', async () => {
+    const other = await clinic.member();
+    await holdTenTomorrow(clinic, member);
+
+    await tap('Back');
+
+    await waitFor(async () =>
+      expect(await openStarts(other)).toContain(at('10:00')),
+    );
+  });
+
+  test('counts down truly on a phone whose clock is 20 minutes fast', async () => {
+    const clock = { now: () => addMinutes(clinic.clock.now(), 20) };
+    const app = await holdTenTomorrow(
+      clinic,
+      member,
+      createFakePhone({ url: clinic.url, clock }),
+    );
+
+    clinic.clock.advance({ seconds: 48 });
+    await app.bringBack();
+
+    expect(await see('9:12 left')).toBeOnTheScreen();
+  });
+
+  test('a time that was just taken leads back to a list without it', async () => {
+    await openApp(clinic, { as: member });
+    await openTimes();
+    await screen.findByLabelText(TEN_TOMORROW);
+    await hold(await clinic.member(), provider, at('10:00'));
+
+    await continueWith(TEN_TOMORROW);
+    await see('This time was just taken.');
+    await tap('Choose another time');
+
+    await see('Choose a time');
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText(TEN_TOMORROW).length).toBe(0),
+    );
+  });
+
+  test('holding again after it expired keeps the reason', async () => {
+    await holdTenTomorrow(clinic, member);
+    await type('Reason for your visit', REASON);
+    clinic.clock.advance({ minutes: 11 });
+    await tap('Confirm and pay $90');
+
+    await tap('Hold this time again');
+    await see('10:00 left');
+    await tap('Confirm and pay $90');
+
+    await see(BOOKED);
+    expect(await bookedReasons()).toEqual([REASON]);
+  });
+});
+
+describe('paying', () => {
+  test('after a decline, a new card books the visit with the reason kept', async () => {
+    await holdTenTomorrow(clinic, member);
+    await type('Reason for your visit', REASON);
+    clinic.gateway.behaviour = 'declines';
+    await tap('Confirm and pay $90');
+
+    await tap('Use another card');
+    clinic.gateway.behaviour = 'works';
+    await tap('Add a card');
+    await type('Card number', '5555555555554444');
+    await type('Expiry', '0829');
+    await type('Security code', '123');
+    await tap('Save card');
+    await see('Mastercard ending 4444');
+    await tap('Confirm and pay $90');
+
+    expect(await see(/^Paid with Mastercard ending 4444/)).toBeOnTheScreen();
+    expect(await bookedReasons()).toEqual([REASON]);
+  });
+
+  test('a payment with no answer is confirmed by itself, with one charge', async () => {
+    await holdTenTomorrow(clinic, member);
+    clinic.gateway.behaviour = 'loses_reply';
+    await tap('Confirm and pay $90');
+    await see('We’re still confirming this booking');
+
+    clinic.gateway.behaviour = 'works';
+
+    await see(BOOKED);
+    expect(clinic.gateway.ledger).toMatchObject([
+      { kind: 'charge', amountCents: 9000 },
+    ]);
+  });
+
+  test('a reason of 501 characters is refused beside its field', async () => {
+    await holdTenTomorrow(clinic, member);
+
+    await type('Reason for your visit', 'a'.repeat(501));
+
+    expect(await see('Use 500 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Confirm and pay $90')).toBeDisabled();
+  });
+
+  test('a visit on the clinic’s bill is never called paid', async () => {
+    clinic.gateway.billing = 'clinic';
+    await holdTenTomorrow(clinic, await clinic.member());
+
+    await tap('Confirm and book for $90');
+
+    expect(await see('Billed by the clinic · $90')).toBeOnTheScreen();
+    expect(screen.queryByText(/paid/i)).toBeNull();
+  });
+});
+
+test('an alert can be stopped from Visits', async () => {
+  await member.post('/alerts', { ...SEARCH, state: 'TX' });
+  await openApp(clinic, { as: member });
+  await openTab('Visits');
+  await tap('Watching for 1 opening');
+
+  await tap('Stop watching Birth control');
+
+  expect(await see('No alerts')).toBeOnTheScreen();
+});

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, openTab, tap } from '../../support/openApp';
+
+export const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
+export const FRIDAY_MORNINGS = { weekdays: [5], from: 9, to: 12 };
+
+export const see = text => screen.findByText(text);
+
+/** From Home to the open times for Birth control. */
+export const openTimes = async () => {
+  await tap('Book a visit');
+  await tap(/^Birth control/);
+  await tap('See times');
+};
+
+export const continueWith = async time => {
+  await tap(time, 'radio');
+  await tap('Continue');
+};
+
+/** Opens the app and stops on Confirm, with 10:00 tomorrow held. */
+export const holdTenTomorrow = async (clinic, member, phone) => {
+  const app = await openApp(clinic, { as: member, phone });
+  await openTimes();
+  await continueWith(TEN_TOMORROW);
+  await see('We’re holding this time');
+  return app;
+};
+
+/** Opens the app on the member's upcoming Birth control visit. */
+export const openVisit = async (clinic, member) => {
+  const app = await openApp(clinic, { as: member });
+  await openTab('Visits');
+  await tap(/^Birth control, /);
+  return app;
+};
+
+export const savedVisit = async (person, visit) =>
+  (await person.get(`/appointments/${visit.id}`)).body;

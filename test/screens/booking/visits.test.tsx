@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { at, book, cancel } from '../../support/booking';
+import { openApp, openTab, tap } from '../../support/openApp';
+import { setUpClinic } from '../../support/setUpClinic';
+import { continueWith, openVisit, savedVisit, see } from './steps';
+
+const clinic = setUpClinic();
+
+describe('a virtual visit from 2:00 to 2:30 PM', () => {
+  const TODAY = '2027-01-07';
+
+  const openAppAt = async time => {
+    clinic.clock.set(at(time, TODAY));
+    const { member } = await clinic.bookedVisit({
+      startsAt: new Date(at('14:00', TODAY)),
+    });
+    return openApp(clinic, { as: member });
+  };
+
+  test.each(['14:01', '14:44'])(
+    'can be joined from Home and Upcoming at %s',
+    async time => {
+      await openAppAt(time);
+      expect(await screen.findByLabelText('Join')).toBeEnabled();
+
+      await openTab('Visits');
+
+      await see('Time set aside for you');
+      expect(await screen.findByLabelText('Join')).toBeEnabled();
+    },
+  );
+
+  test('is in Past with Join off at 14:46, even with no connection', async () => {
+    const app = await openAppAt('14:44');
+    await screen.findByLabelText('Join');
+    await app.goOffline();
+
+    clinic.clock.advance({ minutes: 2 });
+    await openTab('Visits');
+    await openTab('Past');
+    await tap(/^Birth control, /);
+
+    expect(await screen.findByLabelText('Closed at 2:45 PM')).toBeDisabled();
+  });
+});
+
+test('a visit that is moved and then cancelled has one charge and one refund', async () => {
+  const member = await clinic.memberWithCard();
+  await book(
+    member,
+    await clinic.provider({ hours: { weekdays: [1] } }),
+    at('10:00', '2027-01-11'),
+  );
+  await openVisit(clinic, member);
+
+  await tap('Reschedule');
+  await continueWith('Mon, Jan 11 at 4:30 PM with Dr. Okafor');
+  await tap('Move to this time');
+  await tap('Go to my visits');
+  await tap(/^Birth control, Mon, Jan 11 at 4:30 PM/);
+  await tap('Cancel visit');
+  await tap('Cancel with a full refund');
+
+  await see('Refunded to Visa ending 4242');
+  expect(clinic.gateway.ledger).toMatchObject([
+    { kind: 'charge', amountCents: 9000 },
+    { kind: 'refund', amountCents: 9000 },
+  ]);
+});
+
+test('a deadline that passes while the cancel sheet is open warns instead of cancelling', async () => {
+  const { member, visit } = await clinic.bookedVisit({ startsInHours: 24 });
+  await openVisit(clinic, member);
+  await tap('Cancel visit');
+  await see('You will get a full refund.');
+
+  clinic.clock.advance({ minutes: 1 });
+  await tap('Cancel with a full refund');
+
+  expect(await see('You won’t get a refund.')).toBeOnTheScreen();
+  expect(await savedVisit(member, visit)).toMatchObject({ status: 'booked' });
+});
+
+test('a member can ask to hear of an earlier time', async () => {
+  const { member, visit } = await clinic.bookedVisit();
+  await openVisit(clinic, member);
+
+  await tap(/^Tell me if an earlier time opens/, 'switch');
+
+  await waitFor(async () =>
+    expect((await member.get('/alerts')).body).toMatchObject([
+      { movingVisitId: visit.id },
+    ]),
+  );
+});
+
+describe('a visit that the provider cancelled', () => {
+  const openAppAfterCancellation = async () => {
+    const provider = await clinic.provider({ hours: { weekdays: [1] } });
+    const { member, visit } = await clinic.bookedVisit({ provider });
+    await cancel(provider, visit, { reason: 'I’m unwell.' });
+    await openApp(clinic, { as: member });
+    return { member, visit };
+  };
+
+  test('counts as seen once the member has read why', async () => {
+    const { member, visit } = await openAppAfterCancellation();
+
+    await tap('See details');
+
+    await see('I’m unwell.');
+    await waitFor(async () =>
+      expect(await savedVisit(member, visit)).toMatchObject({
+        hasUnseenChange: false,
+      }),
+    );
+  });
+
+  test('is rebooked from Home', async () => {
+    await openAppAfterCancellation();
+
+    await tap('Rebook');
+    await tap('Continue');
+    await tap('Confirm and pay $90');
+
+    expect(await see('You’re booked, Noa')).toBeOnTheScreen();
+  });
+});
