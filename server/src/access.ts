@@ -63,11 +63,18 @@ export const canCoordinate = (caller: Caller, memberColumn: string) => {
   return caller.role === 'coordinator' ? isCurrentMember(memberColumn) : NOBODY;
 };
 
+const isPartyTo = (caller: Caller, table: 'appointments' | 'refillRequests') =>
+  caller.role === 'provider'
+    ? sql<SqlBool>`(${isCaller(caller, `${table}.providerId`)} and ${isCurrentMember(`${table}.memberId`)})`
+    : canCoordinate(caller, `${table}.memberId`);
+
 /** A booking, in a query on `appointments`: its member, its provider and every coordinator. */
 export const canSeeBooking = (caller: Caller) =>
-  caller.role === 'provider'
-    ? sql<SqlBool>`(${isCaller(caller, 'appointments.providerId')} and ${isCurrentMember('appointments.memberId')})`
-    : canCoordinate(caller, 'appointments.memberId');
+  isPartyTo(caller, 'appointments');
+
+/** A refill, in a query on `refillRequests`: its member, the provider it was sent to and every coordinator. */
+export const canSeeRefill = (caller: Caller) =>
+  isPartyTo(caller, 'refillRequests');
 
 const selectMember = (db: Db, memberId: string) =>
   db
