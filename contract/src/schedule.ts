@@ -12,7 +12,7 @@ export const PLAN_AHEAD_DAYS = 365;
 export const dayQuery = z.object({ day, zone });
 export type DayQuery = z.output<typeof dayQuery>;
 
-/** `topics` is empty for a visit whose content the provider may not read. */
+/** `topics` is empty once a visit is over. */
 export const dayVisitSchema = visitSchema.extend({
   topics: z.array(z.string()),
 });

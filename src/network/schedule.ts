@@ -1,9 +1,36 @@
+import type {
+  DayQuery,
+  DayVisit,
+  HoursInput,
+  HoursOutcome,
+  TimeOffInput,
+  Week,
+} from '@andante/contract/schedule';
 import type { MarkedStatus } from '@andante/contract/visitStatus';
-import { useMutation } from '@tanstack/react-query';
-import { useClient } from './client';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useClient, useHttp } from './client';
 import type { Http } from './http';
 
-/** The schedule's keys start with 'visits', so a booking made elsewhere refreshes it too. */
+// These keys start with 'visits', so that a booking made anywhere refreshes them.
+
+export const useDay = ({ day, zone }: DayQuery) => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['visits', 'day', day, zone],
+    queryFn: () => http.get<DayVisit[]>('/schedule/day', { day, zone }),
+  });
+};
+
+export const useWeek = (from: string) => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['visits', 'week', from],
+    queryFn: () => http.get<Week>('/schedule/week', { from }),
+  });
+};
+
 const useScheduleChange = <Input, Result>(
   send: (http: Http, input: Input) => Promise<Result>,
 ) => {
@@ -24,3 +51,34 @@ export const useCancelAsProvider = (visitId: string) =>
   useScheduleChange((http, reason: string) =>
     http.post(`/appointments/${visitId}/cancel`, { reason }),
   );
+
+export const useCancelDay = (day: DayQuery) =>
+  useScheduleChange((http, reason: string) =>
+    http.post('/schedule/day/cancel', { ...day, reason }),
+  );
+
+/** Adds hours, or with an id replaces them. */
+export const useSaveHours = (hoursId?: string) =>
+  useScheduleChange((http, hours: HoursInput) =>
+    hoursId
+      ? http.put<HoursOutcome>(`/schedule/hours/${hoursId}`, hours)
+      : http.post<HoursOutcome>('/schedule/hours', hours),
+  );
+
+export const useRemoveHours = (hoursId: string) =>
+  useScheduleChange((http, keepsVisits: boolean) =>
+    http.delete<HoursOutcome>(`/schedule/hours/${hoursId}`, { keepsVisits }),
+  );
+
+export const useAddTimeOff = () =>
+  useScheduleChange((http, timeOff: TimeOffInput) =>
+    http.post<HoursOutcome>('/schedule/time-off', timeOff),
+  );
+
+export const useRemoveTimeOff = () =>
+  useScheduleChange((http, timeOffId: string) =>
+    http.delete(`/schedule/time-off/${timeOffId}`),
+  );
+
+export const useSetRest = () =>
+  useScheduleChange((http, minutes: number) => http.put('/schedule/rest', { minutes }));

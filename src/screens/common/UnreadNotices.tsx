@@ -15,10 +15,9 @@ import { formatMoment } from '../../utils/dates';
 import { NOTICE_KINDS } from './noticeKinds';
 import { openSubject } from './openSubject';
 
-/** Home already shows the next visit, unread messages and open action items. */
+/** Home has its own place for visits, unread messages and open action items. */
 const HEADLINES: Partial<Record<NoticeSubject['kind'], string>> = {
   opening: 'A time has opened',
-  visit_changed: 'A visit was updated',
   summary_ready: 'Your visit summary is ready',
   refill_update: 'Your refill has an update',
 };

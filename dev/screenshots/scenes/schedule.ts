@@ -1,0 +1,99 @@
+import type { Page } from 'playwright-core';
+import { choose, pickDate, see, tap, type } from '../../browser/openPhone';
+import type { Stage } from '../stage';
+
+const scrollTo = (page: Page, text: string) =>
+  page.getByText(text).last().evaluate(element => element.scrollIntoView({ block: 'center' }));
+
+const shootDay = async (page: Page, { shoot }: Stage) => {
+  await see(page, 'Later');
+  await shoot(page, 'today');
+  await scrollTo(page, 'Cancel this day');
+  await shoot(page, 'today-end');
+
+  await tap(page, 'Cancel this day');
+  await type(page, 'Reason', 'I’m unwell today. I’m sorry.');
+  await shoot(page, 'cancel-day');
+  await tap(page, 'Keep the day');
+
+  await tap(page, /Ari/);
+  await tap(page, 'Cancel visit');
+  await tap(page, 'Cancel and refund');
+  await shoot(page, 'cancel-visit');
+  await tap(page, 'Keep the visit');
+  await tap(page, 'Back');
+
+  await tap(page, 'Next day');
+  await see(page, 'No visits on this day');
+  await scrollTo(page, 'Availability');
+  await shoot(page, 'day-empty');
+
+  await page.route('**/schedule/day?*', route => route.abort());
+  await tap(page, 'Next day');
+  await see(page, 'That didn’t load');
+  await shoot(page, 'day-failed');
+  await page.unrouteAll();
+};
+
+const shootHours = async (page: Page, { shoot }: Stage) => {
+  await tap(page, 'Availability', 'tab');
+  await see(page, 'bookable hours');
+  await shoot(page, 'week');
+
+  await tap(page, 'Next week');
+  await tap(page, 'Tuesday, January 12');
+  await shoot(page, 'day-hours');
+  await tap(page, /Alder House · Every Tuesday/);
+  await shoot(page, 'change-hours');
+  await choose(page, 'From', '11 AM');
+  await tap(page, 'Save hours');
+  await see(page, 'This affects booked visits');
+  await shoot(page, 'affected-visits');
+  await tap(page, 'Keep editing');
+  await tap(page, 'Remove these hours');
+  await shoot(page, 'remove-hours');
+  await tap(page, 'Remove hours');
+  await tap(page, 'Remove and keep the visits');
+
+  await tap(page, 'Add hours');
+  await tap(page, 'One day only', 'tab');
+  await tap(page, 'Save hours');
+  await see(page, 'This overlaps');
+  await shoot(page, 'hours-overlap');
+  await pickDate(page, 'Day', '2027-01-16');
+  await tap(page, 'Save hours');
+};
+
+const shootTimeOff = async (page: Page, { shoot }: Stage) => {
+  await tap(page, 'Add time off');
+  await shoot(page, 'time-off');
+  await tap(page, 'Part of a day', 'tab');
+  await choose(page, 'From', '4 PM');
+  await shoot(page, 'time-off-part');
+  await tap(page, 'Save time off');
+
+  await see(page, 'Booked outside your hours');
+  await scrollTo(page, 'Availability');
+  await shoot(page, 'week-changed');
+  await scrollTo(page, 'Remove');
+  await shoot(page, 'week-end');
+  await tap(page, /^Remove time off/);
+  await shoot(page, 'remove-time-off');
+  await tap(page, 'Keep my time off');
+  await tap(page, /^Rest between visits/);
+  await shoot(page, 'rest');
+  await tap(page, 'Close');
+
+  await page.context().setOffline(true);
+  await tap(page, 'Next week');
+  await scrollTo(page, 'Availability');
+  await shoot(page, 'week-offline');
+};
+
+export const scene = async (stage: Stage) => {
+  const page = await stage.phoneOf('okafor');
+
+  await shootDay(page, stage);
+  await shootHours(page, stage);
+  await shootTimeOff(page, stage);
+};

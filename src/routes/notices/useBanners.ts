@@ -1,0 +1,44 @@
+import type { Notice, PushMessage } from '@andante/contract/notices';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useUnreadNotices } from '../../network/notices';
+import type { TimedBanner } from '../../shared/services/notifications.service';
+import { useServices } from '../../shared/services/services';
+import { navigationRef } from '../navigationRef';
+
+const useDismissWhenRead = (unread: Notice[] | undefined) => {
+  const { notifications } = useServices();
+  const before = useRef(unread);
+
+  useEffect(() => {
+    before.current
+      ?.filter(({ id }) => !unread?.some(notice => notice.id === id))
+      .forEach(({ id }) => notifications.dismiss(id));
+    before.current = unread;
+  }, [notifications, unread]);
+};
+
+const isOnOpenChat = ({ subject }: Notice) =>
+  navigationRef.getCurrentRoute()?.name === 'Chat' &&
+  (subject.kind === 'chat_message' || subject.kind === 'refill_update');
+
+/** Shows each push as a banner, unless the phone has its own reminder for it or the user has already seen it. */
+export const useBanners = (phoneReminders: TimedBanner[]): void => {
+  const { notifications, push, device } = useServices();
+  const unread = useUnreadNotices();
+  useDismissWhenRead(unread.data);
+
+  const show = useEffectEvent(async (message: PushMessage) => {
+    const { noticeId, reminderId, title, body } = message;
+    if (phoneReminders.some(reminder => reminder.id === reminderId)) {
+      return;
+    }
+
+    const { data: notices } = await unread.refetch();
+    const notice = notices?.find(({ id }) => id === noticeId);
+    if (notice && !(device.isInFront() && isOnOpenChat(notice))) {
+      await notifications.show({ id: noticeId, title, body, target: { noticeId } });
+    }
+  });
+
+  useEffect(() => push.onMessage(message => show(message)), [push]);
+};

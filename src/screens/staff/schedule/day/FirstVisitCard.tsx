@@ -1,0 +1,129 @@
+import type { DayVisit } from '@andante/contract/schedule';
+import { earliestStart, statusProblem } from '@andante/contract/visitStatus';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { Avatar } from '../../../../components/Avatar';
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { Icon } from '../../../../components/Icon';
+import { Column, Row } from '../../../../components/Layout';
+import { ErrorNote } from '../../../../components/Note';
+import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
+import { useMarkStatus } from '../../../../network/schedule';
+import { useNow } from '../../../../shared/hooks/useNow';
+import { radii } from '../../../../styles/spacing';
+import { themedStyles } from '../../../../styles/theme';
+import { formatTime } from '../../../../utils/dates';
+import { countOf } from '../../../../utils/words';
+import { CallAlerts } from '../../../common/CallAlerts';
+import { JoinButton } from '../../../common/JoinButton';
+import { RunningLateRow } from '../../../common/RunningLateRow';
+import { useStartTime } from '../VisitRow';
+import { ProgressTag } from './ProgressTag';
+
+const TopicsLine = ({ topics }: { topics: string[] }) => (
+  <Row gap={10} style={useStyles().topics}>
+    <Icon icon={ListChecks} tint="primary" />
+    <Text tint="primary" numberOfLines={2} fill>
+      {topics.length > 0 ? (
+        <>
+          <Text variant="strong" tint="primary">
+            {`${countOf(topics.length, 'topic')}: `}
+          </Text>
+          {topics.join(' · ')}
+        </>
+      ) : (
+        'No topics yet. Open the brief'
+      )}
+    </Text>
+    <Icon icon={ChevronRight} size={17} tint="primary" />
+  </Row>
+);
+
+const Actions = ({ visit }: { visit: DayVisit }) => {
+  const navigation = useNavigation();
+  const mark = useMarkStatus(visit.id);
+  const canStart = !statusProblem(visit, 'in_progress', useNow());
+  const isUnderWay = visit.status === 'in_progress';
+
+  return (
+    <Column gap={8}>
+      <Row align="stretch">
+        <Button
+          title="Open chart"
+          variant="outline"
+          fill
+          onPress={() => navigation.navigate('Chart', { memberId: visit.member.id })}
+        />
+        <JoinButton visit={visit} />
+        {visit.location && !isUnderWay && (
+          <Button
+            title={canStart ? 'Start visit' : `Start at ${formatTime(earliestStart(visit), visit.location.timezone)}`}
+            fill
+            disabled={!canStart}
+            busy={mark.isPending}
+            onPress={() => mark.mutate('in_progress')}
+          />
+        )}
+      </Row>
+      {isUnderWay && (
+        <Button
+          title="Write visit summary"
+          variant={visit.location ? 'primary' : 'soft'}
+          onPress={() => navigation.navigate('WriteSummary', { visitId: visit.id })}
+        />
+      )}
+      <ErrorNote error={mark.error} />
+    </Column>
+  );
+};
+
+/** The person to see now, with what they want to talk about. */
+export const FirstVisitCard = ({ visit, isWaiting }: { visit: DayVisit; isWaiting: boolean }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { name, pronouns } = visit.member;
+  const facts = [useStartTime(visit), visit.service.name, visit.location?.name];
+
+  return (
+    <Card style={isWaiting && styles.waiting}>
+      <Touchable
+        accessibilityHint="Opens the brief"
+        onPress={() => navigation.navigate('VisitBrief', { visitId: visit.id })}
+        style={styles.summary}
+      >
+        <Row gap={12}>
+          <Avatar name={name} size={48} tint="accent" />
+          <Row fill wrap gap={6}>
+            <Column style={styles.who}>
+              <Text variant="subhead">
+                {name}
+                {pronouns ? <Text color="muted">{` ${pronouns}`}</Text> : null}
+              </Text>
+              <Text color="muted">{facts.filter(Boolean).join(' · ')}</Text>
+            </Column>
+            <ProgressTag visit={visit} />
+          </Row>
+        </Row>
+        <TopicsLine topics={visit.topics} />
+      </Touchable>
+      <CallAlerts visit={visit} />
+      <Actions visit={visit} />
+      <RunningLateRow visit={visit} />
+    </Card>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  waiting: { borderWidth: 2, borderColor: colors.accent, padding: 15 },
+  summary: { gap: 12 },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  topics: {
+    paddingVertical: 10,
+    paddingHorizontal: 12,
+    borderRadius: radii.control,
+    backgroundColor: colors.primarySoft,
+  },
+}));

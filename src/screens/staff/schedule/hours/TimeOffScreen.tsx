@@ -1,0 +1,103 @@
+import { MINUTES_IN_DAY, PLAN_AHEAD_DAYS, timeOffInput } from '@andante/contract/schedule';
+import { addDays } from '@andante/contract/time';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Moon from 'lucide-react-native/icons/moon';
+import { useState } from 'react';
+import { Form, useForm } from 'react-final-form';
+import { Button } from '../../../../components/Button';
+import { DateField } from '../../../../components/fields/DateField';
+import { FormError, FormLeaveGuard, useFormField } from '../../../../components/fields/FormFields';
+import { Header } from '../../../../components/Header';
+import { Column } from '../../../../components/Layout';
+import { Note } from '../../../../components/Note';
+import { Screen } from '../../../../components/Screen';
+import { type Option, Segmented } from '../../../../components/Tabs';
+import { useAddTimeOff } from '../../../../network/schedule';
+import { useToday } from '../../../../shared/hooks/useNow';
+import { formHandlers } from '../../../../utils/forms';
+import { AffectedSheet, useCarefulSave } from './AffectedVisits';
+import { TimeFields } from './TimeFields';
+
+export type TimeOffParams = {
+  zone: string;
+  day: string;
+}
+
+const TIMES = {
+  whole: { startMinute: 0, endMinute: MINUTES_IN_DAY },
+  part: { startMinute: 12 * 60, endMinute: 13 * 60 },
+};
+type Length = keyof typeof TIMES;
+
+const LENGTHS: Option<Length>[] = [
+  { value: 'whole', label: 'Whole days' },
+  { value: 'part', label: 'Part of a day' },
+];
+
+const TimeOffFields = ({ zone }: { zone: string }) => {
+  const form = useForm();
+  const from = useFormField<string>('from');
+  const to = useFormField<string>('to');
+  const today = useToday(zone);
+  const [length, setLength] = useState<Length>('whole');
+  const range = { earliest: today, latest: addDays(today, PLAN_AHEAD_DAYS) };
+
+  const changeLength = (next: Length) => {
+    setLength(next);
+    to.onChange(from.value);
+    form.change('startMinute', TIMES[next].startMinute);
+    form.change('endMinute', TIMES[next].endMinute);
+  };
+
+  const changeFirstDay = (day: string) => {
+    from.onChange(day);
+    if (length === 'part' || to.value < day) {
+      to.onChange(day);
+    }
+  };
+
+  return (
+    <Column gap={16}>
+      <Segmented options={LENGTHS} value={length} onChange={changeLength} />
+      {length === 'whole' ? (
+        <>
+          <DateField {...from} {...range} label="First day" onChange={changeFirstDay} />
+          <DateField {...to} {...range} label="Last day" earliest={from.value} />
+        </>
+      ) : (
+        <>
+          <DateField {...to} {...range} label="Day" onChange={changeFirstDay} />
+          <TimeFields zone={zone} />
+        </>
+      )}
+    </Column>
+  );
+};
+
+export const TimeOffScreen = ({ route }: StaticScreenProps<TimeOffParams>) => {
+  const { zone, day } = route.params;
+  const { save, affected, dismiss } = useCarefulSave(useAddTimeOff().mutateAsync);
+
+  return (
+    <Form initialValues={{ from: day, to: day, ...TIMES.whole }} {...formHandlers(timeOffInput, save)}>
+      {({ handleSubmit, submitting }) => (
+        <Screen
+          header={<Header title="Add time off" closes />}
+          footer={
+            <>
+              <FormError />
+              <Button title="Save time off" busy={submitting} onPress={handleSubmit} />
+            </>
+          }
+        >
+          <TimeOffFields zone={zone} />
+          <Note icon={Moon}>
+            Nobody can book you during time off. If a visit is already booked, you’ll see it before saving.
+          </Note>
+          <AffectedSheet visits={affected} onConfirm={handleSubmit} onClose={dismiss} />
+          <FormLeaveGuard />
+        </Screen>
+      )}
+    </Form>
+  );
+};
