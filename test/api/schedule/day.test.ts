@@ -1,4 +1,11 @@
-import { at, book, hold, openStarts, pay, TOMORROW } from '../../support/booking';
+import {
+  at,
+  book,
+  hold,
+  openStarts,
+  pay,
+  TOMORROW,
+} from '../../support/booking';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -8,7 +15,8 @@ const REASON = 'I’m unwell.';
 const visitAt = (time, details = {}) =>
   clinic.bookedVisit({ startsAt: new Date(time), ...details });
 const dayOf = async provider => (await provider.get('/schedule/day', DAY)).body;
-const mark = (person, visit, status) => person.put(`/appointments/${visit.id}/status`, { status });
+const mark = (person, visit, status) =>
+  person.put(`/appointments/${visit.id}/status`, { status });
 const cancelDay = (provider, reason = REASON) =>
   provider.post('/schedule/day/cancel', { ...DAY, reason });
 
@@ -25,7 +33,7 @@ describe('a provider’s day', () => {
   });
 
   test('has each member’s topics in their order', async () => {
-    const { provider, member, visit } = await visitAt(at('10:00'));
+    const { provider, visit } = await visitAt(at('10:00'));
     await insertTopics(clinic.context, visit.id, ['Cramps', 'Flow']);
 
     expect((await dayOf(provider))[0].topics).toEqual(['Cramps', 'Flow']);
@@ -48,7 +56,9 @@ describe('a provider’s day', () => {
 
     await dayOf(provider);
 
-    expect(await clinic.db.selectFrom('auditLog').selectAll().execute()).toMatchObject([
+    expect(
+      await clinic.db.selectFrom('auditLog').selectAll().execute(),
+    ).toMatchObject([
       { actorId: provider.id, memberId: member.id, action: 'read' },
     ]);
   });
@@ -56,7 +66,9 @@ describe('a provider’s day', () => {
 
 describe('marking a visit', () => {
   test('checking in records the arrival', async () => {
-    const { provider, member, visit } = await clinic.bookedVisit({ startsInHours: 0.25 });
+    const { provider, member, visit } = await clinic.bookedVisit({
+      startsInHours: 0.25,
+    });
 
     await mark(provider, visit, 'checked_in');
 
@@ -76,7 +88,9 @@ describe('marking a visit', () => {
   });
 
   test('a no-show keeps the payment', async () => {
-    const { provider, visit } = await clinic.bookedVisit({ startsInHours: -0.5 });
+    const { provider, visit } = await clinic.bookedVisit({
+      startsInHours: -0.5,
+    });
 
     expect((await mark(provider, visit, 'no_show')).body).toMatchObject({
       status: 'no_show',
@@ -85,7 +99,10 @@ describe('marking a visit', () => {
   });
 
   test('repeating a step is harmless', async () => {
-    const { provider, visit } = await clinic.bookedVisit({ startsInHours: -1, status: 'completed' });
+    const { provider, visit } = await clinic.bookedVisit({
+      startsInHours: -1,
+      status: 'completed',
+    });
 
     expect((await mark(provider, visit, 'completed')).status).toBe(200);
   });
@@ -93,7 +110,9 @@ describe('marking a visit', () => {
   test('another provider can’t', async () => {
     const { visit } = await clinic.bookedVisit({ startsInHours: 0 });
 
-    expect((await mark(await clinic.provider(), visit, 'checked_in')).status).toBe(404);
+    expect(
+      (await mark(await clinic.provider(), visit, 'checked_in')).status,
+    ).toBe(404);
   });
 
   test('its member can’t', async () => {
@@ -104,11 +123,11 @@ describe('marking a visit', () => {
 });
 
 describe('cancelling a day', () => {
-  test('refunds every visit in full, with the reason, however late it is', async () => {
+  test('refunds every visit in full, with the reason, though free changes have ended', async () => {
     const provider = await clinic.provider({ hours: {} });
     await book(await clinic.memberWithCard(), provider, at('09:00'));
     await book(await clinic.memberWithCard(), provider, at('14:00'));
-    clinic.clock.set(at('08:30'));
+    clinic.clock.set(at('20:00', '2027-01-07'));
 
     await cancelDay(provider);
 
@@ -150,14 +169,18 @@ describe('cancelling a day', () => {
     const provider = await clinic.provider({ hours: {} });
     const times = ['09:00', '10:00', '11:00', '12:00'];
     const members = await Promise.all(times.map(() => clinic.memberWithCard()));
-    const holds = await Promise.all(members.map((member, index) => hold(member, provider, at(times[index]))));
+    const holds = await Promise.all(
+      members.map((member, index) => hold(member, provider, at(times[index]))),
+    );
 
     await Promise.all([
       ...members.map((member, index) => pay(member, holds[index].body)),
       cancelDay(provider),
     ]);
 
-    expect((await dayOf(provider)).filter(visit => visit.status !== 'cancelled')).toEqual([]);
+    expect(
+      (await dayOf(provider)).filter(visit => visit.status !== 'cancelled'),
+    ).toEqual([]);
   });
 
   test('spares visits that have begun, and other days', async () => {
@@ -171,7 +194,10 @@ describe('cancelling a day', () => {
   test('twice at once cancels a visit once', async () => {
     const { provider } = await visitAt(at('10:00'));
 
-    const replies = await Promise.all([cancelDay(provider), cancelDay(provider)]);
+    const replies = await Promise.all([
+      cancelDay(provider),
+      cancelDay(provider),
+    ]);
 
     expect(replies.map(reply => reply.body.cancelled).sort()).toEqual([0, 1]);
   });

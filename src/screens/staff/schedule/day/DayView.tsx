@@ -15,7 +15,6 @@ import { useDeviceZone } from '../../../../shared/hooks/useDevice';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { formatDay, formatNearDay } from '../../../../utils/dates';
 import { countOf } from '../../../../utils/words';
-import { UnfinishedSummaries } from '../../../common/UnfinishedSummaries';
 import { DateStepper } from '../DateStepper';
 import { ScheduleHeader } from '../ScheduleHeader';
 import { CancelDaySheet } from './CancelDaySheet';
@@ -41,12 +40,19 @@ export const DayView = ({ tabs, chosenDay, onChooseDay }: Props) => {
   const isToday = day === today;
   const standing = query.data?.filter(visit => visit.status !== 'cancelled');
   const notBegun = standing?.filter(isWaiting) ?? [];
-  const summary = standing && `${countOf(standing.length, 'visit')}${isToday ? ' today' : ''}`;
+  const summary =
+    standing &&
+    `${countOf(standing.length, 'visit')}${isToday ? ' today' : ''}`;
 
   return (
     <Screen
       queries={[query]}
-      hero={<ScheduleHeader title={formatDay(day, 'dddd, MMM D')} summary={summary} />}
+      hero={
+        <ScheduleHeader
+          title={formatDay(day, 'dddd, MMM D')}
+          summary={summary}
+        />
+      }
     >
       {tabs}
       <DateStepper
@@ -56,9 +62,14 @@ export const DayView = ({ tabs, chosenDay, onChooseDay }: Props) => {
         onChange={chosen => onChooseDay(chosen === today ? null : chosen)}
       />
       <QueryState query={query}>
-        {visits => <DayVisits visits={visits} inWaitingRoom={inWaitingRoom} isToday={isToday} />}
+        {visits => (
+          <DayVisits
+            visits={visits}
+            inWaitingRoom={inWaitingRoom}
+            isToday={isToday}
+          />
+        )}
       </QueryState>
-      <UnfinishedSummaries />
       <ListCard>
         <ListRow
           icon={Pill}
@@ -66,13 +77,27 @@ export const DayView = ({ tabs, chosenDay, onChooseDay }: Props) => {
           value={refills ? `${refills} to decide` : undefined}
           onPress={() => navigation.navigate('RefillQueue')}
         />
-        <ListRow icon={UsersRound} title="Your members" onPress={() => navigation.navigate('Members')} />
+        <ListRow
+          icon={UsersRound}
+          title="Your members"
+          onPress={() => navigation.navigate('Members')}
+        />
         {day >= today && notBegun.length > 0 && (
-          <ListRow icon={CalendarX} title="Cancel this day" danger onPress={() => setIsCancelling(true)} />
+          <ListRow
+            icon={CalendarX}
+            title="Cancel this day"
+            danger
+            onPress={() => setIsCancelling(true)}
+          />
         )}
       </ListCard>
       {isCancelling && (
-        <CancelDaySheet day={day} zone={zone} visits={notBegun} onClose={() => setIsCancelling(false)} />
+        <CancelDaySheet
+          day={day}
+          zone={zone}
+          visits={notBegun}
+          onClose={() => setIsCancelling(false)}
+        />
       )}
     </Screen>
   );
