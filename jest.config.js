@@ -7,6 +7,7 @@ const PHONE_MODULES = [
   '@react-navigation',
   'lucide-react-native',
   '@noble',
+  '@notifee',
   'immer',
   'react-redux',
   'standard-navigation',

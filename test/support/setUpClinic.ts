@@ -11,6 +11,8 @@ const ALL_BUT_DATE =
   );
 
 const untilIdle = async ({ context: { pool } }: TestClinic) => {
+  // Work that a closing socket starts has yet to borrow its connection.
+  await new Promise(resolve => setImmediate(resolve));
   while (pool.idleCount < pool.totalCount) {
     await new Promise(resolve =>
       pool.once('release', () => setImmediate(resolve)),
