@@ -1,0 +1,75 @@
+import type { Topic } from '@andante/contract/topics';
+import type { Visit } from '@andante/contract/visits';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Fragment } from 'react';
+import { Divider } from '../../../components/Card';
+import { CheckboxRow } from '../../../components/Choices';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { ErrorNote } from '../../../components/Note';
+import { useTickTopic } from '../../../network/topics';
+import { TopicNumber } from './TopicLine';
+
+interface Props {
+  visit: Visit;
+  topics: Topic[];
+  /** Left out where the topics can't be reworded. */
+  onEdit?(topic: Topic): void;
+}
+
+const contentOf = (topic: Topic) => ({
+  title: topic.text,
+  subtitle: topic.isCarriedOver ? 'From last time' : null,
+});
+
+/** Numbered topics, which become a checklist while the visit is in progress. */
+export const TopicList = ({ visit, topics, onEdit }: Props) => {
+  const tick = useTickTopic(visit.id);
+
+  const renderTickable = (topic: Topic) => (
+    <Row gap={0}>
+      <Column fill>
+        <CheckboxRow
+          {...contentOf(topic)}
+          checked={topic.isTicked}
+          onChange={isTicked => tick.mutate({ id: topic.id, isTicked })}
+        />
+      </Column>
+      {onEdit && (
+        <IconButton
+          icon={Pencil}
+          label={`Edit ${topic.text}`}
+          onPress={() => onEdit(topic)}
+        />
+      )}
+    </Row>
+  );
+
+  const renderNumbered = (topic: Topic, index: number) => (
+    <ListRow
+      {...contentOf(topic)}
+      leading={<TopicNumber index={index} />}
+      {...(onEdit && {
+        label: `Edit ${topic.text}`,
+        trailing: <Icon icon={Pencil} />,
+        onPress: () => onEdit(topic),
+      })}
+    />
+  );
+
+  return (
+    <Column>
+      {topics.map((topic, index) => (
+        <Fragment key={topic.id}>
+          {index > 0 && <Divider />}
+          {visit.status === 'in_progress'
+            ? renderTickable(topic)
+            : renderNumbered(topic, index)}
+        </Fragment>
+      ))}
+      <ErrorNote error={tick.error} />
+    </Column>
+  );
+};

@@ -1,0 +1,176 @@
+import { MODE_NAMES } from '@andante/contract/services';
+import { comfortOf } from '@andante/contract/preparation';
+import { canWriteSummary } from '@andante/contract/summaries';
+import { isWaiting, zoneOfVisit } from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Video from 'lucide-react-native/icons/video';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Header } from '../../../components/Header';
+import { IconLine } from '../../../components/IconLine';
+import { Column, Row } from '../../../components/Layout';
+import { Note } from '../../../components/Note';
+import { NotLoaded } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { VisitStatusTag } from '../../../components/VisitStatusTag';
+import { Allergies } from '../../../components/Allergies';
+import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { GUTTER } from '../../../styles/spacing';
+import { themedStyles } from '../../../styles/theme';
+import { formatTime, formatTimeRange } from '../../../utils/dates';
+import { CallAlerts } from '../../common/CallAlerts';
+import { JoinButton } from '../../common/JoinButton';
+import {
+  ComfortWords,
+  ReasonWords,
+  StoryWords,
+} from '../../common/preparation/OwnWords';
+import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { RunningLateRow } from '../../common/RunningLateRow';
+import { VisitStatusActions } from '../../common/VisitStatusActions';
+import { BriefTopics } from './BriefTopics';
+import { LastSummary } from './LastSummary';
+import { useWholeBrief } from './useWholeBrief';
+
+const WhoAndWhen = ({ visit, age }: { visit: Visit; age?: number | null }) => {
+  const styles = useStyles();
+  const zone = zoneOfVisit(visit, useDeviceZone());
+  const { nameDay } = useVisitDay();
+  const { member, location } = visit;
+
+  return (
+    <Column gap={8} style={styles.band}>
+      <Row gap={12}>
+        <Avatar name={member.name} tint="accent" size={52} onBand />
+        <Column fill>
+          <Text variant="heading" color="onBand">
+            {member.name}
+          </Text>
+          <Text color="onBandMuted">
+            {[member.pronouns, age].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        <VisitStatusTag status={visit.status} />
+      </Row>
+      <Column gap={4}>
+        <IconLine icon={Calendar} color="onBand">
+          {nameDay(visit)} · {formatTimeRange(visit.start, visit.end, zone)}
+        </IconLine>
+        <IconLine icon={location ? MapPin : Video} color="onBand">
+          {visit.service.name} · {location?.name ?? MODE_NAMES[visit.mode]}
+        </IconLine>
+      </Column>
+    </Column>
+  );
+};
+
+const Arrival = ({ visit }: { visit: Visit }) =>
+  visit.location &&
+  visit.arrivedAt &&
+  isWaiting(visit) && (
+    <Note icon={MapPinCheck} tint="accent">
+      {visit.member.name} has been here since{' '}
+      {formatTime(visit.arrivedAt, visit.location.timezone)}.
+    </Note>
+  );
+
+const Actions = ({ visit }: { visit: Visit }) => {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <Row align="stretch">
+        <Button
+          title="Open chart"
+          variant="outline"
+          fill
+          onPress={() =>
+            navigation.navigate('Chart', { memberId: visit.member.id })
+          }
+        />
+        <JoinButton visit={visit} />
+      </Row>
+      {canWriteSummary(visit) && (
+        <Button
+          title="Summary and note"
+          variant={visit.status === 'completed' ? 'primary' : 'soft'}
+          icon={NotebookPen}
+          onPress={() =>
+            navigation.navigate('WriteSummary', { visitId: visit.id })
+          }
+        />
+      )}
+    </>
+  );
+};
+
+export const VisitBriefScreen = ({
+  route,
+}: StaticScreenProps<{ visitId: string }>) => {
+  const { visit, whole, queries, progress } = useWholeBrief(
+    route.params.visitId,
+  );
+  const frame = {
+    header: <Header title="Visit brief" />,
+    hero: visit && <WhoAndWhen visit={visit} age={whole?.age} />,
+  };
+
+  if (visit?.status === 'cancelled') {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          title="This visit was cancelled"
+          message="There’s nothing to prepare."
+        />
+      </Screen>
+    );
+  }
+  if (!visit || !whole) {
+    return (
+      <Screen {...frame}>
+        <NotLoaded query={progress} />
+      </Screen>
+    );
+  }
+
+  const { topics, preparation, allergies, lastVisit } = whole;
+  return (
+    <Screen {...frame} queries={queries} footer={<Actions visit={visit} />}>
+      <CallAlerts visit={visit} />
+      <Arrival visit={visit} />
+      <RunningLateRow visit={visit} />
+      <Allergies allergies={allergies} />
+      <BriefTopics visit={visit} topics={topics} />
+      <ComfortWords
+        comfort={comfortOf(preparation)}
+        isForOneVisit={preparation.visitComfort !== null}
+      />
+      <ReasonWords serviceId={visit.service.id} preparation={preparation} />
+      <StoryWords story={preparation.story} />
+      <LastSummary lastVisit={lastVisit} />
+      {(isWaiting(visit) || visit.status === 'in_progress') && (
+        <SectionHeader title="Visit status" />
+      )}
+      <VisitStatusActions visit={visit} />
+    </Screen>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  band: {
+    paddingHorizontal: GUTTER,
+    paddingBottom: 14,
+    backgroundColor: colors.band,
+  },
+}));

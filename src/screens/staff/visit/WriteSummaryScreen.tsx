@@ -1,0 +1,173 @@
+import {
+  answersFor,
+  canWriteSummary,
+  type Draft,
+  type SavedDraft,
+  sendSummaryInput,
+} from '@andante/contract/summaries';
+import type { Topic } from '@andante/contract/topics';
+import { isWaiting } from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
+import {
+  StackActions,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import { setIn } from 'final-form';
+import { useState } from 'react';
+import { Form, FormSpy } from 'react-final-form';
+import { emptyRecordsArt } from '../../../assets/art/scenes';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Header } from '../../../components/Header';
+import { NotLoaded } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useSavedDraft } from '../../../network/summaries';
+import { useTopics } from '../../../network/topics';
+import { useVisit } from '../../../network/visits';
+import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { DraftStatus } from './DraftStatus';
+import { progressOf } from './progressOf';
+import { ReviewSheet } from './ReviewSheet';
+import { SummaryFields } from './SummaryFields';
+import { useKeptDraft } from './useKeptDraft';
+
+const TITLE = 'Visit summary';
+
+interface Props {
+  visit: Visit;
+  topics: Topic[];
+  saved: SavedDraft;
+}
+
+// Each answer's error must be nested as its value is.
+const problemsOf = (draft: Partial<Draft>) =>
+  sendSummaryInput
+    .safeParse(draft)
+    .error?.issues.reduce<object>(
+      (problems, { path, message }) =>
+        setIn(problems, path.join('.'), message) ?? problems,
+      {},
+    );
+
+const SummaryForm = ({ visit, topics, saved }: Props) => {
+  const { nameDay } = useVisitDay();
+  const kept = useKeptDraft(visit.id, saved.draft);
+  const [reviewed, setReviewed] = useState<Draft | null>(null);
+
+  const draftOf = (values?: Partial<Draft>) => ({
+    ...values,
+    answers: answersFor(topics, values?.answers),
+  });
+
+  return (
+    <Form<Partial<Draft>>
+      initialValues={kept.initialValues}
+      validate={values => problemsOf(draftOf(values))}
+      onSubmit={values => setReviewed(sendSummaryInput.parse(draftOf(values)))}
+    >
+      {({ handleSubmit, submitFailed, hasValidationErrors }) => (
+        <Screen
+          header={
+            <Header
+              title={TITLE}
+              subtitle={`${visit.member.name} · ${visit.service.name} · ${nameDay(visit)}`}
+            />
+          }
+          footer={
+            <>
+              {submitFailed && hasValidationErrors ? (
+                <Text color="danger" centered>
+                  Something above needs another look.
+                </Text>
+              ) : (
+                <DraftStatus kept={kept} state={saved.state} />
+              )}
+              <Button
+                title="Review and send"
+                disabled={saved.state === 'sent' && kept.isSaved}
+                onPress={handleSubmit}
+              />
+            </>
+          }
+        >
+          <SummaryFields visit={visit} topics={topics} />
+          <FormSpy<Partial<Draft>>
+            subscription={{ values: true, modified: true }}
+            onChange={({ values, modified = {} }) => {
+              if (Object.values(modified).some(Boolean)) {
+                kept.keep(draftOf(values));
+              }
+            }}
+          />
+          {reviewed && (
+            <ReviewSheet
+              visit={visit}
+              topics={topics}
+              draft={reviewed}
+              onClose={() => setReviewed(null)}
+            />
+          )}
+        </Screen>
+      )}
+    </Form>
+  );
+};
+
+const NothingToWrite = ({ visit }: { visit: Visit }) => {
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      art={emptyRecordsArt}
+      title="Nothing to write up"
+      message={
+        isWaiting(visit)
+          ? 'You can start the summary once the visit is in progress.'
+          : 'This visit didn’t take place.'
+      }
+    >
+      <Button
+        title="Open the brief"
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.popTo('VisitBrief', { visitId: visit.id }),
+          )
+        }
+      />
+    </EmptyState>
+  );
+};
+
+export const WriteSummaryScreen = ({
+  route,
+}: StaticScreenProps<{ visitId: string }>) => {
+  const { visitId } = route.params;
+  const visit = useVisit(visitId);
+  const topics = useTopics(visitId);
+  const saved = useSavedDraft(visitId);
+
+  if (visit.data && !canWriteSummary(visit.data)) {
+    return (
+      <Screen header={<Header title={TITLE} />}>
+        <NothingToWrite visit={visit.data} />
+      </Screen>
+    );
+  }
+  if (!visit.data || !topics.data || !saved.data) {
+    return (
+      <Screen header={<Header title={TITLE} />}>
+        <NotLoaded query={progressOf([visit, topics, saved])} />
+      </Screen>
+    );
+  }
+  return (
+    <SummaryForm
+      key={visitId}
+      visit={visit.data}
+      topics={topics.data}
+      saved={saved.data}
+    />
+  );
+};

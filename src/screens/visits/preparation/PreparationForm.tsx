@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Form } from 'react-final-form';
+import type { z } from 'zod';
+import { Button } from '../../../components/Button';
+import {
+  FormError,
+  FormLeaveGuard,
+} from '../../../components/fields/FormFields';
+import { Header } from '../../../components/Header';
+import { Column } from '../../../components/Layout';
+import { NotLoaded } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { formHandlers } from '../../../utils/forms';
+
+export const FormNotLoaded = ({
+  title,
+  query,
+}: { title: string } & ComponentProps<typeof NotLoaded>) => (
+  <Screen header={<Header title={title} closes />}>
+    <NotLoaded query={query} />
+  </Screen>
+);
+
+interface Props<Clean> {
+  title: string;
+  heading: string;
+  introduction: string;
+  saveTitle: string;
+  schema: z.ZodType<Clean>;
+  /** If newer ones arrive, they fill only the fields that haven't been changed. */
+  saved: object;
+  onSave(values: Clean): Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A whole-screen form that goes back once it is saved. */
+export const PreparationForm = <Clean,>({
+  title,
+  heading,
+  introduction,
+  saveTitle,
+  schema,
+  saved,
+  onSave,
+  children,
+}: Props<Clean>) => {
+  const navigation = useNavigation();
+
+  return (
+    <Form
+      initialValues={saved}
+      keepDirtyOnReinitialize
+      {...formHandlers(schema, async values => {
+        await onSave(values);
+        navigation.goBack();
+      })}
+    >
+      {({ handleSubmit, submitting, submitFailed, hasValidationErrors }) => (
+        <Screen
+          header={<Header title={title} closes />}
+          footer={
+            <>
+              <FormError />
+              {submitFailed && hasValidationErrors && (
+                <Text color="danger" centered>
+                  Something above needs another look.
+                </Text>
+              )}
+              <Button
+                title={saveTitle}
+                busy={submitting}
+                onPress={handleSubmit}
+              />
+            </>
+          }
+        >
+          <Column gap={16}>
+            <Column gap={4}>
+              <Text variant="title">{heading}</Text>
+              <Text color="muted">{introduction}</Text>
+            </Column>
+            {children}
+          </Column>
+          <FormLeaveGuard />
+        </Screen>
+      )}
+    </Form>
+  );
+};

@@ -1,0 +1,173 @@
+import {
+  type AfterVisit,
+  canWriteSummary,
+  type VisitOutline,
+} from '@andante/contract/summaries';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Header } from '../../../components/Header';
+import { Column, Row } from '../../../components/Layout';
+import { Note } from '../../../components/Note';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { VisitStatusTag } from '../../../components/VisitStatusTag';
+import { useCoordinatorName } from '../../../network/chat';
+import { useReadNotices } from '../../../network/notices';
+import { useAfterVisit } from '../../../network/summaries';
+import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { useUser } from '../../../shared/hooks/useUser';
+import { formatDay, formatMoment } from '../../../utils/dates';
+import { firstNameOf } from '../../../utils/words';
+import { NextSteps } from '../../common/NextSteps';
+import {
+  SeekHelpCard,
+  TalkedAbout,
+} from '../../common/preparation/SummaryParts';
+import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { useOpenChat } from '../../common/useOpenTab';
+import { FollowUp, FollowUpButton } from './FollowUp';
+import { ForProviders, StepsGiven } from './ForProviders';
+import { NotReady } from './NotReady';
+
+const VisitHeading = ({ visit }: { visit: VisitOutline }) => (
+  <Row gap={12}>
+    <Avatar
+      name={visit.provider.name}
+      tint={visit.service.category}
+      size={52}
+      onBand
+    />
+    <Column fill>
+      <Row wrap gap={4} justify="space-between">
+        <Text variant="heading" color="onBand">
+          {visit.service.name}
+        </Text>
+        <VisitStatusTag status={visit.status} />
+      </Row>
+      <Text color="onBandMuted">
+        {useVisitDay().nameDay(visit)} · {visit.provider.shortName}
+      </Text>
+    </Column>
+  </Row>
+);
+
+const MemberActions = (afterVisit: AfterVisit) => {
+  const openChat = useOpenChat();
+  const coordinator = useCoordinatorName();
+  const day = formatDay(useVisitDay().dayOf(afterVisit.visit), 'MMM D');
+
+  return (
+    <Row align="stretch">
+      <Button
+        title={coordinator ? `Ask ${firstNameOf(coordinator)}` : 'Ask us'}
+        variant="soft"
+        icon={MessageCircle}
+        fill={!afterVisit.summary}
+        onPress={() => openChat(`About my visit on ${day}: `)}
+      />
+      {afterVisit.summary && <FollowUpButton {...afterVisit} />}
+    </Row>
+  );
+};
+
+const AuthorAction = ({ visit, summary }: AfterVisit) => {
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      title={summary ? 'Make a correction' : 'Write visit summary'}
+      variant={summary ? 'outline' : 'primary'}
+      icon={NotebookPen}
+      onPress={() => navigation.navigate('WriteSummary', { visitId: visit.id })}
+    />
+  );
+};
+
+const footerFor = (afterVisit: AfterVisit, readerId: string) => {
+  const { visit } = afterVisit;
+
+  if (readerId === visit.member.id) {
+    return <MemberActions {...afterVisit} />;
+  }
+  return (
+    readerId === visit.provider.id &&
+    canWriteSummary(visit) && <AuthorAction {...afterVisit} />
+  );
+};
+
+const SummaryBody = (afterVisit: AfterVisit) => {
+  const { visit, topics, summary } = afterVisit;
+  const navigation = useNavigation();
+  const zone = useDeviceZone();
+  const isMember = useUser().role === 'member';
+
+  if (!summary) {
+    return <NotReady visit={visit} />;
+  }
+  return (
+    <>
+      {summary.isCorrected && (
+        <Note icon={NotebookPen}>
+          {visit.provider.shortName} updated this on{' '}
+          {formatMoment(summary.sentAt, zone)}.
+        </Note>
+      )}
+      <SectionHeader
+        title={
+          isMember ? 'What we talked about' : `Sent to ${visit.member.name}`
+        }
+      />
+      <TalkedAbout topics={topics} summary={summary} />
+      {isMember ? (
+        <NextSteps visitId={visit.id} />
+      ) : (
+        <StepsGiven visit={visit} />
+      )}
+      <FollowUp {...afterVisit} />
+      <SeekHelpCard advice={summary.seekHelp}>
+        {isMember && (
+          <Button
+            title="Get help now"
+            variant="outline"
+            compact
+            onPress={() => navigation.navigate('HelpNow')}
+          />
+        )}
+      </SeekHelpCard>
+      {!isMember && <ForProviders visit={visit} />}
+    </>
+  );
+};
+
+export const SummaryScreen = ({
+  route,
+}: StaticScreenProps<{ visitId: string }>) => {
+  const { visitId } = route.params;
+  const reader = useUser();
+  const query = useAfterVisit(visitId);
+  useReadNotices(query.data?.summary ? ['summary_ready'] : [], visitId);
+
+  return (
+    <Screen
+      queries={[query]}
+      header={
+        <Header title="After-visit summary">
+          {query.data && <VisitHeading visit={query.data.visit} />}
+        </Header>
+      }
+      footer={query.data && footerFor(query.data, reader.id)}
+    >
+      <QueryState query={query}>
+        {afterVisit => <SummaryBody {...afterVisit} />}
+      </QueryState>
+    </Screen>
+  );
+};
