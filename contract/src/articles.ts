@@ -7,6 +7,9 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_ARTICLE_LENGTH = 20_000;
 const WORDS_A_MINUTE = 200;
 
+/** In a byline, where a provider's title would be. */
+export const EDITOR_TITLE = 'Editor';
+
 export const articleTopic = z.enum(
   ['periods', 'mental_health', 'nutrition', 'exercise', 'sex_ed'],
   'Choose a topic.',

@@ -80,13 +80,18 @@ const useRefreshArticles = () => {
   return () => queryClient.invalidateQueries({ queryKey: ['articles'] });
 };
 
-export const usePostComment = (articleId: string) => {
+/** `onPosted` runs even if the screen has been left by then. */
+export const usePostComment = (articleId: string, onPosted: () => void) => {
   const http = useHttp();
+  const refreshArticles = useRefreshArticles();
 
   return useMutation({
     mutationFn: (comment: CommentInput) =>
       http.post<Comment>(`/articles/${articleId}/comments`, comment),
-    onSuccess: useRefreshArticles(),
+    onSuccess: () => {
+      onPosted();
+      return refreshArticles();
+    },
   });
 };
 

@@ -42,24 +42,27 @@ const useRefreshEditor = () => {
   };
 };
 
-export const useSaveArticle = () => {
+/** `onSaved` runs even if the screen has been left by then. */
+export const useSaveArticle = (onSaved: () => void) => {
   const http = useHttp();
 
   return useMutation({
     mutationFn: ({ id, ...article }: ArticleInput & { id: string }) =>
       http.put<EditableArticle>(`/editor/articles/${id}`, article),
+    onSuccess: onSaved,
     // A refusal may mean that there is a newer revision to fetch.
     onSettled: useRefreshEditor(),
   });
 };
 
-export const useDeleteDraft = () => {
+export const useDeleteDraft = (onDeleted: () => void) => {
   const http = useHttp();
 
   return useMutation({
     mutationFn: (articleId: string) =>
       http.delete(`/editor/articles/${articleId}`),
-    onSuccess: useRefreshEditor(),
+    onSuccess: onDeleted,
+    onSettled: useRefreshEditor(),
   });
 };
 

@@ -105,7 +105,7 @@ export const deleteComment = async (
 /** Someone else's comment on a published article. */
 export const lockOthersComment = async (
   tx: Tx,
-  caller: Caller,
+  caller: Pick<Caller, 'id'>,
   commentId: string,
 ) => {
   const comment = await tx

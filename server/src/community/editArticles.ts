@@ -115,7 +115,8 @@ export const saveArticle = async (
           ...changes,
           firstPublishedAt: sql`coalesce(articles.first_published_at, excluded.first_published_at)`,
         })
-        .where('articles.revision', '=', revision),
+        // If the reply to its first save was lost, a new article is sent as revision 0 again.
+        .where('articles.revision', '=', Math.max(revision, 1)),
     )
     .execute();
 

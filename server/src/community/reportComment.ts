@@ -24,7 +24,7 @@ const hasEnoughReports = async (tx: Tx, commentId: string) => {
 /** Puts a comment before the editors. Reports hide it only while no editor has decided on it. */
 export const reportComment = async (
   context: Context,
-  caller: Caller,
+  caller: Pick<Caller, 'id'>,
   commentId: string,
   reason: ReportReason,
 ): Promise<void> => {

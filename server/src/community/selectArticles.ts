@@ -1,3 +1,4 @@
+import { EDITOR_TITLE } from '@andante/contract/articles';
 import { sql } from 'kysely';
 import type { Caller } from '../context';
 import type { Db } from '../database/connect';
@@ -46,7 +47,7 @@ export const toArticle = <Row extends ArticleRow>({
   ...article
 }: Row) => ({
   ...article,
-  author: { name: authorName, title: authorTitle ?? 'Editor' },
+  author: { name: authorName, title: authorTitle ?? EDITOR_TITLE },
   publishedAt:
     published && firstPublishedAt ? firstPublishedAt.toISOString() : null,
   updatedAt: updatedAt.toISOString(),

@@ -1,0 +1,117 @@
+import { MAX_COMMENT_LENGTH } from '@andante/contract/comments';
+import { useNavigation } from '@react-navigation/native';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useRef } from 'react';
+import { Keyboard, TextInput } from 'react-native';
+import { useFieldStyles } from '../../components/fields/Field';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { Link } from '../../components/Link';
+import { ErrorNote } from '../../components/Note';
+import { Text } from '../../components/Text';
+import { usePostComment } from '../../network/community';
+import { useNewId } from '../../shared/hooks/useDevice';
+import { useDraft } from '../../shared/hooks/useDraft';
+import { useUser } from '../../shared/hooks/useUser';
+import { TOUCH_TARGET } from '../../styles/spacing';
+import { themedStyles, useTheme } from '../../styles/theme';
+import { countOf } from '../../utils/words';
+
+const WARN_WITH_CHARACTERS_LEFT = 100;
+
+const RoomLeft = ({ characters }: { characters: number }) =>
+  characters < 0 ? (
+    <Text role="alert" color="danger">
+      {countOf(-characters, 'character')} too long. Shorten it to post.
+    </Text>
+  ) : (
+    <Text variant="caption" color="muted">
+      {countOf(characters, 'character')} left
+    </Text>
+  );
+
+export const CommentComposer = ({ articleId }: { articleId: string }) => {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { preferredName } = useUser();
+  const [draft, setDraft] = useDraft(`comment:${articleId}`);
+  const postComment = usePostComment(articleId, () => setDraft(''));
+  const newId = useNewId();
+  // Trying the same words again reuses their id, so a lost reply can't post them twice.
+  const commentId = useRef<string | null>(null);
+
+  const text = draft.trim();
+  const roomLeft = MAX_COMMENT_LENGTH - text.length;
+
+  const edit = (typed: string) => {
+    commentId.current = null;
+    postComment.reset();
+    setDraft(typed);
+  };
+
+  const post = () => {
+    commentId.current ??= newId();
+    Keyboard.dismiss();
+    postComment.mutate({ id: commentId.current, text });
+  };
+
+  return (
+    <>
+      <ErrorNote error={postComment.error} />
+      {postComment.isSuccess && (
+        <Text role="status" aria-live="polite" color="primaryInk">
+          Posted. It’s at the top of the comments.
+        </Text>
+      )}
+      {text !== '' && (
+        <Row gap={12}>
+          <Text variant="caption" color="muted" fill>
+            Everyone here will see this as{' '}
+            <Text variant="captionStrong">{preferredName}</Text>. By posting,
+            you agree to the guidelines.
+          </Text>
+          <Link
+            title="Read them"
+            label="Read the guidelines"
+            onPress={() => navigation.navigate('Guidelines')}
+          />
+        </Row>
+      )}
+      {roomLeft <= WARN_WITH_CHARACTERS_LEFT && (
+        <RoomLeft characters={roomLeft} />
+      )}
+      <Row align="flex-end">
+        <TextInput
+          aria-label={`Add a comment as ${preferredName}`}
+          placeholder={`Add a comment as ${preferredName}`}
+          placeholderTextColor={colors.muted}
+          multiline
+          readOnly={postComment.isPending}
+          value={draft}
+          onChangeText={edit}
+          style={[fieldStyles.box, fieldStyles.input, styles.input]}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          label="Post comment"
+          color="onPrimary"
+          ground="primary"
+          disabled={text === '' || roomLeft < 0 || postComment.isPending}
+          onPress={post}
+        />
+      </Row>
+    </>
+  );
+};
+
+const useStyles = themedStyles(() => ({
+  input: {
+    minHeight: TOUCH_TARGET,
+    maxHeight: 132,
+    paddingVertical: 11,
+    paddingHorizontal: 16,
+    borderRadius: TOUCH_TARGET / 2,
+  },
+}));
