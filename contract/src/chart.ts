@@ -58,20 +58,24 @@ export const chartListQuery = pageQuery.extend({
 export type ChartListQuery = z.output<typeof chartListQuery>;
 
 /** A visit as the care team sees it, without its payment. */
-export const chartVisitSchema = visitSchema.pick({
-  id: true,
-  status: true,
-  service: true,
-  provider: true,
-  mode: true,
-  location: true,
-  start: true,
-});
+export const chartVisitSchema = visitSchema
+  .pick({
+    id: true,
+    status: true,
+    service: true,
+    provider: true,
+    mode: true,
+    location: true,
+    start: true,
+  })
+  .extend({ hasSummary: z.boolean() });
 export type ChartVisit = z.infer<typeof chartVisitSchema>;
 
 export const chartSchema = z.object({
   member: chartMemberSchema,
   /** The caller's own visit that is under way, or comes next. */
   nextVisit: chartVisitSchema.nullable(),
+  /** The caller's latest visit that has begun and has no summary yet. */
+  visitToSummarize: chartVisitSchema.nullable(),
 });
 export type Chart = z.infer<typeof chartSchema>;

@@ -17,11 +17,15 @@ export type Severity = z.infer<typeof severity>;
 export const recordStatus = z.enum(['active', 'resolved']);
 export type RecordStatus = z.infer<typeof recordStatus>;
 
-export const RECORD_KINDS: Record<RecordKind, { one: string; many: string }> = {
-  concern: { one: 'Concern', many: 'Concerns' },
-  vaccine: { one: 'Vaccine', many: 'Vaccines' },
-  allergy: { one: 'Allergy', many: 'Allergies' },
-  procedure: { one: 'Procedure', many: 'Procedures' },
+/** What each kind is called, and what its date means. */
+export const RECORD_KINDS: Record<
+  RecordKind,
+  { one: string; many: string; date: string }
+> = {
+  concern: { one: 'Concern', many: 'Concerns', date: 'First noted' },
+  vaccine: { one: 'Vaccine', many: 'Vaccines', date: 'Given on' },
+  allergy: { one: 'Allergy', many: 'Allergies', date: 'First noted' },
+  procedure: { one: 'Procedure', many: 'Procedures', date: 'Done on' },
 };
 
 export const SEVERITY_NAMES: Record<Severity, string> = {
@@ -73,3 +77,16 @@ export const allergySchema = healthRecordSchema.pick({
   severity: true,
 });
 export type Allergy = z.infer<typeof allergySchema>;
+
+type AllergyFacts = Pick<HealthRecord, 'kind' | 'status' | 'severity'>;
+
+const severityRank = (record: AllergyFacts) =>
+  severity.options.findIndex(option => option === record.severity);
+
+/** The allergies that a provider must know of, the most severe first. */
+export const activeAllergies = <Entry extends AllergyFacts>(
+  records: Entry[],
+): Entry[] =>
+  records
+    .filter(record => record.kind === 'allergy' && record.status !== 'resolved')
+    .sort((a, b) => severityRank(b) - severityRank(a));

@@ -7,11 +7,12 @@ import type {
 } from '@andante/contract/chart';
 import { type Page, PAGE_SIZE, toPage } from '@andante/contract/paging';
 import { dayIn } from '@andante/contract/time';
-import { type Expression, type InferResult, type NotNull, sql } from 'kysely';
-import { canSeeBooking, canSeeChart, canSeeVisitContent } from '../access';
+import { type InferResult, type NotNull, sql } from 'kysely';
+import { canSeeChart, canSeeVisitContent } from '../access';
 import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import type { Db } from '../database/connect';
+import { plainly } from '../database/plainly';
 import { notFound } from '../errors';
 import { isUpcomingAt } from '../visits/readVisits';
 import { selectVisits, toVisit } from '../visits/selectVisits';
@@ -37,10 +38,6 @@ const toMember = ({ timezone, ...row }: MemberRow, now: Date): ChartMember => ({
   ...row,
   age: ageOn(row.dateOfBirth, dayIn(now, timezone)),
 });
-
-/** Without capitals, accents or apostrophes, so that "zoe" finds Zoë. */
-const plainly = (name: Expression<string>) =>
-  sql`lower(regexp_replace(normalize(${name}, nfd), ${"[\u0300-\u036f'’]"}, '', 'g'))`;
 
 /** A provider's members, by name. */
 export const listChartMembers = async (
@@ -76,6 +73,31 @@ export const listChartMembers = async (
   return page;
 };
 
+const hasSummary = sql<boolean>`exists (select from visit_summaries where appointment_id = appointments.id)`;
+
+const selectChartVisits = (db: Db, caller: Caller, memberId: string) =>
+  selectVisits(db)
+    .select(hasSummary.as('hasSummary'))
+    .where('memberId', '=', memberId)
+    .where('status', 'not in', ['held', 'cancelled'])
+    .where(canSeeVisitContent(caller));
+
+type VisitRow = InferResult<ReturnType<typeof selectChartVisits>>[number];
+
+const toChartVisit = (row: VisitRow): ChartVisit => {
+  const { id, status, service, provider, mode, location, start } = toVisit(row);
+  return {
+    id,
+    status,
+    service,
+    provider,
+    mode,
+    location,
+    start,
+    hasSummary: row.hasSummary,
+  };
+};
+
 export const readChart = async (
   context: Context,
   caller: Caller,
@@ -84,22 +106,28 @@ export const readChart = async (
   const { db, clock } = context;
   await openChart(context, caller, memberId, 'chart');
 
-  const [member, nextVisit] = await Promise.all([
+  const ownVisit = selectChartVisits(db, caller, memberId)
+    .where('providerId', '=', caller.id)
+    .limit(1);
+  const [member, next, unsummarized] = await Promise.all([
     selectMembers(db, caller)
       .where('id', '=', memberId)
       .executeTakeFirstOrThrow(notFound),
-    selectVisits(db)
-      .where('memberId', '=', memberId)
-      .where(canSeeBooking(caller))
+    ownVisit
       .where(isUpcomingAt(clock.now()))
       .orderBy('startsAt')
-      .limit(1)
+      .executeTakeFirst(),
+    ownVisit
+      .where('status', 'in', ['in_progress', 'completed'])
+      .where(eb => eb.not(hasSummary))
+      .orderBy('startsAt', 'desc')
       .executeTakeFirst(),
   ]);
 
   return {
     member: toMember(member, clock.now()),
-    nextVisit: nextVisit ? toVisit(nextVisit) : null,
+    nextVisit: next ? toChartVisit(next) : null,
+    visitToSummarize: unsummarized ? toChartVisit(unsummarized) : null,
   };
 };
 
@@ -112,10 +140,7 @@ export const listChartVisits = async (
 ): Promise<Page<ChartVisit>> => {
   await openChart(context, caller, memberId, 'bookings');
 
-  const rows = await selectVisits(context.db)
-    .where('memberId', '=', memberId)
-    .where('status', 'not in', ['held', 'cancelled'])
-    .where(canSeeVisitContent(caller))
+  const rows = await selectChartVisits(context.db, caller, memberId)
     .$if(after !== undefined, query =>
       query.where(
         sql`(starts_at, id)`,
@@ -128,5 +153,5 @@ export const listChartVisits = async (
     .limit(PAGE_SIZE + 1)
     .execute();
 
-  return toPage(rows.map(toVisit));
+  return toPage(rows.map(toChartVisit));
 };

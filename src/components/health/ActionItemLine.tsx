@@ -34,17 +34,21 @@ const Timing = ({ item: { doneAt, dueDate } }: { item: ActionItem }) => {
   if (!dueDate) {
     return null;
   }
-  if (dueDate < today) {
-    return <Tag tint="coral" title={`Was due ${shortDay(dueDate, today)}`} />;
-  }
-  if (dueDate === today) {
-    return <Tag tint="accent" title="Due today" />;
-  }
-  return (
+
+  const dueBy = (
     <Text variant="caption" color="muted">
       By {shortDay(dueDate, today)}
     </Text>
   );
+  if (dueDate < today) {
+    return (
+      <Column align="center" gap={2}>
+        <Tag tint="coral" title="Overdue" />
+        {dueBy}
+      </Column>
+    );
+  }
+  return dueDate === today ? <Tag tint="accent" title="Due today" /> : dueBy;
 };
 
 interface Props {

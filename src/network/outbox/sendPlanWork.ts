@@ -3,7 +3,7 @@ import type { Page } from '@andante/contract/paging';
 import type { Plan } from '@andante/contract/plan';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { OutboxItem } from '../../shared/redux/reducers/outboxReducer';
-import type { PlanWork } from '../../shared/redux/work/planWork';
+import { holdsWords, type PlanWork } from '../../shared/redux/work/planWork';
 import { hasCode } from '../../utils/apiError';
 import type { Http } from '../http';
 import { applyJournalWork, applyTick } from './applyPlanWork';
@@ -64,8 +64,7 @@ export const sendPlanWork = async (
     await request(http, work);
   } catch (error) {
     // Work on something that is gone needs nobody's attention, unless it holds their words.
-    const holdsWords = work.kind === 'write' || work.kind === 'edit';
-    if (holdsWords || !hasCode(error, 'not_found')) {
+    if (holdsWords(work) || !hasCode(error, 'not_found')) {
       throw error;
     }
   }

@@ -16,3 +16,7 @@ export interface JournalWork {
 }
 
 export type PlanWork = TickWork | JournalWork;
+
+/** Whether losing this work would lose something that the member wrote. */
+export const holdsWords = ({ kind }: PlanWork): boolean =>
+  kind === 'write' || kind === 'edit';

@@ -39,8 +39,6 @@ import { useEditedEntry } from './useEditedEntry';
 export type ActionItemFormParams = {
   memberId: string;
   item?: ActionItem;
-  /** The goal that a new item starts under. */
-  goalId?: string;
   /** Makes a new item a next step of this visit. */
   visitId?: string;
 };
@@ -54,7 +52,6 @@ const ActionItemForm = ({
   plan,
   memberId,
   item,
-  goalId,
   visitId,
 }: ActionItemFormParams & { plan: Plan }) => {
   const navigation = useNavigation();
@@ -67,7 +64,7 @@ const ActionItemForm = ({
 
   const [newGoalId] = useState(useNewId());
   const [initialValues] = useState(
-    item ?? { goalId: plan.goals.length === 0 ? newGoalId : goalId },
+    item ?? { goalId: plan.goals.length === 0 ? newGoalId : undefined },
   );
   const savedGoals = Object.fromEntries(
     plan.goals.map(goal => [goal.id, goal.title]),
