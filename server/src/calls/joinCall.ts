@@ -7,6 +7,7 @@ import type { Tx } from '../database/connect';
 import { afterCommit, transact } from '../database/transact';
 import { conflict } from '../errors';
 import type { Connection } from '../realtime/answer';
+import { changeLockedStatus } from '../schedule/changeStatus';
 import { iceServersFor } from './iceServers';
 import { callClosed, lockOpenCall } from './lockOpenCall';
 import {
@@ -83,7 +84,7 @@ const advanceVisit = async (
     await updateVisit(context, tx, visit, { arrivedAt: now });
   }
   if (isWaiting(visit) && other && statusOf(other, now) === 'here') {
-    await updateVisit(context, tx, visit, { status: 'in_progress' });
+    await changeLockedStatus(context, tx, caller, visit, 'in_progress');
   }
 };
 

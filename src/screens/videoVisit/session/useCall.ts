@@ -1,0 +1,46 @@
+import type { Devices } from '@andante/contract/calls';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useSocket } from '../../../network/SocketProvider';
+import { useNewId } from '../../../shared/hooks/useDevice';
+import { useUser } from '../../../shared/hooks/useUser';
+import type { Stream } from '../../../shared/services/calls.service';
+import { useServices } from '../../../shared/services/services';
+import type { ApiError } from '../../../utils/apiError';
+import {
+  type CallSession,
+  type CallState,
+  createCallSession,
+} from './callSession';
+
+/** `call` is null until `join` has succeeded. Unmounting leaves the call. */
+export const useCall = (
+  visitId: string,
+  devices: Devices,
+  onRefused: (refusal: ApiError) => void,
+) => {
+  const { calls } = useServices();
+  const socket = useSocket();
+  const newId = useNewId();
+  const makesOffers = useUser().role === 'provider';
+  const session = useRef<CallSession>(null);
+  const [call, setCall] = useState<CallState | null>(null);
+
+  const join = useMutation({
+    mutationFn: (stream: Stream) => {
+      session.current?.leave();
+      session.current = createCallSession(
+        { calls, socket, stream },
+        { seat: { visitId, seatId: newId() }, makesOffers },
+        devices,
+        { onChange: setCall, onRefused },
+      );
+      return session.current.join();
+    },
+  });
+
+  useEffect(() => session.current?.shareDevices(devices), [devices]);
+  useEffect(() => () => session.current?.leave(), []);
+
+  return { call, join };
+};
