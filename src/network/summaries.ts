@@ -20,6 +20,8 @@ export const useBrief = (visitId: string) => {
   return useQuery({
     queryKey: ['visits', 'brief', visitId],
     queryFn: () => http.get<Brief>(`/appointments/${visitId}/brief`),
+    // An allergy may have just been added in the chart.
+    staleTime: 0,
   });
 };
 

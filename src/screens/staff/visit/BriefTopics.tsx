@@ -1,7 +1,6 @@
 import type { Topic } from '@andante/contract/topics';
 import { isUpcoming } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import { useIsFocused } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useEffect } from 'react';
 import { Card } from '../../../components/Card';
@@ -10,18 +9,16 @@ import { Column } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useMarkTopicsRead } from '../../../network/topics';
-import { useIsAppInFront, useIsOnline } from '../../../shared/hooks/useDevice';
-import { useIsCovered } from '../../../shared/hooks/useIsCovered';
+import { useIsOnline } from '../../../shared/hooks/useDevice';
+import { useIsInView } from '../../../shared/hooks/useIsInView';
 import { useNow } from '../../../shared/hooks/useNow';
 import { TopicList } from '../../common/preparation/TopicList';
 
 /** Topics count as read only while they are on a screen that the provider is looking at. */
 const useReadReceipt = (visitId: string, topics: Topic[]) => {
   const { mutate: markRead } = useMarkTopicsRead(visitId);
-  const isFocused = useIsFocused();
-  const isInFront = useIsAppInFront();
-  const isCovered = useIsCovered();
-  const canMark = useIsOnline() && isFocused && isInFront && !isCovered;
+  const isInView = useIsInView();
+  const canMark = useIsOnline() && isInView;
 
   useEffect(() => {
     if (canMark && topics.some(topic => !topic.isRead)) {

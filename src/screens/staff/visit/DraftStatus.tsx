@@ -35,7 +35,7 @@ export const DraftStatus = ({
   if (!isOnline) {
     return (
       <IconLine icon={CloudOff} centered>
-        Kept on this phone until you’re online
+        Kept on this phone only, for now
       </IconLine>
     );
   }

@@ -78,8 +78,8 @@ export const SummaryFields = ({
       <Column>
         <SectionHeader title="What you talked about" />
         <Text color="muted">
-          Write to {name} in plain words.
-          {topics.length > 0 && ' A topic left blank carries over.'}
+          {name} reads this.
+          {topics.length > 0 && ' Blank topics carry over.'}
         </Text>
       </Column>
       <Card>

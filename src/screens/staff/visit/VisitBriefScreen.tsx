@@ -1,5 +1,5 @@
-import { MODE_NAMES } from '@andante/contract/services';
 import { comfortOf } from '@andante/contract/preparation';
+import { MODE_NAMES } from '@andante/contract/services';
 import { canWriteSummary } from '@andante/contract/summaries';
 import { isWaiting, zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
@@ -12,6 +12,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Video from 'lucide-react-native/icons/video';
+import { Allergies } from '../../../components/Allergies';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -24,12 +25,12 @@ import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
-import { Allergies } from '../../../components/Allergies';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { GUTTER } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatTime, formatTimeRange } from '../../../utils/dates';
 import { CallAlerts } from '../../common/CallAlerts';
+import { Cautions } from '../../common/Cautions';
 import { JoinButton } from '../../common/JoinButton';
 import {
   ComfortWords,
@@ -151,6 +152,7 @@ export const VisitBriefScreen = ({
       <Arrival visit={visit} />
       <RunningLateRow visit={visit} />
       <Allergies allergies={allergies} />
+      <Cautions memberId={visit.member.id} />
       <BriefTopics visit={visit} topics={topics} />
       <ComfortWords
         comfort={comfortOf(preparation)}

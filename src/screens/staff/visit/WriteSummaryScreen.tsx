@@ -19,10 +19,10 @@ import { Form, FormSpy } from 'react-final-form';
 import { emptyRecordsArt } from '../../../assets/art/scenes';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { LookAbove } from '../../../components/fields/LookAbove';
 import { Header } from '../../../components/Header';
 import { NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { useSavedDraft } from '../../../network/summaries';
 import { useTopics } from '../../../network/topics';
 import { useVisit } from '../../../network/visits';
@@ -78,9 +78,7 @@ const SummaryForm = ({ visit, topics, saved }: Props) => {
           footer={
             <>
               {submitFailed && hasValidationErrors ? (
-                <Text color="danger" centered>
-                  Something above needs another look.
-                </Text>
+                <LookAbove />
               ) : (
                 <DraftStatus kept={kept} state={saved.state} />
               )}

@@ -7,6 +7,7 @@ import {
   FormError,
   FormLeaveGuard,
 } from '../../../components/fields/FormFields';
+import { LookAbove } from '../../../components/fields/LookAbove';
 import { Header } from '../../../components/Header';
 import { Column } from '../../../components/Layout';
 import { NotLoaded } from '../../../components/QueryState';
@@ -63,11 +64,7 @@ export const PreparationForm = <Clean,>({
           footer={
             <>
               <FormError />
-              {submitFailed && hasValidationErrors && (
-                <Text color="danger" centered>
-                  Something above needs another look.
-                </Text>
-              )}
+              {submitFailed && hasValidationErrors && <LookAbove />}
               <Button
                 title={saveTitle}
                 busy={submitting}

@@ -159,7 +159,14 @@ export const SummaryScreen = ({
     <Screen
       queries={[query]}
       header={
-        <Header title="After-visit summary">
+        <Header
+          title="After-visit summary"
+          subtitle={
+            reader.role === 'provider'
+              ? query.data?.visit.member.name
+              : undefined
+          }
+        >
           {query.data && <VisitHeading visit={query.data.visit} />}
         </Header>
       }
