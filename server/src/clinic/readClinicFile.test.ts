@@ -43,6 +43,8 @@ test.each([
   ['tess@clinic', 'Tess@Clinic'],
   ['name: Birth control', 'name: birth-control'],
   [/\n/g, '\r\n'],
+  [/\n/g, '\r'],
+  [/: /g, ':\u00a0'],
   [/^/, '\uFEFF'],
 ])('%p may be written %j', (usual, other) => {
   expect(readWith(usual, other)).toEqual(readClinicFile(CLINIC_FILE));

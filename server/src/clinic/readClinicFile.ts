@@ -32,11 +32,12 @@ export const readClinicFile = (source: string): ClinicFile => {
     throw new Error('A clinic file is text saved as UTF-8, of at most 1 MB.');
   }
 
+  const text = source.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
   const lineCounter = new LineCounter();
   const lineAt = (offset: number) =>
     `Line ${lineCounter.linePos(offset).line || 1}`;
   // With the failsafe schema every value is text, so YAML itself reinterprets nothing.
-  const document = parseDocument(source, {
+  const document = parseDocument(text, {
     schema: 'failsafe',
     lineCounter,
     prettyErrors: false,
