@@ -35,11 +35,13 @@ const bookingChangeSchema = z.object({
 });
 export type BookingChange = z.infer<typeof bookingChangeSchema>;
 
+export const messageText = text(MAX_MESSAGE_LENGTH);
+
 export const messageInput = forMember
   .extend({
     /** Made by the app, so that a repeated send gives the same message. */
     clientId: id,
-    text: text(MAX_MESSAGE_LENGTH).default(''),
+    text: messageText.default(''),
     /** Uploaded beforehand. With a refill, it shows the label. */
     photoId: id.optional(),
     /** From a member only. */

@@ -90,6 +90,5 @@ export type SavedReply = z.infer<typeof savedReplySchema>;
 /** A visit that staff moved or cancelled, and whose member hasn't seen it. */
 export const visitToPhoneSchema = visitSchema.extend({
   phone: z.string().nullable(),
-  changedAt: z.string(),
 });
 export type VisitToPhone = z.infer<typeof visitToPhoneSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Provider } from './catalog';
 import { id, optionalText, requiredText } from './fields';
 import { pageQuery } from './paging';
+import { allergySchema } from './records';
 
 export const MAX_REFILL_NOTE_LENGTH = 500;
 
@@ -46,7 +47,17 @@ export const inboxRefillSchema = refillSchema.extend({
 });
 export type InboxRefill = z.infer<typeof inboxRefillSchema>;
 
+/** A refill as the provider it was sent to sees it. */
+export const queuedRefillSchema = refillSchema.extend({
+  memberName: z.string(),
+  dateOfBirth: z.string(),
+  /** Null once the refill is decided, as they are no longer needed. */
+  allergies: z.array(allergySchema).nullable(),
+});
+export type QueuedRefill = z.infer<typeof queuedRefillSchema>;
+
 export const refillListQuery = pageQuery.extend({ status: refillStatus });
+export type RefillListQuery = z.output<typeof refillListQuery>;
 
 export const forwardInput = z.object({ providerId: id });
 

@@ -1,0 +1,93 @@
+-- Re-encoded as JPEG, with no metadata. The app makes the id.
+create table photos (
+  id uuid primary key,
+  uploader_id uuid not null references users,
+  small bytea not null,
+  large bytea not null,
+  created_at timestamptz not null
+);
+
+create table refill_requests (
+  id uuid primary key default gen_random_uuid(),
+  member_id uuid not null references users,
+  medication_name text not null,
+  pharmacy text not null,
+  drug_label_ref uuid references photos,
+  status text not null check (status in ('new', 'sent_to_provider', 'approved', 'declined')),
+  provider_id uuid references providers,
+  note text,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  check ((status = 'new') = (provider_id is null)),
+  check (status <> 'declined' or note is not null)
+);
+create index on refill_requests (member_id, created_at);
+create index on refill_requests (status, created_at, id);
+create index on refill_requests (provider_id, status, created_at, id);
+create index on refill_requests (drug_label_ref) where drug_label_ref is not null;
+
+create table chat_threads (
+  member_id uuid primary key references users,
+  coordinator_id uuid references users,
+  last_sequence integer not null,
+  last_message_at timestamptz not null,
+  -- When the oldest unanswered message was sent.
+  waiting_since timestamptz,
+  member_read_sequence integer not null default 0,
+  staff_read_sequence integer not null default 0,
+  notified_sequence integer not null default 0,
+  -- The inbox's order as one number to index: the longest wait first, then answered threads, latest first.
+  inbox_rank numeric not null generated always as (coalesce(
+    extract(epoch from waiting_since - timestamptz '1970-01-01Z'),
+    extract(epoch from timestamptz '9999-01-01Z' - last_message_at)
+  )) stored
+);
+create index on chat_threads (inbox_rank, member_id);
+create index on chat_threads (coordinator_id, inbox_rank, member_id) where coordinator_id is not null;
+create index unassigned_threads on chat_threads (inbox_rank, member_id) where coordinator_id is null;
+
+create table chat_messages (
+  member_id uuid not null references chat_threads,
+  sequence integer not null,
+  client_id uuid not null,
+  sender_id uuid not null references users,
+  text text not null,
+  photo_id uuid references photos,
+  refill_id uuid references refill_requests,
+  suggestion jsonb,
+  booking jsonb,
+  sent_at timestamptz not null,
+  primary key (member_id, sequence),
+  constraint message_is_sent_once unique (client_id, member_id)
+);
+create index on chat_messages (photo_id) where photo_id is not null;
+
+-- Apart from messages, so that no query for a member can return one.
+create table thread_notes (
+  id uuid primary key,
+  member_id uuid not null references users,
+  author_id uuid not null references users,
+  text text not null,
+  created_at timestamptz not null
+);
+create index on thread_notes (member_id, created_at, id);
+
+create table saved_replies (
+  id uuid primary key,
+  title text not null,
+  text text not null
+);
+
+-- However a staff account is closed, nobody is left waiting for that person.
+create function release_staff_work() returns trigger language plpgsql as $$
+begin
+  update chat_threads set coordinator_id = null where coordinator_id = new.id;
+  update refill_requests set status = 'new', provider_id = null, updated_at = new.deleted_at
+    where provider_id = new.id and status = 'sent_to_provider';
+  return null;
+end
+$$;
+
+create trigger release_work after update of deleted_at on users
+  for each row when (new.deleted_at is not null and new.role <> 'member')
+  execute function release_staff_work();

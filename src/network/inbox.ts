@@ -1,0 +1,146 @@
+import type { NamedPerson } from '@andante/contract/chat';
+import type {
+  AssignInput,
+  InboxDetails,
+  InboxEntry,
+  InboxSummary,
+  InboxView,
+  SavedReply,
+  SavedReplyInput,
+  ThreadNote,
+  ThreadNoteInput,
+  VisitToPhone,
+} from '@andante/contract/inbox';
+import type { Page } from '@andante/contract/paging';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useClient, useHttp } from './client';
+import { paging } from './queryClient';
+import { usePolling } from './usePolling';
+
+const useRefresh = (subject: 'inbox' | 'savedReplies') => {
+  const { queryClient } = useClient();
+  return () => queryClient.invalidateQueries({ queryKey: [subject] });
+};
+
+export const useInbox = (view: InboxView, search = '') => {
+  const http = useHttp();
+
+  return useInfiniteQuery({
+    queryKey: ['inbox', 'threads', view, search],
+    queryFn: ({ pageParam }) =>
+      http.get<Page<InboxEntry>>('/inbox', { view, search, after: pageParam }),
+    ...paging,
+    ...usePolling(),
+  });
+};
+
+export const useInboxSummary = () => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['inbox', 'summary'],
+    queryFn: () => http.get<InboxSummary>('/inbox/summary'),
+    ...usePolling(),
+  });
+};
+
+export const useVisitsToPhone = () => {
+  const http = useHttp();
+
+  return useInfiniteQuery({
+    queryKey: ['inbox', 'toPhone'],
+    queryFn: ({ pageParam }) =>
+      http.get<Page<VisitToPhone>>('/inbox/to-phone', { after: pageParam }),
+    ...paging,
+  });
+};
+
+export const useInboxDetails = (memberId: string) => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['inbox', 'details', memberId],
+    queryFn: () => http.get<InboxDetails>(`/inbox/${memberId}`),
+    ...usePolling(),
+  });
+};
+
+export const useCoordinators = () => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['coordinators'],
+    queryFn: () => http.get<NamedPerson[]>('/coordinators'),
+  });
+};
+
+export const useAssignThread = (memberId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (input: AssignInput) =>
+      http.put(`/inbox/${memberId}/coordinator`, input),
+    onSuccess: useRefresh('inbox'),
+  });
+};
+
+export const useMarkNoReplyNeeded = (memberId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (answersUpTo: number) =>
+      http.post(`/inbox/${memberId}/no-reply`, { answersUpTo }),
+    onSuccess: useRefresh('inbox'),
+  });
+};
+
+export const useThreadNotes = (memberId: string) => {
+  const http = useHttp();
+
+  return useInfiniteQuery({
+    queryKey: ['inbox', 'notes', memberId],
+    queryFn: ({ pageParam }) =>
+      http.get<Page<ThreadNote>>(`/inbox/${memberId}/notes`, {
+        after: pageParam,
+      }),
+    ...paging,
+  });
+};
+
+export const useAddThreadNote = (memberId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (note: ThreadNoteInput) =>
+      http.post(`/inbox/${memberId}/notes`, note),
+    onSuccess: useRefresh('inbox'),
+  });
+};
+
+export const useSavedReplies = () => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: ['savedReplies'],
+    queryFn: () => http.get<SavedReply[]>('/saved-replies'),
+  });
+};
+
+export const useSaveReply = (replyId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: (reply: SavedReplyInput) =>
+      http.put<SavedReply>(`/saved-replies/${replyId}`, reply),
+    onSuccess: useRefresh('savedReplies'),
+  });
+};
+
+export const useDeleteSavedReply = (replyId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: () => http.delete(`/saved-replies/${replyId}`),
+    onSuccess: useRefresh('savedReplies'),
+  });
+};

@@ -1,0 +1,139 @@
+import { MAX_MESSAGE_LENGTH, messageText } from '@andante/contract/chat';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { ErrorNote } from '../../../components/Note';
+import { Text } from '../../../components/Text';
+import { useOutbox } from '../../../network/outbox/useOutbox';
+import { useAnnounceTyping } from '../../../network/typing';
+import { useDraft } from '../../../shared/hooks/useDraft';
+import type { ChatWork } from '../../../shared/redux/work/chatWork';
+import { fonts } from '../../../styles/fonts';
+import { TOUCH_TARGET } from '../../../styles/spacing';
+import { themedStyles, useTheme } from '../../../styles/theme';
+import { formatCount } from '../../../utils/words';
+import { ChosenPhoto, PhotoChooser } from './PhotoChooser';
+import { useMessageDraft } from './useMessageDraft';
+
+const SHOW_COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
+
+interface Props {
+  memberId: string;
+  placeholder: string;
+  /** What a coordinator's message carries besides its text and photo. */
+  extras?: Pick<ChatWork, 'suggestion' | 'answersUpTo'>;
+  onSend?(): void;
+  /** Shown above the field. */
+  children?: ReactNode;
+}
+
+/** A screen's footer. It alone holds the draft, so typing redraws nothing else. */
+export const Composer = ({
+  memberId,
+  placeholder,
+  extras,
+  onSend,
+  children,
+}: Props) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const outbox = useOutbox();
+  const announceTyping = useAnnounceTyping(memberId);
+  const [draft, setDraft] = useMessageDraft(memberId);
+  const [photoUri, setPhotoUri] = useDraft(`messagePhoto:${memberId}`);
+  const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+  const [failure, setFailure] = useState<unknown>(null);
+
+  const { data: text = '', error: mistake } = messageText.safeParse(draft);
+  const canSend = !mistake && Boolean(text || photoUri || extras?.suggestion);
+
+  const send = () => {
+    setFailure(null);
+    outbox
+      .queue({ ...extras, lane: 'chat', memberId, text, photoUri })
+      .catch(setFailure);
+    setDraft('');
+    setPhotoUri('');
+    onSend?.();
+  };
+
+  return (
+    <>
+      {children}
+      {photoUri ? (
+        <ChosenPhoto uri={photoUri} onRemove={() => setPhotoUri('')} />
+      ) : null}
+      {isChoosingPhoto && (
+        <PhotoChooser
+          onPick={uri => {
+            setPhotoUri(uri);
+            setIsChoosingPhoto(false);
+          }}
+        />
+      )}
+      <ErrorNote error={mistake?.issues[0].message ?? failure} />
+      {draft.length >= SHOW_COUNT_FROM && (
+        <Text variant="caption" color="muted" centered>
+          {formatCount(draft.length)}/{formatCount(MAX_MESSAGE_LENGTH)}
+        </Text>
+      )}
+      <Row gap={6} align="flex-end" style={styles.bar}>
+        <IconButton
+          icon={isChoosingPhoto ? X : ImagePlus}
+          label={isChoosingPhoto ? 'Don’t add a photo' : 'Add a photo'}
+          color="primaryInk"
+          onPress={() => setIsChoosingPhoto(!isChoosingPhoto)}
+        />
+        <View style={styles.field}>
+          <TextInput
+            aria-label="Message"
+            placeholder={placeholder}
+            placeholderTextColor={colors.muted}
+            multiline
+            numberOfLines={draft ? undefined : 1}
+            value={draft}
+            onChangeText={typed => {
+              setDraft(typed);
+              announceTyping();
+            }}
+            style={styles.input}
+          />
+        </View>
+        <IconButton
+          icon={SendHorizontal}
+          label="Send"
+          color="onPrimary"
+          ground="primary"
+          disabled={!canSend}
+          onPress={send}
+        />
+      </Row>
+    </>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  // Slimmer than a footer of buttons.
+  bar: { marginHorizontal: -6, marginVertical: -4 },
+  field: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  input: {
+    maxHeight: 132,
+    paddingVertical: 11,
+    paddingHorizontal: 16,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+  },
+}));

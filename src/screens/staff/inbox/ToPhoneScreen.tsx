@@ -1,0 +1,90 @@
+import type { VisitToPhone } from '@andante/contract/inbox';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import { emptyAllClearArt } from '../../../assets/art/scenes';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Header } from '../../../components/Header';
+import { Column, Row } from '../../../components/Layout';
+import { ListScreen } from '../../../components/ListScreen';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { useVisitsToPhone } from '../../../network/inbox';
+import { itemsOf } from '../../../network/queryClient';
+import { useServices } from '../../../shared/services/services';
+import { formatPhone } from '../../../utils/words';
+import { VisitRow } from './VisitRow';
+
+const CallCard = ({ visit }: { visit: VisitToPhone }) => {
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { id: memberId, name } = visit.member;
+
+  return (
+    <Card>
+      <Column>
+        <Row>
+          <Text variant="heading" fill>
+            {name}
+          </Text>
+          <Tag
+            title={visit.cancellation ? 'Cancelled' : 'Moved'}
+            tint="accent"
+          />
+        </Row>
+        <Text color="muted" selectable>
+          {visit.phone ? formatPhone(visit.phone) : 'No phone number given'}
+        </Text>
+        <VisitRow visit={visit} />
+        <Row>
+          <Button
+            title="Thread"
+            label={`Open the thread with ${name}`}
+            icon={MessageCircle}
+            variant="soft"
+            compact
+            fill
+            onPress={() => navigation.navigate('Thread', { memberId, name })}
+          />
+          {visit.phone ? (
+            <Button
+              title="Call"
+              label={`Call ${name}`}
+              icon={Phone}
+              compact
+              fill
+              onPress={() => device.openUrl(`tel:${visit.phone}`)}
+            />
+          ) : null}
+        </Row>
+      </Column>
+    </Card>
+  );
+};
+
+export const ToPhoneScreen = () => {
+  const visits = useVisitsToPhone();
+
+  return (
+    <ListScreen
+      header={
+        <Header
+          title="Members to phone"
+          subtitle="Each stays until they open the visit"
+        />
+      }
+      query={visits}
+      items={itemsOf(visits.data)}
+      renderItem={visit => <CallCard visit={visit} />}
+      empty={
+        <EmptyState
+          art={emptyAllClearArt}
+          title="Nobody to phone"
+          message="Members have seen every change that staff made to their visits."
+        />
+      }
+    />
+  );
+};

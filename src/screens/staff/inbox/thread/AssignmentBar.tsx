@@ -1,0 +1,90 @@
+import type { InboxEntry } from '@andante/contract/inbox';
+import { useState } from 'react';
+import { Button } from '../../../../components/Button';
+import { Column, Row } from '../../../../components/Layout';
+import { ErrorNote } from '../../../../components/Note';
+import { OptionSheet } from '../../../../components/OptionSheet';
+import { NotLoaded } from '../../../../components/QueryState';
+import { Text } from '../../../../components/Text';
+import { useAssignThread, useCoordinators } from '../../../../network/inbox';
+import { useUser } from '../../../../shared/hooks/useUser';
+import { GUTTER } from '../../../../styles/spacing';
+import { themedStyles } from '../../../../styles/theme';
+import { firstNameOf } from '../../../../utils/words';
+import { WaitTag } from '../WaitTag';
+
+const HandOverSheet = (sheet: {
+  value: string | null;
+  onChoose(coordinatorId: string | null): void;
+  onClose(): void;
+}) => {
+  const team = useCoordinators();
+  const people = team.data?.map(({ id, name }) => ({ value: id, title: name }));
+
+  return (
+    <OptionSheet
+      {...sheet}
+      title="Hand over"
+      subtitle="The member sees who has their thread."
+      options={[...(people ?? []), { value: null, title: 'Nobody for now' }]}
+    >
+      {!team.data && <NotLoaded query={team} compact />}
+    </OptionSheet>
+  );
+};
+
+/** How long the member has waited and whose thread it is, with the way to change that. */
+export const AssignmentBar = ({ entry }: { entry: InboxEntry }) => {
+  const styles = useStyles();
+  const user = useUser();
+  const assign = useAssignThread(entry.id);
+  const [isHandingOver, setIsHandingOver] = useState(false);
+  const holder = entry.coordinator;
+  const fromCoordinatorId = holder?.id ?? null;
+  const holderName =
+    holder && (holder.id === user.id ? 'you' : firstNameOf(holder.name));
+
+  const giveTo = (coordinatorId: string | null) =>
+    assign.mutate({ coordinatorId, fromCoordinatorId });
+
+  return (
+    <Column style={styles.bar}>
+      <Row>
+        {entry.waitingSince && <WaitTag since={entry.waitingSince} />}
+        <Text color="muted" fill>
+          {holderName ? `With ${holderName}` : 'Unassigned'}
+        </Text>
+        <Button
+          title={holder ? 'Hand over' : 'Claim'}
+          variant="text"
+          compact
+          busy={assign.isPending}
+          onPress={() => (holder ? setIsHandingOver(true) : giveTo(user.id))}
+        />
+      </Row>
+      {assign.error && (
+        <Column style={styles.error}>
+          <ErrorNote error={assign.error} />
+        </Column>
+      )}
+      {isHandingOver && (
+        <HandOverSheet
+          value={fromCoordinatorId}
+          onChoose={giveTo}
+          onClose={() => setIsHandingOver(false)}
+        />
+      )}
+    </Column>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+    backgroundColor: colors.ground,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  error: { paddingRight: 12, paddingBottom: 8 },
+}));

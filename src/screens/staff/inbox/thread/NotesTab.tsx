@@ -1,0 +1,95 @@
+import {
+  MAX_THREAD_NOTE_LENGTH,
+  type ThreadNote,
+} from '@andante/contract/inbox';
+import { useState } from 'react';
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { TextField } from '../../../../components/fields/TextField';
+import { Column } from '../../../../components/Layout';
+import { ListScreen } from '../../../../components/ListScreen';
+import { Text } from '../../../../components/Text';
+import { useAddThreadNote, useThreadNotes } from '../../../../network/inbox';
+import { itemsOf } from '../../../../network/queryClient';
+import { useDeviceZone, useNewId } from '../../../../shared/hooks/useDevice';
+import { useDraft } from '../../../../shared/hooks/useDraft';
+import { useNow } from '../../../../shared/hooks/useNow';
+import { messageOf } from '../../../../utils/apiError';
+import { formatNearMoment } from '../../../../utils/dates';
+import { firstNameOf } from '../../../../utils/words';
+import type { TabProps } from './tabProps';
+
+const NewNote = ({ memberId, name }: Omit<TabProps, 'header'>) => {
+  const newId = useNewId();
+  const add = useAddThreadNote(memberId);
+  const [text, setText] = useDraft(`threadNote:${memberId}`);
+  const [id, setId] = useState(newId);
+
+  // The same words keep their id, so trying again after a lost answer adds one note.
+  const change = (typed: string) => {
+    setText(typed);
+    setId(newId());
+    add.reset();
+  };
+
+  return (
+    <>
+      <TextField
+        label="Note for coordinators"
+        hint={`${name} never sees these.`}
+        lines={2}
+        limit={MAX_THREAD_NOTE_LENGTH}
+        value={text}
+        editable={!add.isPending}
+        error={add.error ? messageOf(add.error) : undefined}
+        onChangeText={change}
+      />
+      <Button
+        title="Add note"
+        busy={add.isPending}
+        onPress={() =>
+          add.mutate({ id, text }, { onSuccess: () => setText('') })
+        }
+      />
+    </>
+  );
+};
+
+const NoteCard = ({ note }: { note: ThreadNote }) => {
+  const zone = useDeviceZone();
+  const now = useNow(60);
+
+  return (
+    <Card tint="gold">
+      <Column gap={4}>
+        <Text variant="reading" selectable>
+          {note.text}
+        </Text>
+        <Text variant="caption" tint="gold">
+          {firstNameOf(note.authorName)} ·{' '}
+          {formatNearMoment(note.createdAt, zone, now)}
+        </Text>
+      </Column>
+    </Card>
+  );
+};
+
+export const NotesTab = ({ header, ...member }: TabProps) => {
+  const notes = useThreadNotes(member.memberId);
+
+  return (
+    <ListScreen
+      header={header}
+      query={notes}
+      items={itemsOf(notes.data)}
+      renderItem={note => <NoteCard note={note} />}
+      empty={
+        <Text color="muted" centered>
+          No notes yet. Leave what the next person should know.
+        </Text>
+      }
+    >
+      <NewNote {...member} />
+    </ListScreen>
+  );
+};
