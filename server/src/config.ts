@@ -35,8 +35,16 @@ const settings = z
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
-    STUN_URLS: commaList,
-    TURN_URLS: commaList,
+    STUN_URLS: commaList.pipe(
+      z.array(
+        z.string().regex(/^stuns?:[^/]/, 'must look like stun:host:3478'),
+      ),
+    ),
+    TURN_URLS: commaList.pipe(
+      z.array(
+        z.string().regex(/^turns?:[^/]/, 'must look like turn:host:3478'),
+      ),
+    ),
     TURN_SECRET: z.string().default(''),
   })
   .refine(given => given.TURN_URLS.length === 0 || given.TURN_SECRET !== '', {
@@ -52,7 +60,7 @@ export const readConfig = (
   const result = settings.safeParse(environment);
   if (!result.success) {
     const problems = result.error.issues.map(
-      issue => `  ${issue.path.join('.')} ${issue.message}`,
+      issue => `  ${String(issue.path[0])} ${issue.message}`,
     );
     throw new Error(['Some settings need fixing:', ...problems].join('\n'));
   }

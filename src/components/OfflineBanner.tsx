@@ -1,7 +1,7 @@
 import { dayIn } from '@andante/contract/time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDeviceZone, useIsOnline } from '../shared/hooks/useDevice';
 import { useToday } from '../shared/hooks/useNow';
 import { useAppSelector } from '../shared/redux/store';
@@ -71,5 +71,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: 8,
     paddingHorizontal: GUTTER,
     backgroundColor: colors.neutral,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
   },
 }));

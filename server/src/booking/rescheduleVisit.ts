@@ -1,6 +1,10 @@
 import type { RescheduleInput } from '@andante/contract/booking';
 import { minutesBetween } from '@andante/contract/time';
-import { isFreeChangeFor, isWaiting } from '@andante/contract/visitRules';
+import {
+  isAlreadyThere,
+  isFreeChangeFor,
+  isWaiting,
+} from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { lookForOpenings } from '../alerts/matchAlerts';
 import { findService } from '../catalog/findService';
@@ -14,14 +18,6 @@ import { claimTime } from './claimTime';
 import { findLiveHold, stillConfirming } from './liveHold';
 import { recordChange } from './recordChange';
 import { recordWaiver } from './waiveFee';
-
-const isAlreadyThere = (visit: Visit, wanted: RescheduleInput) =>
-  visit.provider.id === wanted.providerId &&
-  visit.mode === wanted.mode &&
-  minutesBetween(visit.start, wanted.start) === 0 &&
-  (visit.location
-    ? visit.location.id === wanted.locationId
-    : visit.memberState === wanted.state);
 
 /** Moves the same row with its payment, so the old time is kept unless the new one is had. Safe to repeat. */
 export const rescheduleVisit = (

@@ -2,6 +2,7 @@ import { birthDateProblem, onboardingInput } from '@andante/contract/account';
 import { Form } from 'react-final-form';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/fields/FormFields';
+import { LookAbove } from '../../components/fields/LookAbove';
 import { ProfileFields } from '../../components/fields/ProfileFields';
 import { Header } from '../../components/Header';
 import { Column } from '../../components/Layout';
@@ -43,11 +44,7 @@ export const OnboardingScreen = () => {
           footer={
             <>
               <FormError />
-              {submitFailed && hasValidationErrors && (
-                <Text color="danger" centered>
-                  Something above needs another look.
-                </Text>
-              )}
+              {submitFailed && hasValidationErrors && <LookAbove />}
               <Button
                 title="Finish setting up"
                 busy={submitting}
