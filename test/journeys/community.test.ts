@@ -5,10 +5,18 @@ import { setUpJourney } from '../support/setUpJourney';
 const { clinic, phoneOf } = setUpJourney();
 const COMMENT = 'Naps are all I need.';
 
+const articleIsMeasured = () => {
+  const frame = document.querySelector('iframe');
+  return (
+    frame && frame.offsetHeight === frame.contentDocument?.body?.offsetHeight
+  );
+};
+
 const readAs = async (preferredName: string, title: RegExp) => {
   const page = await phoneOf(await clinic.member({ preferredName }));
   await openTab(page, 'Community');
   await tap(page, title);
+  await page.waitForFunction(articleIsMeasured);
   return page;
 };
 
@@ -79,7 +87,7 @@ describe('markup', () => {
   test('stays text in a title, a name and a comment', async () => {
     const title = `Sleep ${MARKUP}`;
     const article = await insertArticle(clinic.context, { title });
-    const commenter = await clinic.member({ preferredName: `Kit ${MARKUP}` });
+    const commenter = await clinic.member({ preferredName: `${MARKUP} Kit` });
     await insertComment(clinic.context, {
       articleId: article.id,
       userId: commenter.id,
@@ -90,8 +98,8 @@ describe('markup', () => {
 
     expect([
       await see(page, /^Hello /),
-      await see(page, /^Kit <script>.*\)\)$/),
+      await see(page, /^<script>.* Kit$/),
       await see(page, /^Sleep /),
-    ]).toEqual([`Hello ${MARKUP}`, `Kit ${MARKUP}`, title]);
+    ]).toEqual([`Hello ${MARKUP}`, `${MARKUP} Kit`, title]);
   });
 });

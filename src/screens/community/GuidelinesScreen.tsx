@@ -59,7 +59,7 @@ export const GuidelinesScreen = () => {
       <Column gap={4}>
         <Text variant="title">A safe place to speak</Text>
         <Text color="muted">
-          Some readers are as young as 13, and many arrive worried.
+          Many people arrive worried. Help them feel at home.
         </Text>
       </Column>
       <ListCard>

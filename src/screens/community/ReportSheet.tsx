@@ -86,7 +86,7 @@ export const ReportSheet = ({ comment, onClose }: Props) => {
         }
       >
         <Text variant="reading">
-          Your report went to our editors, without your name.
+          Our editors will take a look. They see your reason, but not your name.
         </Text>
         {reason === 'danger' && <UrgentHelp />}
       </Sheet>

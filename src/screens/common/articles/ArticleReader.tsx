@@ -42,7 +42,7 @@ export const ArticleReader = ({ article, action }: Props) => {
         <ArticleText markdown={article.body} />
         {article.serviceId && <TalkItThrough serviceId={article.serviceId} />}
         <Text variant="caption" color="muted">
-          Articles are general information, not advice about your own care.
+          This is general information, not personal advice.
         </Text>
       </Column>
     </>

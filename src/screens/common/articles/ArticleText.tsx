@@ -7,13 +7,12 @@ import { useTheme } from '../../../styles/theme';
 import { articlePage } from './articlePage';
 import { isVettedLink } from './markdownToHtml';
 
-const HEIGHT_UNTIL_MEASURED = 400;
-
 export const ArticleText = ({ markdown }: { markdown: string }) => {
   const { articleView, device } = useServices();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const [height, setHeight] = useState(HEIGHT_UNTIL_MEASURED);
+  const { fontScale, height: windowHeight } = useWindowDimensions();
+  // Until the text is measured, what follows stays off screen, so that it can't move under a thumb.
+  const [height, setHeight] = useState(windowHeight);
   const [unopenedLink, setUnopenedLink] = useState<string | null>(null);
 
   const html = useMemo(

@@ -29,7 +29,7 @@ const MODES: Option<Mode>[] = [
 const QUESTIONS = {
   discard: {
     title: 'Discard your changes?',
-    message: 'Everything that you haven’t saved here will be lost.',
+    message: 'What you haven’t saved here will be lost.',
     keepTitle: 'Keep writing',
     confirmTitle: 'Discard changes',
   },
