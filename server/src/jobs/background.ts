@@ -6,6 +6,7 @@ import { closeSockets, welcomeStaff } from '../clinic/jobs';
 import type { Context } from '../context';
 import { noticeJobs } from '../notices/jobs';
 import { sweepPayments } from '../payments/sweep';
+import { forgetUnsentPhotos } from '../photos/photos';
 import type { AnyJob } from './queue';
 
 const JOBS: AnyJob[] = [matchAlerts, welcomeStaff, closeSockets, ...noticeJobs];
@@ -65,6 +66,7 @@ export const startBackgroundWork = async (context: Context) => {
     repeat(context, sweepPayments, 5),
     repeat(context, forgetExpired, 600),
     repeat(context, forgetLapsedAlerts, 600),
+    repeat(context, forgetUnsentPhotos, 3600),
   ];
 
   return async () => {
