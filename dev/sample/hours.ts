@@ -4,7 +4,13 @@ import {
 } from '../../test/builders/hours';
 import type { Sample, SampleName } from './sample';
 
-export const seedHours = async ({ context, idOf, locationId }: Sample) => {
+export const seedHours = async ({
+  context,
+  db,
+  at,
+  idOf,
+  locationId,
+}: Sample) => {
   const alder = await locationId('Alder House');
   const millpond = await locationId('Millpond');
 
@@ -33,4 +39,13 @@ export const seedHours = async ({ context, idOf, locationId }: Sample) => {
   for (const [name, details] of hours) {
     await insertWeeklyHours(context, await idOf(name), details);
   }
+
+  await db
+    .insertInto('timeOff')
+    .values({
+      providerId: await idOf('okafor'),
+      startsAt: at(25, '00:00'),
+      endsAt: at(30, '00:00'),
+    })
+    .execute();
 };

@@ -1,9 +1,12 @@
 import type { Page } from 'playwright-core';
-import { choose, pickDate, see, tap, type } from '../../browser/openPhone';
+import { pickDate, see, tap, type } from '../../browser/openPhone';
 import type { Stage } from '../stage';
 
 const scrollTo = (page: Page, text: string) =>
-  page.getByText(text).last().evaluate(element => element.scrollIntoView({ block: 'center' }));
+  page
+    .getByText(text)
+    .last()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
 
 const shootDay = async (page: Page, { shoot }: Stage) => {
   await see(page, 'Later');
@@ -45,7 +48,10 @@ const shootHours = async (page: Page, { shoot }: Stage) => {
   await shoot(page, 'day-hours');
   await tap(page, /Alder House · Every Tuesday/);
   await shoot(page, 'change-hours');
-  await choose(page, 'From', '11 AM');
+  await tap(page, /^From: /);
+  await tap(page, '11', 'radio');
+  await shoot(page, 'pick-time');
+  await tap(page, 'Use 11 AM');
   await tap(page, 'Save hours');
   await see(page, 'This affects booked visits');
   await shoot(page, 'affected-visits');
@@ -68,7 +74,9 @@ const shootTimeOff = async (page: Page, { shoot }: Stage) => {
   await tap(page, 'Add time off');
   await shoot(page, 'time-off');
   await tap(page, 'Part of a day', 'tab');
-  await choose(page, 'From', '4 PM');
+  await tap(page, /^From: /);
+  await tap(page, '4', 'radio');
+  await tap(page, 'Use 4 PM');
   await shoot(page, 'time-off-part');
   await tap(page, 'Save time off');
 
@@ -90,10 +98,30 @@ const shootTimeOff = async (page: Page, { shoot }: Stage) => {
   await shoot(page, 'week-offline');
 };
 
+const shootArrivals = async ({ clinic, sample, phoneOf, shoot }: Stage) => {
+  clinic.clock.set(sample.at(0, '14:50'));
+  const page = await phoneOf('okafor');
+  await tap(page, /Noa/);
+  await tap(page, 'No-show');
+  await shoot(page, 'no-show');
+
+  const { noaBirthControl } = sample.visits;
+  clinic.clock.set(noaBirthControl.start);
+  const onTuesday = await phoneOf('okafor');
+  await tap(onTuesday, /Noa/);
+  await scrollTo(onTuesday, 'Cancel visit');
+  await shoot(onTuesday, 'status-actions');
+  await tap(onTuesday, 'Check in');
+  await tap(onTuesday, 'Back');
+  await see(onTuesday, /^Here$/);
+  await shoot(onTuesday, 'member-here');
+};
+
 export const scene = async (stage: Stage) => {
   const page = await stage.phoneOf('okafor');
 
   await shootDay(page, stage);
   await shootHours(page, stage);
   await shootTimeOff(page, stage);
+  await shootArrivals(stage);
 };

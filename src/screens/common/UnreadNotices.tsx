@@ -1,5 +1,12 @@
-import type { NoticeSubject } from '@andante/contract/notices';
+import type {
+  Notice,
+  NoticeKind,
+  NoticeSubject,
+} from '@andante/contract/notices';
 import { SERVICES } from '@andante/contract/services';
+import { dayIn } from '@andante/contract/time';
+import { zoneOfVisit } from '@andante/contract/visitRules';
+import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { ListCard } from '../../components/Card';
@@ -10,40 +17,44 @@ import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../network/catalog';
 import { useReadNotice, useUnreadNotices } from '../../network/notices';
-import { useDeviceZone } from '../../shared/hooks/useDevice';
-import { formatMoment } from '../../utils/dates';
+import { useDeviceZone, useIsOnline } from '../../shared/hooks/useDevice';
+import { formatDay, formatMoment } from '../../utils/dates';
 import { NOTICE_KINDS } from './noticeKinds';
 import { openSubject } from './openSubject';
+import { useMyVisits } from './useMyVisits';
 
-/** Home has its own place for visits, unread messages and open action items. */
-const HEADLINES: Partial<Record<NoticeSubject['kind'], string>> = {
+/** Home has its own places for the next visit, unread messages and open action items. */
+const HEADLINES: Partial<Record<NoticeKind, string>> = {
   opening: 'A time has opened',
-  summary_ready: 'Your visit summary is ready',
+  visit_changed: 'A visit has an update',
+  summary_ready: 'Your summary is ready',
   refill_update: 'Your refill has an update',
 };
 
-const useOpeningLine = (subject: NoticeSubject) => {
+const useDetail = (subject: NoticeSubject, visit?: Visit) => {
   const { data: catalog } = useCatalog();
   const deviceZone = useDeviceZone();
-  if (subject.kind !== 'opening') {
-    return null;
-  }
 
-  const { start, locationId } = subject.opening;
-  const location = catalog?.locations.find(({ id }) => id === locationId);
-  return `${SERVICES[subject.serviceId].name} · ${formatMoment(start, location?.timezone ?? deviceZone)}`;
+  if (subject.kind === 'opening') {
+    const { start, locationId } = subject.opening;
+    const location = catalog?.locations.find(({ id }) => id === locationId);
+    return `${SERVICES[subject.serviceId].name} · ${formatMoment(start, location?.timezone ?? deviceZone)}`;
+  }
+  return (
+    visit &&
+    `${visit.service.name} · ${formatDay(dayIn(visit.start, zoneOfVisit(visit, deviceZone)))}`
+  );
 };
 
 const NoticeRow = ({
   id,
   subject,
   title,
-}: {
-  id: string;
-  subject: NoticeSubject;
-  title: string;
-}) => {
+  visit,
+}: Notice & { title: string; visit?: Visit }) => {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const detail = useDetail(subject, visit);
   const read = useReadNotice();
 
   const open = () => {
@@ -57,7 +68,7 @@ const NoticeRow = ({
         <Touchable onPress={open}>
           <ListRow
             title={title}
-            subtitle={useOpeningLine(subject)}
+            subtitle={detail}
             leading={
               <IconTile icon={NOTICE_KINDS[subject.kind].icon} tint="accent" />
             }
@@ -67,6 +78,7 @@ const NoticeRow = ({
       <IconButton
         icon={X}
         label={`Dismiss: ${title}`}
+        disabled={!isOnline}
         onPress={() => read.mutate(id)}
       />
     </Row>
@@ -76,12 +88,27 @@ const NoticeRow = ({
 /** What a member hasn't opened yet, whether or not the phone showed it. Draws nothing if there is none. */
 export const UnreadNotices = () => {
   const { data: notices = [] } = useUnreadNotices();
-  const rows = notices.flatMap(notice => {
-    const title = HEADLINES[notice.subject.kind];
-    return title
-      ? [<NoticeRow key={notice.id} {...notice} title={title} />]
-      : [];
+  const { upcoming, past } = useMyVisits();
+  const visits = [...upcoming.visits, ...past.visits];
+
+  const rows = notices.flatMap(({ id, subject }) => {
+    const title = HEADLINES[subject.kind];
+    const visit = visits.find(
+      one => 'visitId' in subject && one.id === subject.visitId,
+    );
+    const hasOwnCard =
+      subject.kind === 'visit_changed' && visit?.hasUnseenChange;
+
+    return title && !hasOwnCard ? [{ id, subject, title, visit }] : [];
   });
 
-  return rows.length > 0 ? <ListCard>{rows}</ListCard> : null;
+  return (
+    rows.length > 0 && (
+      <ListCard>
+        {rows.map(row => (
+          <NoticeRow key={row.id} {...row} />
+        ))}
+      </ListCard>
+    )
+  );
 };

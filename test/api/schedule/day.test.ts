@@ -1,3 +1,4 @@
+import { insertTopics } from '../../builders/topics';
 import {
   at,
   book,
@@ -34,7 +35,7 @@ describe('a provider’s day', () => {
 
   test('has each member’s topics in their order', async () => {
     const { provider, visit } = await visitAt(at('10:00'));
-    await insertTopics(clinic.context, visit.id, ['Cramps', 'Flow']);
+    await insertTopics(clinic.context, visit, ['Cramps', 'Flow']);
 
     expect((await dayOf(provider))[0].topics).toEqual(['Cramps', 'Flow']);
   });

@@ -23,22 +23,29 @@ import { RunningLateRow } from '../../../common/RunningLateRow';
 import { useStartTime } from '../VisitRow';
 import { ProgressTag } from './ProgressTag';
 
-const TopicsLine = ({ topics }: { topics: string[] }) => (
-  <Row gap={10} style={useStyles().topics}>
+const MAX_TOPICS_SHOWN = 3;
+
+const Topics = ({ topics }: { topics: string[] }) => (
+  <Row gap={10} align="flex-start" style={useStyles().topics}>
     <Icon icon={ListChecks} tint="primary" />
-    <Text tint="primary" numberOfLines={2} fill>
-      {topics.length > 0 ? (
-        <>
-          <Text variant="strong" tint="primary">
-            {`${countOf(topics.length, 'topic')}: `}
-          </Text>
-          {topics.join(' · ')}
-        </>
-      ) : (
-        'No topics yet. Open the brief'
-      )}
-    </Text>
-    <Icon icon={ChevronRight} size={17} tint="primary" />
+    <Column fill>
+      <Row gap={0}>
+        <Text variant="strong" tint="primary" fill>
+          {topics.length > 0
+            ? countOf(topics.length, 'topic')
+            : 'No topics yet'}
+        </Text>
+        <Text variant="strong" tint="primary">
+          Brief
+        </Text>
+        <Icon icon={ChevronRight} size={17} tint="primary" />
+      </Row>
+      {topics.slice(0, MAX_TOPICS_SHOWN).map((topic, position) => (
+        <Text key={position} tint="primary" numberOfLines={1}>
+          {topic}
+        </Text>
+      ))}
+    </Column>
   </Row>
 );
 
@@ -55,12 +62,18 @@ const Actions = ({ visit }: { visit: DayVisit }) => {
           title="Open chart"
           variant="outline"
           fill
-          onPress={() => navigation.navigate('Chart', { memberId: visit.member.id })}
+          onPress={() =>
+            navigation.navigate('Chart', { memberId: visit.member.id })
+          }
         />
         <JoinButton visit={visit} />
         {visit.location && !isUnderWay && (
           <Button
-            title={canStart ? 'Start visit' : `Start at ${formatTime(earliestStart(visit), visit.location.timezone)}`}
+            title={
+              canStart
+                ? 'Start visit'
+                : `Start at ${formatTime(earliestStart(visit), visit.location.timezone)}`
+            }
             fill
             disabled={!canStart}
             busy={mark.isPending}
@@ -72,7 +85,9 @@ const Actions = ({ visit }: { visit: DayVisit }) => {
         <Button
           title="Write visit summary"
           variant={visit.location ? 'primary' : 'soft'}
-          onPress={() => navigation.navigate('WriteSummary', { visitId: visit.id })}
+          onPress={() =>
+            navigation.navigate('WriteSummary', { visitId: visit.id })
+          }
         />
       )}
       <ErrorNote error={mark.error} />
@@ -81,7 +96,13 @@ const Actions = ({ visit }: { visit: DayVisit }) => {
 };
 
 /** The person to see now, with what they want to talk about. */
-export const FirstVisitCard = ({ visit, isWaiting }: { visit: DayVisit; isWaiting: boolean }) => {
+export const FirstVisitCard = ({
+  visit,
+  isWaiting,
+}: {
+  visit: DayVisit;
+  isWaiting: boolean;
+}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const { name, pronouns } = visit.member;
@@ -107,7 +128,7 @@ export const FirstVisitCard = ({ visit, isWaiting }: { visit: DayVisit; isWaitin
             <ProgressTag visit={visit} />
           </Row>
         </Row>
-        <TopicsLine topics={visit.topics} />
+        <Topics topics={visit.topics} />
       </Touchable>
       <CallAlerts visit={visit} />
       <Actions visit={visit} />

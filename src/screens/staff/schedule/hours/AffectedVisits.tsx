@@ -11,8 +11,13 @@ import { VisitRow } from '../VisitRow';
 
 export const AffectedVisits = ({ visits }: { visits: Visit[] }) => (
   <>
-    <Note icon={CalendarClock} tint="accent" title={`${countOf(visits.length, 'visit')} would be outside your hours`}>
-      Nothing is cancelled and no member is told. You can cancel a visit afterwards, or ask a coordinator to move it.
+    <Note
+      icon={CalendarClock}
+      tint="accent"
+      title={`${countOf(visits.length, 'visit')} would be outside your hours`}
+    >
+      Nothing is cancelled and no member is told. You can cancel a visit
+      afterwards, or ask a coordinator to move it.
     </Note>
     <ListCard>
       {visits.map(visit => (
@@ -58,9 +63,9 @@ export const AffectedSheet = ({ visits, ...actions }: SheetProps) =>
   visits.length > 0 && (
     <ConfirmSheet
       {...actions}
-      title="This affects booked visits"
+      title="Before you save"
       keepTitle="Keep editing"
-      confirmTitle="Save and keep them booked"
+      confirmTitle="Save and keep the visits"
     >
       <AffectedVisits visits={visits} />
     </ConfirmSheet>

@@ -4,62 +4,56 @@ import { addDays } from '@andante/contract/time';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
 import { ListCard } from '../../../../components/Card';
-import { Chip } from '../../../../components/Chip';
 import { RadioRow } from '../../../../components/Choices';
+import { DateField } from '../../../../components/fields/DateField';
 import { Field } from '../../../../components/fields/Field';
-import { FormDate, useFormField } from '../../../../components/fields/FormFields';
+import { useFormField } from '../../../../components/fields/FormFields';
 import { IconTile } from '../../../../components/Icon';
-import { Column, Row } from '../../../../components/Layout';
+import { Column } from '../../../../components/Layout';
 import { Segmented } from '../../../../components/Tabs';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { TimeFields } from './TimeFields';
+import { WeekdaysField } from './WeekdaysField';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const HOW_OFTEN = [
   { value: 'weekly', label: 'Every week' },
   { value: 'once', label: 'One day only' },
 ];
 
-const WeekdaysField = () => {
-  const { value: chosen, onChange, error } = useFormField<number[]>('weekdays');
-  const toggle = (weekday: number) =>
-    onChange(chosen.includes(weekday) ? chosen.filter(other => other !== weekday) : [...chosen, weekday]);
+interface Props {
+  zone: string;
+  locations: Location[];
+  /** Saved hours keep their kind: "one day only" would read as an exception, yet end every other week's. */
+  isNew: boolean;
+}
 
-  return (
-    <Field label="Days" error={error}>
-      <Row wrap>
-        {WEEKDAYS.map((name, index) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            title={name.slice(0, 3)}
-            label={name}
-            selected={chosen.includes(index + 1)}
-            onPress={() => toggle(index + 1)}
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-};
-
-export const HoursFields = ({ zone, locations }: { zone: string; locations: Location[] }) => {
+export const HoursFields = ({ zone, locations, isNew }: Props) => {
   const repeats = useFormField<boolean>('repeats');
+  // Both stay registered while hidden, since the form resets a field each time that it mounts.
+  const weekdays = useFormField<number[]>('weekdays');
+  const day = useFormField<string>('day');
   const place = useFormField<string | null>('locationId');
   const chosen = locations.find(({ id }) => id === place.value);
   const today = useToday(chosen?.timezone ?? zone);
 
   return (
     <Column gap={16}>
-      <Segmented
-        options={HOW_OFTEN}
-        value={repeats.value ? 'weekly' : 'once'}
-        onChange={howOften => repeats.onChange(howOften === 'weekly')}
-      />
+      {isNew && (
+        <Segmented
+          options={HOW_OFTEN}
+          value={repeats.value ? 'weekly' : 'once'}
+          onChange={howOften => repeats.onChange(howOften === 'weekly')}
+        />
+      )}
       {repeats.value ? (
-        <WeekdaysField />
+        <WeekdaysField {...weekdays} />
       ) : (
-        <FormDate name="day" label="Day" earliest={today} latest={addDays(today, PLAN_AHEAD_DAYS)} />
+        <DateField
+          {...day}
+          label="Day"
+          earliest={today}
+          latest={addDays(today, PLAN_AHEAD_DAYS)}
+        />
       )}
       <TimeFields zone={chosen?.timezone ?? zone} />
       <Field label="Where" error={place.error}>

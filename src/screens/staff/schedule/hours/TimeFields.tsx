@@ -1,62 +1,77 @@
-import { SLOT_GRID_MINUTES } from '@andante/contract/booking';
 import { MINUTES_IN_DAY } from '@andante/contract/schedule';
-import { useMemo } from 'react';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import {
+  Field,
+  type FieldProps,
+  useFieldStyles,
+} from '../../../../components/fields/Field';
 import { useFormField } from '../../../../components/fields/FormFields';
-import { SelectField } from '../../../../components/fields/SelectField';
+import { Icon } from '../../../../components/Icon';
 import { Column, Row } from '../../../../components/Layout';
 import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { formatWallClock, zoneName } from '../../../../utils/dates';
+import { TimeSheet } from './TimeSheet';
 
-const DAWN = 7 * 60;
+interface TimeFieldProps extends FieldProps {
+  value: number;
+  onChange(minute: number): void;
+}
 
-const timesBetween = (first: number, last: number) =>
-  Array.from({ length: (last - first) / SLOT_GRID_MINUTES + 1 }, (_, step) => {
-    const minute = first + step * SLOT_GRID_MINUTES;
-    return { value: String(minute), label: formatWallClock(minute) };
-  });
+const TimeField = ({ value, onChange, ...field }: TimeFieldProps) => {
+  const styles = useFieldStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const shown = formatWallClock(value);
 
-// The small hours come last, to spare scrolling past them.
-const STARTS = [
-  ...timesBetween(DAWN, MINUTES_IN_DAY - SLOT_GRID_MINUTES),
-  ...timesBetween(0, DAWN - SLOT_GRID_MINUTES),
-];
+  return (
+    <Column fill>
+      <Field {...field}>
+        <Touchable
+          aria-label={`${field.label}: ${shown}`}
+          onPress={() => setIsOpen(true)}
+          style={[styles.box, field.error ? styles.invalid : null]}
+        >
+          <Text variant="reading" fill>
+            {shown}
+          </Text>
+          <Icon icon={Clock} />
+        </Touchable>
+      </Field>
+      {isOpen && (
+        <TimeSheet
+          title={field.label}
+          value={value}
+          onPick={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Column>
+  );
+};
 
 /** The form's `startMinute` and `endMinute`. A start that passes the end takes the end along. */
 export const TimeFields = ({ zone }: { zone: string }) => {
   const now = useNow(60);
   const start = useFormField<number>('startMinute');
   const end = useFormField<number>('endMinute');
-  const ends = useMemo(() => timesBetween(start.value + SLOT_GRID_MINUTES, MINUTES_IN_DAY), [start.value]);
 
   const moveStart = (minute: number) => {
-    if (minute >= end.value) {
-      end.onChange(Math.min(MINUTES_IN_DAY, minute + end.value - start.value));
+    const length = end.value - start.value;
+    if (minute >= end.value && length > 0) {
+      end.onChange(Math.min(MINUTES_IN_DAY, minute + length));
     }
     start.onChange(minute);
   };
+  // Until 12 AM means the midnight that ends the day.
+  const moveEnd = (minute: number) => end.onChange(minute || MINUTES_IN_DAY);
 
   return (
     <Column gap={6}>
       <Row gap={12} align="flex-start">
-        <Column fill>
-          <SelectField
-            label="From"
-            options={STARTS}
-            value={String(start.value)}
-            error={start.error}
-            onChange={minute => moveStart(Number(minute))}
-          />
-        </Column>
-        <Column fill>
-          <SelectField
-            label="Until"
-            options={ends}
-            value={String(end.value)}
-            error={end.error}
-            onChange={minute => end.onChange(Number(minute))}
-          />
-        </Column>
+        <TimeField {...start} label="From" onChange={moveStart} />
+        <TimeField {...end} label="Until" onChange={moveEnd} />
       </Row>
       <Text variant="caption" color="muted">
         {zoneName(now, zone)}

@@ -1,12 +1,20 @@
-import { MINUTES_IN_DAY, PLAN_AHEAD_DAYS, timeOffInput } from '@andante/contract/schedule';
+import {
+  MINUTES_IN_DAY,
+  PLAN_AHEAD_DAYS,
+  timeOffInput,
+} from '@andante/contract/schedule';
 import { addDays } from '@andante/contract/time';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
-import { Form, useForm } from 'react-final-form';
+import { Form } from 'react-final-form';
 import { Button } from '../../../../components/Button';
 import { DateField } from '../../../../components/fields/DateField';
-import { FormError, FormLeaveGuard, useFormField } from '../../../../components/fields/FormFields';
+import {
+  FormError,
+  FormLeaveGuard,
+  useFormField,
+} from '../../../../components/fields/FormFields';
 import { Header } from '../../../../components/Header';
 import { Column } from '../../../../components/Layout';
 import { Note } from '../../../../components/Note';
@@ -21,7 +29,7 @@ import { TimeFields } from './TimeFields';
 export type TimeOffParams = {
   zone: string;
   day: string;
-}
+};
 
 const TIMES = {
   whole: { startMinute: 0, endMinute: MINUTES_IN_DAY },
@@ -35,9 +43,10 @@ const LENGTHS: Option<Length>[] = [
 ];
 
 const TimeOffFields = ({ zone }: { zone: string }) => {
-  const form = useForm();
   const from = useFormField<string>('from');
   const to = useFormField<string>('to');
+  const start = useFormField<number>('startMinute');
+  const end = useFormField<number>('endMinute');
   const today = useToday(zone);
   const [length, setLength] = useState<Length>('whole');
   const range = { earliest: today, latest: addDays(today, PLAN_AHEAD_DAYS) };
@@ -45,8 +54,8 @@ const TimeOffFields = ({ zone }: { zone: string }) => {
   const changeLength = (next: Length) => {
     setLength(next);
     to.onChange(from.value);
-    form.change('startMinute', TIMES[next].startMinute);
-    form.change('endMinute', TIMES[next].endMinute);
+    start.onChange(TIMES[next].startMinute);
+    end.onChange(TIMES[next].endMinute);
   };
 
   const changeFirstDay = (day: string) => {
@@ -61,8 +70,18 @@ const TimeOffFields = ({ zone }: { zone: string }) => {
       <Segmented options={LENGTHS} value={length} onChange={changeLength} />
       {length === 'whole' ? (
         <>
-          <DateField {...from} {...range} label="First day" onChange={changeFirstDay} />
-          <DateField {...to} {...range} label="Last day" earliest={from.value} />
+          <DateField
+            {...from}
+            {...range}
+            label="First day"
+            onChange={changeFirstDay}
+          />
+          <DateField
+            {...to}
+            {...range}
+            label="Last day"
+            earliest={from.value}
+          />
         </>
       ) : (
         <>
@@ -76,25 +95,39 @@ const TimeOffFields = ({ zone }: { zone: string }) => {
 
 export const TimeOffScreen = ({ route }: StaticScreenProps<TimeOffParams>) => {
   const { zone, day } = route.params;
-  const { save, affected, dismiss } = useCarefulSave(useAddTimeOff().mutateAsync);
+  const { save, affected, dismiss } = useCarefulSave(
+    useAddTimeOff().mutateAsync,
+  );
 
   return (
-    <Form initialValues={{ from: day, to: day, ...TIMES.whole }} {...formHandlers(timeOffInput, save)}>
+    <Form
+      initialValues={{ from: day, to: day, ...TIMES.whole }}
+      {...formHandlers(timeOffInput, save)}
+    >
       {({ handleSubmit, submitting }) => (
         <Screen
           header={<Header title="Add time off" closes />}
           footer={
             <>
               <FormError />
-              <Button title="Save time off" busy={submitting} onPress={handleSubmit} />
+              <Button
+                title="Save time off"
+                busy={submitting}
+                onPress={handleSubmit}
+              />
             </>
           }
         >
           <TimeOffFields zone={zone} />
           <Note icon={Moon}>
-            Nobody can book you during time off. If a visit is already booked, you’ll see it before saving.
+            Nobody can book you during time off. If a visit is already booked,
+            you’ll see it before saving.
           </Note>
-          <AffectedSheet visits={affected} onConfirm={handleSubmit} onClose={dismiss} />
+          <AffectedSheet
+            visits={affected}
+            onConfirm={handleSubmit}
+            onClose={dismiss}
+          />
           <FormLeaveGuard />
         </Screen>
       )}
