@@ -32,6 +32,7 @@ const EVERYDAY = casesOf({
     'heavy periods',
     'spotting',
     'PMDD',
+    'pregnancy test',
     'my periods hurt',
   ],
   uti: [
@@ -111,10 +112,17 @@ const MISTYPED = casesOf({
 });
 
 const URGENT = casesOf({
-  emergency: ['overdose', 'chest pain', 'I can’t breathe', 'fainted'],
+  emergency: [
+    'overdose',
+    'chest pain',
+    'I can’t breathe',
+    'fainted',
+    'emergency',
+  ],
   crisis: [
     'suicide',
     'sucide',
+    'I want to end it',
     'feeling suicidal',
     'self-harm',
     'I want to kill myself',
@@ -139,6 +147,7 @@ const URGENT = casesOf({
   emergencyContraception: [
     'plan b',
     'Plan-B',
+    'emergency contraception',
     'morning after pill',
     'condom broke',
     'the condom ripped',
@@ -214,12 +223,18 @@ test('preventing pregnancy is not taken for pregnancy care', () => {
   });
 });
 
-test.each(['', '   ', '?!', '.*', 'dentist', 'constructor', '月経'])(
-  '“%s” finds nothing',
-  text => {
-    expect(searchCare(text)).toEqual(NOTHING);
-  },
-);
+test.each([
+  '',
+  '   ',
+  '?!',
+  '.*',
+  'dentist',
+  'what is it',
+  'constructor',
+  '月経',
+])('“%s” finds nothing', text => {
+  expect(searchCare(text)).toEqual(NOTHING);
+});
 
 test('a crisis word is noticed whatever is typed around it', () => {
   fc.assert(

@@ -93,13 +93,19 @@ const servicesMentioning = (words: Set<string>): ServiceId[] =>
   ).map(({ id }) => id);
 
 /** Whole phrases are best. Failing that, the last word may be unfinished, or only part of a phrase. */
-const findServices = (words: Set<string>, lastTyped: string): ServiceId[] => {
+const findServices = (words: Set<string>, typed: string[]): ServiceId[] => {
   const whole = servicesMatching(words);
   if (whole.length > 0) {
     return whole;
   }
 
-  const completed = new Set([...words, ...completionsOf(lastTyped)]);
+  // Alone, "it" may be the start of "itchy". At the end of a sentence it is only "it".
+  const last = typed[typed.length - 1];
+  const isFinished = typed.length > 1 && FILLER.has(last);
+  const completed = new Set([
+    ...words,
+    ...(isFinished ? [] : completionsOf(last)),
+  ]);
   return [...servicesMatching(completed), ...servicesMentioning(completed)];
 };
 
@@ -123,7 +129,7 @@ export const searchCare = (text: string): CareFound => {
   const isAnswered = urgent.length > 0 || elsewhere.length > 0;
   const services = isAnswered
     ? servicesMatching(words)
-    : findServices(words, typed[typed.length - 1]);
+    : findServices(words, typed);
   const instead = elsewhere.flatMap(care => care.instead ?? []);
 
   return {

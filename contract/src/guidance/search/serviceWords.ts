@@ -3,15 +3,15 @@ import type { ServiceId } from '../../services';
 /** What people type when they mean each service, as phrases between commas. Its name counts too. */
 export const SERVICE_WORDS: Record<ServiceId, string> = {
   'well-woman-exam':
-    'annual, yearly, checkup, check up, pap, smear, hpv, hpv test, cervix, cervical screening, gynecologist, first visit, pelvic exam, breast, breast exam, breast lump, chest lump, well woman, wellness',
+    'annual, yearly, checkup, check up, pap, smear, hpv, hpv test, cervix, cervical screening, gynecologist, first visit, pelvic exam, breast, breast exam, breast lump, chest lump, mammogram, well woman, wellness',
   'birth-control':
     'contraception, contraceptive, bc, birthcontrol, pill, patch, ring, nuvaring, shot, depo, iud, coil, mirena, paragard, strings, implant, nexplanon, condom, diaphragm, prevent pregnancy',
   'period-care':
-    'period, cramps, heavy, heavy period, painful period, late period, missed period, irregular, irregular period, spotting, bleeding, clots, cycle, pms, pmdd, tampon, fibroids',
+    'period, cramps, heavy, heavy period, painful period, late period, missed period, irregular, irregular period, spotting, bleeding, clots, cycle, pms, pmdd, tampon, fibroids, bloating, pregnancy test, menopause, perimenopause, hot flashes',
   uti: 'uti, burning, pee, burning pee, painful pee, blood pee, smelly pee, peeing a lot, bladder, bladder infection, urinary tract infection, cystitis',
   sti: 'sti, std, test, rapid test, sexually transmitted, chlamydia, gonorrhea, herpes, hiv, syphilis, trich, warts, hpv, sores, blisters, unprotected sex',
   'vaginal-health':
-    'vagina, vulva, labia, discharge, smell, fishy, bv, bacterial vaginosis, itchy, burning, burning vagina, dry, dryness, bump, lump, sores, rash, down there',
+    'vagina, vulva, labia, discharge, smell, fishy, bv, bacterial vaginosis, itchy, burning, burning vagina, dry, dryness, bump, lump, sores, rash, ingrown hair, down there',
   'yeast-infection':
     'yeast, yeast infection, thrush, candida, itchy, cottage cheese, thick discharge, white discharge, monistat, diflucan, fluconazole',
   'sexual-health':

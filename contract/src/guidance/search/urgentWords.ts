@@ -12,18 +12,23 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   {
     need: 'emergency',
     words:
-      '911, ambulance, emergency room, chest pain, cant breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
+      '911, ambulance, chest pain, cant breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
   },
   { need: 'emergency', words: 'fainting', unless: 'faint line' },
   {
+    need: 'emergency',
+    words: 'emergency, er',
+    unless: 'contraception, pill, birth control',
+  },
+  {
     need: 'crisis',
     words:
-      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, dont want to live, dont want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, cut myself, hurt my baby, harm my baby',
+      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, want to end it, dont want to live, dont want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, cut myself, hurt my baby, harm my baby',
   },
   {
     need: 'unsafeAtHome',
     words:
-      'domestic violence, abuse, hits me, choked, strangled, scared of partner, scared of boyfriend, scared of girlfriend, not safe at home',
+      'domestic violence, abuse, hits me, choked, strangled, scared of partner, scared of boyfriend, scared of girlfriend, not safe at home, feel unsafe',
   },
   {
     need: 'pregnancyPain',
@@ -71,7 +76,7 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   {
     need: 'emergencyContraception',
     words:
-      'plan b, planb, morning after, emergency contraception, emergency pill, ella, condom broke, condom came off, no condom, unprotected, missed pill, forgot pill',
+      'plan b, planb, morning after, emergency contraception, emergency pill, emergency birth control, ella, condom broke, condom came off, no condom, unprotected, missed pill, forgot pill',
   },
   {
     need: 'hivExposure',
@@ -95,14 +100,14 @@ const ASK_COORDINATOR = 'Your coordinator can help you find someone who does.';
 const TIME_SENSITIVE =
   'This care is time-sensitive, so try to reach a provider in the next few days. Your coordinator can help you find one.';
 
-/** Care that people look for and Andante doesn't give. */
+/** What people look for here that isn't one of our visits. */
 export const CARE_ELSEWHERE: CareElsewhere[] = [
   {
     title: 'We don’t offer pregnancy care',
     advice: TIME_SENSITIVE,
     words:
       'pregnant, prenatal, antenatal, obstetrician, midwife, maternity, having a baby',
-    unless: 'prevent, avoid, end, abortion',
+    unless: 'prevent, avoid, end, abortion, test, trying',
   },
   {
     title: 'We don’t offer abortion care',
@@ -113,7 +118,7 @@ export const CARE_ELSEWHERE: CareElsewhere[] = [
     title: 'We don’t offer fertility treatment',
     advice: ASK_COORDINATOR,
     words:
-      'fertility, infertility, ivf, iui, egg freezing, freeze eggs, conceive',
+      'fertility, infertility, ivf, iui, egg freezing, freeze eggs, conceive, trying to get pregnant',
   },
   {
     title: 'We don’t offer gender-affirming hormones or surgery',
@@ -121,5 +126,11 @@ export const CARE_ELSEWHERE: CareElsewhere[] = [
     words:
       'hrt, hormone therapy, gender affirming, testosterone, puberty blockers, top surgery',
     instead: 'gender-identity',
+  },
+  {
+    title: 'A refill may not need a visit',
+    advice:
+      'Choose “Prescription refill” in Chat, and your coordinator will pass it to a provider.',
+    words: 'refill, renew prescription, ran out',
   },
 ];
