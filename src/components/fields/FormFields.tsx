@@ -5,7 +5,10 @@ import { DateField, type DateFieldProps } from './DateField';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** A field of the form around it. Its error shows once submitting has been tried. */
+/**
+ * A field of the form around it. Its error shows once submitting has been tried. Mounting
+ * resets its value, so for a field that comes and goes, call this in a parent that stays.
+ */
 export const useFormField = <Value,>(name: string) => {
   const { input, meta } = useField<Value>(name);
   const refusal = meta.modifiedSinceLastSubmit ? undefined : meta.submitError;

@@ -5,6 +5,7 @@ import { useToday } from '../../shared/hooks/useNow';
 import { Row } from '../Layout';
 import { FormDate, FormSelect, FormText, useFormField } from './FormFields';
 import { SelectField } from './SelectField';
+import { TextField } from './TextField';
 
 export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(
   ([value, label]) => ({ value, label }),
@@ -70,9 +71,11 @@ export const ProfileFields = () => {
         </View>
       </Row>
       {shownChoice === OWN_WORDS && (
-        <FormText
-          name="pronouns"
+        <TextField
           label="Your pronouns"
+          value={pronouns.value}
+          error={pronouns.error}
+          onChangeText={pronouns.onChange}
           autoCapitalize="none"
           autoCorrect={false}
           onFocus={() => setChoice(OWN_WORDS)}
