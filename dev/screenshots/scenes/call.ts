@@ -50,7 +50,7 @@ const shootObstacles = async (
   await tap(member, 'Ask for a phone call');
   await shoot(member, 'phone-sheet');
   await tap(member, 'Call me at this number');
-  await see(member, 'Keep your phone close');
+  await see(member, 'Expect a call');
   await shoot(member, 'both-denied-phone-asked');
 
   await tap(member, 'Change state');

@@ -71,11 +71,13 @@ export const PhoneCallCard = ({ visit }: { visit: Visit }) => {
         <IconTile icon={Phone} tint={phone ? 'success' : 'accent'} />
         <Column fill>
           <Text variant="label">
-            {phone ? 'Keep your phone close' : 'Prefer to talk by phone?'}
+            {phone
+              ? `Expect a call at ${formatPhone(phone)}`
+              : 'Prefer to talk by phone?'}
           </Text>
           <Text color="muted">
             {phone
-              ? `We’ve asked ${shortName} to call ${formatPhone(phone)}.`
+              ? `We’ve asked ${shortName} to phone you.`
               : `${shortName} can call you instead.`}
           </Text>
         </Column>

@@ -1,4 +1,4 @@
-import { canJoin } from '@andante/contract/visitRules';
+import { canJoin, isWaiting } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { memo, useState } from 'react';
@@ -6,6 +6,7 @@ import { Header } from '../../components/Header';
 import { NotLoaded } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useVisit } from '../../network/visits';
+import { useIsInCall } from '../../shared/hooks/useIsInCall';
 import { useNow } from '../../shared/hooks/useNow';
 import { darkTheme, FixedTheme } from '../../styles/theme';
 import type { ApiError } from '../../utils/apiError';
@@ -37,8 +38,10 @@ const OpenCall = memo(({ visit, onRefused }: OpenCallProps) => {
 const VideoVisit = ({ visit }: { visit: Visit }) => {
   const now = useNow();
   const [refusal, setRefusal] = useState<ApiError | null>(null);
+  // Once seated, only the server says that time is up: this copy of the visit may be behind.
+  const keepsSeat = useIsInCall() && isWaiting(visit);
 
-  if (!canJoin(visit, now)) {
+  if (!canJoin(visit, now) && !keepsSeat) {
     return <CallClosed visit={visit} now={now} />;
   }
   if (refusal) {

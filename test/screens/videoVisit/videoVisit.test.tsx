@@ -90,7 +90,7 @@ describe('before joining', () => {
     await tap('Call me at this number');
 
     expect(
-      await screen.findByText('We’ve asked Dr. Okafor to call (518) 555-0199.'),
+      await screen.findByText('Expect a call at (518) 555-0199'),
     ).toBeOnTheScreen();
   });
 

@@ -12,10 +12,10 @@ import { Screen } from '../../../components/Screen';
 import { usePhoneToCall } from '../../../network/calls';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
 import type { Stream } from '../../../shared/services/calls.service';
+import type { Capability } from '../../../shared/services/permissions.service';
 import { useServices } from '../../../shared/services/services';
 import { CallAlerts } from '../../common/CallAlerts';
 import { PhoneCallCard } from '../PhoneCallCard';
-import type { OpenDevices } from '../session/openDevices';
 import type { OwnMedia } from '../session/useOwnMedia';
 import { useIsMember } from '../useOtherPerson';
 import { VisitHeader } from '../VisitHeader';
@@ -24,9 +24,7 @@ import { DeviceProblem, troubledDevices } from './DeviceProblem';
 import { DeviceRow } from './DeviceRow';
 import { LicenceNote, MemberStateRow } from './MemberState';
 
-const joinTitle = (opened: OpenDevices | null, isMember: boolean) => {
-  const troubled = troubledDevices(opened);
-
+const joinTitle = (troubled: Capability[], isMember: boolean) => {
   if (troubled.includes('microphone')) {
     return 'A call needs your microphone';
   }
@@ -48,7 +46,9 @@ export const PreJoin = ({ visit, media, join }: Props) => {
   const isOnline = useIsOnline();
   const hasAskedForPhone = usePhoneToCall(visit.id) !== null;
   const { opened, stream, devices, checkPermissions } = media;
-  const hasTrouble = troubledDevices(opened).length > 0;
+  const troubled = troubledDevices(opened);
+  const hasTrouble = troubled.length > 0;
+  const leadsWithPhone = hasAskedForPhone || troubled.includes('microphone');
 
   useEffect(
     () => device.onFrontChange(isBack => isBack && checkPermissions()),
@@ -70,7 +70,9 @@ export const PreJoin = ({ visit, media, join }: Props) => {
         <>
           <ErrorNote error={join.error} />
           <Button
-            title={isOnline ? joinTitle(opened, isMember) : 'Join when online'}
+            title={
+              isOnline ? joinTitle(troubled, isMember) : 'Join when online'
+            }
             icon={hasTrouble ? Mic : Video}
             busy={join.isPending}
             disabled={!isOnline || opened?.microphone !== 'ready'}
@@ -85,6 +87,7 @@ export const PreJoin = ({ visit, media, join }: Props) => {
       ) : (
         <CameraPreview media={media} />
       )}
+      {isMember && leadsWithPhone && <PhoneCallCard visit={visit} />}
       <ListCard>
         {isMember && <MemberStateRow visit={visit} />}
         <DeviceRow
@@ -100,7 +103,7 @@ export const PreJoin = ({ visit, media, join }: Props) => {
           onToggle={media.toggleMute}
         />
       </ListCard>
-      {isMember && (hasTrouble || hasAskedForPhone) && (
+      {isMember && hasTrouble && !leadsWithPhone && (
         <PhoneCallCard visit={visit} />
       )}
       <IconLine icon={Headphones}>

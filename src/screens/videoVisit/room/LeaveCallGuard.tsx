@@ -1,6 +1,7 @@
 import type { Visit } from '@andante/contract/visits';
 import {
   type NavigationAction,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
@@ -31,7 +32,7 @@ const EndVisitSheet = ({ visit, onStay, onLeave }: EndProps) => {
       title="End the visit?"
       subtitle={
         unticked.length > 0
-          ? `${countOf(unticked.length, 'topic is', 'topics are')} not ticked off yet.`
+          ? `${countOf(unticked.length, 'topic is', 'topics are')} not checked off yet.`
           : undefined
       }
       onClose={onStay}
@@ -68,7 +69,8 @@ export const LeaveCallGuard = ({ visit }: { visit: Visit }) => {
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const isUnderWay = visit.status === 'in_progress';
 
-  usePreventRemove(true, ({ data }) => setLeaving(data.action));
+  // From under another screen, the question could not be seen.
+  usePreventRemove(useIsFocused(), ({ data }) => setLeaving(data.action));
   if (!leaving) {
     return null;
   }

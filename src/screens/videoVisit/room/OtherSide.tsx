@@ -61,7 +61,7 @@ export const OtherSide = ({
         </View>
         {absence && (
           <Column aria-live="polite" gap={8} align="center">
-            <Avatar name={person.name} size={96} />
+            <Avatar name={person.name} size={96} onBand />
             <Text variant="heading" centered>
               {absence.title}
             </Text>

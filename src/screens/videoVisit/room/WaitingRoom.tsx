@@ -74,5 +74,5 @@ export const WaitingRoom = ({ visit }: { visit: Visit }) => {
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingBottom: 4 },
-  news: { flexGrow: 1 },
+  news: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -8,7 +8,7 @@ export const describeOtherSide = (
   if (other?.isPaused) {
     return {
       title: `${name} has paused`,
-      message: 'Picture and sound return when they come back to the call.',
+      message: 'Stay here. The call is still open.',
     };
   }
   if (isLinked) {

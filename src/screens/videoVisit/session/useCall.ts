@@ -1,6 +1,7 @@
 import type { Devices } from '@andante/contract/calls';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { useClient } from '../../../network/client';
 import { useSocket } from '../../../network/SocketProvider';
 import { useNewId } from '../../../shared/hooks/useDevice';
 import { useUser } from '../../../shared/hooks/useUser';
@@ -20,11 +21,18 @@ export const useCall = (
   onRefused: (refusal: ApiError) => void,
 ) => {
   const { calls } = useServices();
+  const { queryClient } = useClient();
   const socket = useSocket();
   const newId = useNewId();
   const makesOffers = useUser().role === 'provider';
   const session = useRef<CallSession>(null);
   const [call, setCall] = useState<CallState | null>(null);
+
+  // The visit may have ended or moved without this phone hearing of it.
+  const handleRefusal = (refusal: ApiError) => {
+    queryClient.invalidateQueries({ queryKey: ['visits'] });
+    onRefused(refusal);
+  };
 
   const join = useMutation({
     mutationFn: (stream: Stream) => {
@@ -33,7 +41,7 @@ export const useCall = (
         { calls, socket, stream },
         { seat: { visitId, seatId: newId() }, makesOffers },
         devices,
-        { onChange: setCall, onRefused },
+        { onChange: setCall, onRefused: handleRefusal },
       );
       return session.current.join();
     },
