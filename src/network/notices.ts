@@ -5,27 +5,31 @@ import type {
   SwitchChange,
   Switches,
 } from '@andante/contract/notices';
-import { useIsFocused } from '@react-navigation/native';
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useIsAppInFront, useIsOnline } from '../shared/hooks/useDevice';
-import { useIsCovered } from '../shared/hooks/useIsCovered';
+import { useIsOnline } from '../shared/hooks/useDevice';
+import { useIsInView } from '../shared/hooks/useIsInView';
 import { useServices } from '../shared/services/services';
 import { useClient, useHttp } from './client';
 import type { Http } from './http';
 import { savedOnPhone } from './savedCopies';
 import { useSocket } from './SocketProvider';
 
+const UNREAD_KEY = ['notices', 'unread'];
 const SWITCHES_KEY = ['notices', 'switches'];
 
-export const unreadNoticesQuery = (http: Http) =>
-  queryOptions({
-    queryKey: ['notices', 'unread'],
-    queryFn: () => http.get<Notice[]>('/notices'),
+export const fetchUnreadNotices = (http: Http) =>
+  http.get<Notice[]>('/notices');
+
+export const useUnreadNotices = () => {
+  const http = useHttp();
+
+  return useQuery({
+    queryKey: UNREAD_KEY,
+    queryFn: () => fetchUnreadNotices(http),
     ...savedOnPhone,
   });
-
-export const useUnreadNotices = () => useQuery(unreadNoticesQuery(useHttp()));
+};
 
 export const useNoticeBadges = () => {
   const { data: notices = [] } = useUnreadNotices();
@@ -45,7 +49,7 @@ export const useReadNotice = () => {
     mutationFn: (noticeId: string) =>
       http.post<Notice>(`/notices/${noticeId}/read`),
     onSuccess: read =>
-      queryClient.setQueryData(unreadNoticesQuery(http).queryKey, notices =>
+      queryClient.setQueryData<Notice[]>(UNREAD_KEY, notices =>
         notices?.filter(notice => notice.id !== read.id),
       ),
   });
@@ -55,16 +59,14 @@ export const useReadNotice = () => {
 export const useReadNotices = (kinds: NoticeKind[], visitId?: string): void => {
   const { data: notices } = useUnreadNotices();
   const { mutate: read } = useReadNotice();
-  const isFocused = useIsFocused();
-  const isInFront = useIsAppInFront();
-  const isCovered = useIsCovered();
+  const isInView = useIsInView();
   const isOnline = useIsOnline();
 
   const isShownHere = (subject: NoticeSubject) =>
     kinds.includes(subject.kind) &&
     (!visitId || ('visitId' in subject && subject.visitId === visitId));
   const nextId = notices?.find(notice => isShownHere(notice.subject))?.id;
-  const canRead = isFocused && isInFront && !isCovered && isOnline;
+  const canRead = isInView && isOnline;
 
   useEffect(() => {
     if (canRead && nextId) {

@@ -53,7 +53,7 @@ const shootHours = async (page: Page, { shoot }: Stage) => {
   await shoot(page, 'pick-time');
   await tap(page, 'Use 11 AM');
   await tap(page, 'Save hours');
-  await see(page, 'This affects booked visits');
+  await see(page, 'Before you save');
   await shoot(page, 'affected-visits');
   await tap(page, 'Keep editing');
   await tap(page, 'Remove these hours');
@@ -101,18 +101,17 @@ const shootTimeOff = async (page: Page, { shoot }: Stage) => {
 const shootArrivals = async ({ clinic, sample, phoneOf, shoot }: Stage) => {
   clinic.clock.set(sample.at(0, '14:50'));
   const page = await phoneOf('okafor');
-  await tap(page, /Noa/);
+  await tap(page, 'Change status or cancel');
+  await shoot(page, 'status-actions');
   await tap(page, 'No-show');
   await shoot(page, 'no-show');
 
   const { noaBirthControl } = sample.visits;
   clinic.clock.set(noaBirthControl.start);
   const onTuesday = await phoneOf('okafor');
-  await tap(onTuesday, /Noa/);
-  await scrollTo(onTuesday, 'Cancel visit');
-  await shoot(onTuesday, 'status-actions');
+  await tap(onTuesday, 'Change status or cancel');
   await tap(onTuesday, 'Check in');
-  await tap(onTuesday, 'Back');
+  await tap(onTuesday, 'Change status or cancel');
   await see(onTuesday, /^Here$/);
   await shoot(onTuesday, 'member-here');
 };

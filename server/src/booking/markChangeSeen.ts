@@ -1,6 +1,7 @@
 import { canSeeBooking } from '../access';
 import type { Caller, Context } from '../context';
 import { notFound } from '../errors';
+import { markVisitChangesRead } from '../notices/markRead';
 import { announceVisit } from '../visits/announceVisit';
 
 /** Takes a visit that staff changed off the coordinators' list of members to phone. */
@@ -17,5 +18,6 @@ export const markChangeSeen = async (
     .returning('providerId')
     .executeTakeFirstOrThrow(notFound);
 
+  await markVisitChangesRead(context, caller, visitId);
   announceVisit(context, { member: caller, provider: { id: providerId } });
 };

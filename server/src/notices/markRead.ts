@@ -22,6 +22,18 @@ export const markNoticesRead = async (
   await updateUnread(db, userId, now).where('kind', 'in', kinds).execute();
 };
 
+export const markVisitChangesRead = async (
+  { db, io, clock }: Context,
+  caller: Caller,
+  visitId: string,
+): Promise<void> => {
+  await updateUnread(db, caller.id, clock.now())
+    .where('kind', '=', 'visit_changed')
+    .where('visitId', '=', visitId)
+    .execute();
+  announceNotices(io, caller.id);
+};
+
 /** Gives a notice, and marks it read with any others about the same thing. Safe to repeat. */
 export const readNotice = async (
   { db, io, clock }: Context,

@@ -10,14 +10,24 @@ import type { Span } from '../slots/openStarts';
 import { DAY_MINUTES, toMinutes } from '../slots/wallClock';
 import { lockProvider } from '../visits/lockVisit';
 import { auditVisitsRead } from './auditVisitsRead';
-import { comingVisits, type Hours, isWithinHours, loadHours } from './loadHours';
+import {
+  comingVisits,
+  type Hours,
+  isWithinHours,
+  loadHours,
+} from './loadHours';
+import { comingVisitsWhere, isWithinHours } from './outsideHours';
 
 export const plannablePeriod = (now: Date): Span => [
   toMinutes(now),
   toMinutes(now) + (PLAN_AHEAD_DAYS + 1) * DAY_MINUTES,
 ];
 
-export const requirePlannable = ([start, end]: Span, field: string, now: Date) => {
+export const requirePlannable = (
+  [start, end]: Span,
+  field: string,
+  now: Date,
+) => {
   const [earliest, latest] = plannablePeriod(now);
 
   if (end <= start) {
@@ -54,8 +64,11 @@ export const changeHours = async (
     await change(tx, before, now);
 
     const after = await loadHours(tx, caller.id, now);
-    const affected = (await comingVisits(tx, caller, now)).filter(
-      visit => isWithinHours(visit, before) && !isWithinHours(visit, after),
+    const affected = await comingVisitsWhere(
+      tx,
+      caller,
+      now,
+      time => isWithinHours(time, before) && !isWithinHours(time, after),
     );
     if (affected.length > 0 && !keepsVisits) {
       await sql`rollback to savepoint unchanged`.execute(tx);
@@ -72,7 +85,11 @@ export const changeHours = async (
 };
 
 /** Visits that are already booked keep the gaps that they have. */
-export const setRest = (context: Context, caller: Caller, restMinutes: number) =>
+export const setRest = (
+  context: Context,
+  caller: Caller,
+  restMinutes: number,
+) =>
   changeHours(context, caller, tx =>
     tx
       .updateTable('providers')

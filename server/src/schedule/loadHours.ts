@@ -1,13 +1,8 @@
-import { WAITING_STATUSES } from '@andante/contract/visitRules';
-import type { Visit } from '@andante/contract/visits';
-import { canSeeBooking } from '../access';
-import type { Caller } from '../context';
 import type { Db } from '../database/connect';
 import type { Place } from '../slots/loadCalendars';
 import type { Span } from '../slots/openStarts';
-import { toMinutes, weeklySpans } from '../slots/wallClock';
-import { selectVisits, toVisit } from '../visits/selectVisits';
-import { coveredMinutes, sharedMinutes, spanOf } from './spans';
+import { weeklySpans } from '../slots/wallClock';
+import { sharedMinutes, spanOf } from './spans';
 
 /** A provider's weekly hours, with the one-off blocks and time off that end after `since`. */
 export const loadHours = async (db: Db, providerId: string, since: Date) => {
@@ -75,36 +70,17 @@ export interface ShiftSpan extends Place {
 export const shiftsDuring = (hours: Hours, period: Span): ShiftSpan[] =>
   [
     ...hours.weekly.flatMap(weekly =>
-      weeklySpans(weekly, weekly.zone, period).map(span => ({ ...weekly, repeats: true, span })),
+      weeklySpans(weekly, weekly.zone, period).map(span => ({
+        ...weekly,
+        repeats: true,
+        span,
+      })),
     ),
-    ...hours.blocks.map(block => ({ ...block, repeats: false, span: spanOf(block) })),
+    ...hours.blocks.map(block => ({
+      ...block,
+      repeats: false,
+      span: spanOf(block),
+    })),
   ]
     .filter(shift => sharedMinutes(shift.span, period) > 0)
     .sort((one, other) => one.span[0] - other.span[0]);
-
-export const isWithinHours = (visit: Visit, hours: Hours): boolean => {
-  const span: Span = [toMinutes(visit.start), toMinutes(visit.end)];
-  const hoursThere = shiftsDuring(hours, span)
-    .filter(shift => shift.locationId === (visit.location?.id ?? null))
-    .map(shift => shift.span);
-
-  return (
-    coveredMinutes(span, hoursThere) >= span[1] - span[0] &&
-    coveredMinutes(span, hours.timeOff.map(spanOf)) === 0
-  );
-};
-
-export const comingVisits = async (
-  db: Db,
-  caller: Caller,
-  now: Date,
-): Promise<Visit[]> => {
-  const rows = await selectVisits(db)
-    .where(canSeeBooking(caller))
-    .where('status', 'in', WAITING_STATUSES)
-    .where('startsAt', '>', now)
-    .orderBy('startsAt')
-    .execute();
-
-  return rows.map(toVisit);
-};

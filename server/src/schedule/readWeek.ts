@@ -5,13 +5,8 @@ import type { Caller, Context } from '../context';
 import type { Span } from '../slots/openStarts';
 import { DAY_MINUTES, spanOfDays, toMinutes } from '../slots/wallClock';
 import { auditVisitsRead } from './auditVisitsRead';
-import {
-  comingVisits,
-  isWithinHours,
-  loadHours,
-  type ShiftSpan,
-  shiftsDuring,
-} from './loadHours';
+import { loadHours, type ShiftSpan, shiftsDuring } from './loadHours';
+import { comingVisitsWhere, isWithinHours } from './outsideHours';
 import { coveredMinutes, spanOf, toDate } from './spans';
 
 const minuteOfDay = (time: moment.Moment) => time.hours() * 60 + time.minutes();
@@ -46,15 +41,17 @@ export const readWeek = async (
   const now = context.clock.now();
   // A day's margin, since the zone that the week starts in isn't known yet.
   const since = toDate(Math.min(toMinutes(now), toMinutes(from) - DAY_MINUTES));
-  const [hours, visits] = await Promise.all([
-    loadHours(context.db, caller.id, since),
-    comingVisits(context.db, caller, now),
-  ]);
+  const hours = await loadHours(context.db, caller.id, since);
 
   const week = spanOfDays(from, addDays(from, 6), hours.zone);
   const shifts = shiftsDuring(hours, week);
   const timeOff = hours.timeOff.map(spanOf);
-  const outsideHours = visits.filter(visit => !isWithinHours(visit, hours));
+  const outsideHours = await comingVisitsWhere(
+    context.db,
+    caller,
+    now,
+    time => !isWithinHours(time, hours),
+  );
   await auditVisitsRead(context, caller, outsideHours);
 
   return {
@@ -62,7 +59,10 @@ export const readWeek = async (
     restMinutes: hours.restMinutes,
     locations: hours.locations,
     shifts: shifts.map(toShift),
-    bookableMinutes: shifts.reduce((sum, shift) => sum + minutesFree(shift, week, timeOff), 0),
+    bookableMinutes: shifts.reduce(
+      (sum, shift) => sum + minutesFree(shift, week, timeOff),
+      0,
+    ),
     timeOff: hours.timeOff.map(({ id, startsAt, endsAt }) => ({
       id,
       start: startsAt.toISOString(),

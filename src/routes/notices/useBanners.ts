@@ -1,11 +1,13 @@
 import type { Notice, PushMessage } from '@andante/contract/notices';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useUnreadNotices } from '../../network/notices';
+import { useHttp } from '../../network/client';
+import { fetchUnreadNotices, useUnreadNotices } from '../../network/notices';
 import type { TimedBanner } from '../../shared/services/notifications.service';
 import { useServices } from '../../shared/services/services';
 import { navigationRef } from '../navigationRef';
 
-const useDismissWhenRead = (unread: Notice[] | undefined) => {
+const useDismissWhenRead = () => {
+  const { data: unread } = useUnreadNotices();
   const { notifications } = useServices();
   const before = useRef(unread);
 
@@ -24,8 +26,16 @@ const isOnOpenChat = ({ subject }: Notice) =>
 /** Shows each push as a banner, unless the phone has its own reminder for it or the user has already seen it. */
 export const useBanners = (phoneReminders: TimedBanner[]): void => {
   const { notifications, push, device } = useServices();
-  const unread = useUnreadNotices();
-  useDismissWhenRead(unread.data);
+  const http = useHttp();
+  useDismissWhenRead();
+
+  // Asks the server itself, since the next notice would cancel a refetch of the cached list.
+  const isNews = async (noticeId: string) => {
+    const unread = await fetchUnreadNotices(http);
+    const notice = unread.find(({ id }) => id === noticeId);
+
+    return notice && !(device.isInFront() && isOnOpenChat(notice));
+  };
 
   const show = useEffectEvent(async (message: PushMessage) => {
     const { noticeId, reminderId, title, body } = message;
@@ -33,10 +43,14 @@ export const useBanners = (phoneReminders: TimedBanner[]): void => {
       return;
     }
 
-    const { data: notices } = await unread.refetch();
-    const notice = notices?.find(({ id }) => id === noticeId);
-    if (notice && !(device.isInFront() && isOnOpenChat(notice))) {
-      await notifications.show({ id: noticeId, title, body, target: { noticeId } });
+    // With no answer the user may have signed out, so the badge alone tells them.
+    if (await isNews(noticeId).catch(() => false)) {
+      await notifications.show({
+        id: noticeId,
+        title,
+        body,
+        target: { noticeId },
+      });
     }
   });
 

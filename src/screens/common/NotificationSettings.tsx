@@ -33,7 +33,7 @@ const ROWS: Record<SwitchName, RowContent> = {
 const SWITCHES_OF: Record<Role, SwitchName[]> = {
   member: switchName.options,
   provider: ['refill_update', 'mail'],
-  coordinator: ['chat_message', 'mail'],
+  coordinator: [],
   editor: [],
 };
 
@@ -68,13 +68,16 @@ const PhonePermission = () => {
   );
 };
 
-/** A switch for each kind of notification that the user's role gets, and one for mail. */
+/** A switch for each kind of notification that the user's role gets, and one for mail. Coordinators and editors get none. */
 export const NotificationSettings = () => {
   const { role } = useUser();
   const query = useNoticeSwitches();
   const change = useSetNoticeSwitch();
   const saving = change.isPending ? change.variables : undefined;
 
+  if (SWITCHES_OF[role].length === 0) {
+    return null;
+  }
   return (
     <Column gap={12}>
       <PhonePermission />

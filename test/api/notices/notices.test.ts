@@ -130,6 +130,15 @@ describe('a notice', () => {
     expect(await unreadOf(member)).toEqual([]);
   });
 
+  test('of a changed visit is read once the member has seen the change', async () => {
+    const { member, provider, visit } = await clinic.bookedVisit();
+    await cancel(provider, visit, { reason: 'I’m unwell.' });
+
+    await member.post(`/appointments/${visit.id}/change-seen`);
+
+    expect(await unreadOf(member)).toEqual([]);
+  });
+
   test('can’t be opened by anyone else', async () => {
     const member = await clinic.member();
     await tell(member);

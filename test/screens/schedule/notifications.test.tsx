@@ -130,6 +130,17 @@ describe('with a visit on Saturday at 10', () => {
   });
 });
 
+test('two notices at once each get a banner', async () => {
+  const member = await clinic.member();
+  const { phone } = await openWithPush(member);
+  await queueNotice(clinic.context, member, { kind: 'chat_message' });
+  await queueNotice(clinic.context, member, { kind: 'action_item' });
+
+  await clinic.runJobs();
+
+  await waitFor(() => expect(phone.notifications.shown()).toHaveLength(2));
+});
+
 describe('on a phone that has not allowed notifications', () => {
   const openWithOpening = async () => {
     const member = await clinic.memberWithCard();

@@ -54,12 +54,12 @@ describe('Today', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a no-show is marked from the brief, after a question', async () => {
+  test('a no-show is marked on the first card, after a question', async () => {
     const { provider, visit } = await clinic.bookedVisit({
       startsInHours: -0.3,
     });
     await openApp(clinic, { as: provider });
-    await tap(/Noa/);
+    await tap('Change status or cancel');
     await tap('No-show');
 
     await tap('Mark as a no-show');

@@ -1,11 +1,14 @@
 import type { DayVisit } from '@andante/contract/schedule';
 import { earliestStart, statusProblem } from '@andante/contract/visitStatus';
 import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
 import { Avatar } from '../../../../components/Avatar';
 import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
+import { Card, Divider } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
 import { Column, Row } from '../../../../components/Layout';
 import { ErrorNote } from '../../../../components/Note';
@@ -20,6 +23,7 @@ import { countOf } from '../../../../utils/words';
 import { CallAlerts } from '../../../common/CallAlerts';
 import { JoinButton } from '../../../common/JoinButton';
 import { RunningLateRow } from '../../../common/RunningLateRow';
+import { VisitStatusActions } from '../../../common/VisitStatusActions';
 import { useStartTime } from '../VisitRow';
 import { ProgressTag } from './ProgressTag';
 
@@ -106,7 +110,8 @@ export const FirstVisitCard = ({
   const styles = useStyles();
   const navigation = useNavigation();
   const { name, pronouns } = visit.member;
-  const facts = [useStartTime(visit), visit.service.name, visit.location?.name];
+  const time = useStartTime(visit);
+  const [showsStatuses, setShowsStatuses] = useState(false);
 
   return (
     <Card style={isWaiting && styles.waiting}>
@@ -123,7 +128,10 @@ export const FirstVisitCard = ({
                 {name}
                 {pronouns ? <Text color="muted">{` ${pronouns}`}</Text> : null}
               </Text>
-              <Text color="muted">{facts.filter(Boolean).join(' · ')}</Text>
+              <Text color="muted">{`${time} · ${visit.service.name}`}</Text>
+              {visit.location && (
+                <Text color="muted">{visit.location.name}</Text>
+              )}
             </Column>
             <ProgressTag visit={visit} />
           </Row>
@@ -133,6 +141,23 @@ export const FirstVisitCard = ({
       <CallAlerts visit={visit} />
       <Actions visit={visit} />
       <RunningLateRow visit={visit} />
+      <Divider />
+      <Touchable
+        aria-expanded={showsStatuses}
+        onPress={() => setShowsStatuses(!showsStatuses)}
+        style={styles.disclosure}
+      >
+        <Row>
+          <Text variant="strong" color="primaryInk" fill>
+            Change status or cancel
+          </Text>
+          <Icon
+            icon={showsStatuses ? ChevronUp : ChevronDown}
+            color="primaryInk"
+          />
+        </Row>
+      </Touchable>
+      {showsStatuses && <VisitStatusActions visit={visit} />}
     </Card>
   );
 };
@@ -140,6 +165,7 @@ export const FirstVisitCard = ({
 const useStyles = themedStyles(({ colors }) => ({
   waiting: { borderWidth: 2, borderColor: colors.accent, padding: 15 },
   summary: { gap: 12 },
+  disclosure: { marginTop: -10, marginBottom: -12 },
   who: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   topics: {
     paddingVertical: 10,
