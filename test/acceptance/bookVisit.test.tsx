@@ -1,18 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import {
+  continueWith,
   FRIDAY_MORNINGS,
-  holdTenTomorrow,
   see,
+  TEN_TOMORROW,
 } from '../screens/booking/steps';
 import { at, openStarts } from '../support/booking';
-import { tap } from '../support/openApp';
+import { openApp, tap } from '../support/openApp';
 import { setUpClinic } from '../support/setUpClinic';
 
 const clinic = setUpClinic();
 
 const bookTenTomorrow = async () => {
   await clinic.provider({ hours: FRIDAY_MORNINGS });
-  await holdTenTomorrow(clinic, await clinic.memberWithCard());
+  await openApp(clinic, { as: await clinic.memberWithCard() });
+
+  await tap('Book a visit');
+  await tap(/^Birth control/);
+  await tap('See times');
+  await continueWith(TEN_TOMORROW);
   await tap('Confirm and pay $90');
   await see('You’re booked, Noa');
 };

@@ -12,7 +12,7 @@ test('cancelling 3 hours ahead, after a warning, keeps the payment', async () =>
   await see('You won’t get a refund.');
   await tap('Cancel without a refund');
 
-  expect(await see('Not refunded')).toBeOnTheScreen();
+  expect(await see('No refund: cancelled late')).toBeOnTheScreen();
   expect(await savedVisit(member, visit)).toMatchObject({
     status: 'cancelled',
     payment: { status: 'succeeded' },

@@ -72,6 +72,10 @@ const haveNothingToShow = async ({ phoneOf, shoot }: Stage) => {
 
   const unlucky = await phoneOf('ari');
   await see(unlucky, 'Your next visit');
+  await unlucky.route('**/appointments?*', route => route.abort());
+  await unlucky.reload();
+  await see(unlucky, /try again/i);
+  await shoot(unlucky, 'home-failed');
   await unlucky.context().setOffline(true);
   await shoot(unlucky, 'home-offline');
 };

@@ -1,11 +1,12 @@
 import type { Payment } from '@andante/contract/payments';
+import { dayIn } from '@andante/contract/time';
 import {
   canChangeForFree,
   freeChangeDeadline,
   isProviderLate,
 } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import { formatMoment } from '../../utils/dates';
+import { formatDay, formatTime, zoneAbbreviation } from '../../utils/dates';
 
 /** "Visa ending 4242" */
 export const cardName = (card: { brand: string; last4: string }): string =>
@@ -36,7 +37,10 @@ export const changeTerms = (visit: Visit, zone: string, now: Date): string => {
   if (visit.licenceMismatch) {
     return 'A coordinator can change this visit for free';
   }
+
+  const deadline = freeChangeDeadline(visit.start);
+  const day = formatDay(dayIn(deadline, zone), 'MMM D');
   return canChangeForFree(visit, now)
-    ? `Free changes until ${formatMoment(freeChangeDeadline(visit.start), zone)}`
+    ? `Free changes until ${day} at ${formatTime(deadline, zone)} ${zoneAbbreviation(deadline, zone)}`
     : 'No refund if this visit is cancelled';
 };

@@ -88,5 +88,5 @@ const useStyles = themedStyles(({ colors }) => ({
   art: { position: 'absolute', left: 0, backgroundColor: colors.band },
   bar: { paddingHorizontal: 20, paddingTop: 4 },
   greeting: { paddingLeft: 20, paddingTop: 12, paddingBottom: 22 },
-  card: { paddingHorizontal: GUTTER, marginBottom: -4 },
+  card: { gap: 12, paddingHorizontal: GUTTER, marginBottom: -4 },
 }));

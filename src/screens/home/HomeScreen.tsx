@@ -32,23 +32,25 @@ export const HomeScreen = () => {
       queries={[upcoming.query, past.query, feed]}
       hero={
         <HomeHero>
-          <Card>
-            <QueryState query={upcoming.query} compact>
-              {() =>
-                next ? (
-                  <NextVisit visit={next} />
-                ) : (
-                  <NothingBooked isNewMember={isNewMember} />
-                )
-              }
-            </QueryState>
-          </Card>
+          {changed.map(visit => (
+            <ChangedVisitCard key={visit.id} visit={visit} />
+          ))}
+          {(next || changed.length === 0) && (
+            <Card>
+              <QueryState query={upcoming.query} compact>
+                {() =>
+                  next ? (
+                    <NextVisit visit={next} />
+                  ) : (
+                    <NothingBooked isNewMember={isNewMember} />
+                  )
+                }
+              </QueryState>
+            </Card>
+          )}
         </HomeHero>
       }
     >
-      {changed.map(visit => (
-        <ChangedVisitCard key={visit.id} visit={visit} />
-      ))}
       <UnreadNotices />
       <BookVisitButton />
       <HomeTiles />

@@ -8,6 +8,7 @@ import { setUpClinic } from '../../support/setUpClinic';
 import {
   continueWith,
   FRIDAY_MORNINGS,
+  goTo,
   holdTenTomorrow,
   openTimes,
   see,
@@ -225,4 +226,78 @@ test('an alert can be stopped from Visits', async () => {
   await tap('Stop watching Birth control');
 
   expect(await see('No alerts')).toBeOnTheScreen();
+});
+
+describe('saved cards', () => {
+  const MASTERCARD = {
+    token: 'card_4444',
+    brand: 'Mastercard',
+    last4: '4444',
+    expiryMonth: 8,
+    expiryYear: 2029,
+  };
+  const savedCards = async () => (await member.get('/payment-methods')).body;
+
+  beforeEach(async () => {
+    await member.post('/payment-methods', MASTERCARD);
+    await openApp(clinic, { as: member });
+    await goTo('PaymentMethods');
+  });
+
+  test('an older card can be made the default', async () => {
+    await tap('Make default: Visa ending 4242');
+
+    await screen.findByLabelText('Make default: Mastercard ending 4444');
+    expect((await savedCards())[0]).toMatchObject({
+      last4: '4242',
+      isDefault: true,
+    });
+  });
+
+  test('a card is removed after asking', async () => {
+    await tap('Remove Mastercard ending 4444');
+    await tap('Remove card');
+
+    await waitFor(async () =>
+      expect(await savedCards()).toMatchObject([{ last4: '4242' }]),
+    );
+  });
+});
+
+describe('a coordinator booking for a member', () => {
+  const reviewFor = async ({ id }) => {
+    await openApp(clinic, { as: await clinic.coordinator() });
+    await openTimes({ forMember: { id, name: 'Noa', state: 'NY' } });
+    await continueWith(TEN_TOMORROW);
+    await see('We’re holding this time');
+  };
+
+  test('can charge the saved card only once the member has agreed', async () => {
+    await reviewFor(member);
+    await see('Visa ending 4242');
+    expect(screen.getByLabelText('Confirm and pay $90')).toBeDisabled();
+
+    await tap(/^Noa agreed/, 'checkbox');
+    await tap('Confirm and pay $90');
+
+    expect(await see('Noa is booked')).toBeOnTheScreen();
+  });
+
+  test('sends the time to the chat when no card is saved', async () => {
+    const withoutCard = await clinic.member();
+    await reviewFor(withoutCard);
+
+    await tap('Send as a suggested visit');
+
+    await waitFor(async () =>
+      expect((await withoutCard.get('/thread')).body.messages).toMatchObject([
+        {
+          suggestion: {
+            serviceId: 'birth-control',
+            opening: { start: at('10:00') },
+          },
+        },
+      ]),
+    );
+  });
 });

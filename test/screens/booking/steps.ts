@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../../src/routes/navigationRef';
 import { openApp, openTab, tap } from '../../support/openApp';
 
 export const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
@@ -6,12 +7,11 @@ export const FRIDAY_MORNINGS = { weekdays: [5], from: 9, to: 12 };
 
 export const see = text => screen.findByText(text);
 
-/** From Home to the open times for Birth control. */
-export const openTimes = async () => {
-  await tap('Book a visit');
-  await tap(/^Birth control/);
-  await tap('See times');
-};
+export const goTo = (route, params) =>
+  act(async () => navigationRef.navigate(route, params));
+
+export const openTimes = params =>
+  goTo('Slots', { serviceId: 'birth-control', ...params });
 
 export const continueWith = async time => {
   await tap(time, 'radio');

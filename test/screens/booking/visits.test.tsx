@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { at, book, cancel } from '../../support/booking';
-import { openApp, openTab, tap } from '../../support/openApp';
+import { openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
-import { continueWith, openVisit, savedVisit, see } from './steps';
+import { continueWith, goTo, openVisit, savedVisit, see } from './steps';
 
 const clinic = setUpClinic();
 
@@ -97,7 +97,8 @@ test('a member can ask to hear of an earlier time', async () => {
 describe('a visit that the provider cancelled', () => {
   const openAppAfterCancellation = async () => {
     const provider = await clinic.provider({ hours: { weekdays: [1] } });
-    const { member, visit } = await clinic.bookedVisit({ provider });
+    const member = await clinic.memberWithCard();
+    const { visit } = await clinic.bookedVisit({ member, provider });
     await cancel(provider, visit, { reason: 'I’m unwell.' });
     await openApp(clinic, { as: member });
     return { member, visit };
@@ -124,5 +125,59 @@ describe('a visit that the provider cancelled', () => {
     await tap('Confirm and pay $90');
 
     expect(await see('You’re booked, Noa')).toBeOnTheScreen();
+  });
+});
+
+describe('a coordinator, three hours before a visit', () => {
+  let member;
+  let visit;
+
+  beforeEach(async () => {
+    const provider = await clinic.provider({ hours: { weekdays: [1] } });
+    ({ member, visit } = await clinic.bookedVisit({
+      provider,
+      startsInHours: 3,
+    }));
+  });
+
+  const openAsCoordinator = async () => {
+    await openApp(clinic, { as: await clinic.coordinator() });
+    await goTo('Visit', { visitId: visit.id });
+  };
+
+  test('keeps a move refundable by giving a reason', async () => {
+    await openAsCoordinator();
+
+    await tap('Reschedule');
+    await continueWith('Mon, Jan 11 at 9:00 AM with Dr. Okafor');
+    await type('Reason to waive', 'Her shift changed.');
+    await tap('Move to this time');
+
+    await see('The visit has moved');
+    expect(await savedVisit(member, visit)).toMatchObject({
+      start: at('09:00', '2027-01-11'),
+      nonRefundable: false,
+    });
+  });
+
+  test('refunds a cancellation by giving a reason', async () => {
+    await openAsCoordinator();
+
+    await tap('Cancel visit');
+    await type('Reason to waive the fee', 'A family emergency.');
+    await tap('Cancel with a full refund');
+
+    expect(await see('Refunded to Visa ending 4242')).toBeOnTheScreen();
+  });
+
+  test('waives the fee after the member has cancelled', async () => {
+    await cancel(member, visit, { acceptsNoRefund: true });
+    await openAsCoordinator();
+
+    await tap('Waive the fee');
+    await type('Reason', 'A family emergency.');
+    await tap('Refund $90');
+
+    expect(await see('Refunded to Visa ending 4242')).toBeOnTheScreen();
   });
 });

@@ -119,6 +119,7 @@ export const Checkout = ({
           cardId={cards.chosen?.id}
           onChooseCard={() => setIsChoosingCard(true)}
           onChooseTime={exits.chooseAnotherTime}
+          onLeave={exits.leave}
         >
           {mainAction()}
         </CheckoutFooter>

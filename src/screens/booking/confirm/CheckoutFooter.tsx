@@ -15,6 +15,7 @@ interface Props {
   cardId: string | undefined;
   onChooseCard(): void;
   onChooseTime(): void;
+  onLeave(): void;
   /** The main action, for when nothing is in its way. */
   children: ReactNode;
 }
@@ -49,10 +50,14 @@ export const CheckoutFooter = (props: Props) => {
           tint="accent"
           title="We’re still confirming this booking"
         >
-          It won’t be charged twice. You can wait here or leave: if it goes
-          through, it will be in Visits.
+          This screen updates by itself, and nothing is charged twice. If you
+          leave, look for it among the upcoming visits.
         </Note>
-        <Button title="Confirming" busy onPress={onChooseTime} />
+        <Button
+          title="Check back later"
+          variant="soft"
+          onPress={props.onLeave}
+        />
       </>
     );
   }

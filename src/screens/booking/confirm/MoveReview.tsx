@@ -1,6 +1,10 @@
 import { MAX_REASON_LENGTH, rescheduleInput } from '@andante/contract/booking';
 import { minutesBetween } from '@andante/contract/time';
-import { isFreeChangeFor, zoneOfVisit } from '@andante/contract/visitRules';
+import {
+  isAlreadyThere,
+  isFreeChangeFor,
+  zoneOfVisit,
+} from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -46,7 +50,7 @@ const WhatChanges = ({ visit }: { visit: Visit }) => (
   <ListCard>
     <ListRow
       title="In place of"
-      subtitle={`${formatMoment(visit.start, zoneOfVisit(visit, useDeviceZone()))} with ${visit.provider.shortName}`}
+      subtitle={`${formatMoment(visit.start, zoneOfVisit(visit, useDeviceZone()))}\nwith ${visit.provider.shortName}`}
       leading={<IconTile icon={CalendarClock} tint="neutral" />}
     />
     <ListRow
@@ -80,6 +84,10 @@ const MoveForm = ({ visit, booking, params }: Props & { visit: Visit }) => {
   const isFree = isFreeChangeFor(useUser(), visit, useNow());
   const exits = useConfirmExits(params);
   const move = useMoveVisit(visit.id);
+  const isUnchanged = isAlreadyThere(visit, {
+    ...opening,
+    state: booking.state,
+  });
 
   const handlers = formHandlers(waiverForm, waiver =>
     move.mutateAsync(
@@ -106,7 +114,12 @@ const MoveForm = ({ visit, booking, params }: Props & { visit: Visit }) => {
           footer={
             <>
               <FormError />
-              {isRefusal(move.error) ? (
+              {isUnchanged && (
+                <Note icon={CalendarClock}>
+                  The visit is already booked for this time.
+                </Note>
+              )}
+              {isUnchanged || isRefusal(move.error) ? (
                 wayOn
               ) : (
                 <Button

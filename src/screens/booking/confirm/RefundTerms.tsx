@@ -30,7 +30,7 @@ export const RefundTerms = ({
   return now <= deadline ? (
     <Note
       icon={ShieldCheck}
-      title={`Free to cancel or reschedule until ${formatMoment(deadline, zone)}.`}
+      title={`Free to cancel or reschedule until\n${formatMoment(deadline, zone)}.`}
     >
       After that, cancelling gives no refund.
     </Note>

@@ -40,8 +40,7 @@ export const DatesSheet = ({
         {USUAL_LENGTHS.map(days => (
           <Chip
             key={days}
-            title={`${days} days`}
-            label={`Next ${days} days`}
+            title={`Next ${days} days`}
             selected={range.from === today && lengthOf(range) === days}
             onPress={() => choose(rangeFrom(today, days, today))}
           />

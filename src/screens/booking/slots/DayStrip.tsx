@@ -84,7 +84,12 @@ export const DayStrip = ({ range, openDays, chosenDay, onChoose }: Props) => {
 
 const useStyles = themedStyles(({ colors }) => ({
   strip: { flexGrow: 0, marginHorizontal: -GUTTER },
-  days: { flexGrow: 1, gap: 4, paddingHorizontal: GUTTER },
+  days: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: GUTTER,
+  },
   day: {
     ...arch(47),
     flexGrow: 1,

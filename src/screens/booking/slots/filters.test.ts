@@ -6,8 +6,16 @@ const booking = {
   service: { id: 'uti', modes: ['virtual', 'in_person'] },
   catalog: {
     locations: [
-      { id: 'alder', timezone: 'America/New_York' },
-      { id: 'millpond', timezone: 'America/Los_Angeles' },
+      {
+        id: 'alder',
+        addressText: 'Fernhill, NY',
+        timezone: 'America/New_York',
+      },
+      {
+        id: 'millpond',
+        addressText: 'Larkfield, CA',
+        timezone: 'America/Los_Angeles',
+      },
     ],
     providers: [
       {
@@ -49,7 +57,7 @@ test('answers that ruled out video outrank a wish for it', () => {
   expect(open({ mode: 'virtual', inPersonOnly: true }).mode).toBe('in_person');
 });
 
-test('in person, it starts at the location in the phone’s zone', () => {
+test('in person, it starts at the location near the member', () => {
   expect(open({ mode: 'in_person' }).locationId).toBe('alder');
 });
 

@@ -4,6 +4,7 @@ import {
   type SlotQuery,
 } from '@andante/contract/booking';
 import type { Location, Provider } from '@andante/contract/catalog';
+import { nearbyLocations } from '@andante/contract/nearbyLocations';
 import type { Mode } from '@andante/contract/services';
 import { addDays, daysBetween } from '@andante/contract/time';
 import type { SlotsParams } from '../../common/bookingParams';
@@ -78,15 +79,16 @@ export const reconcile = (booking: Booking, filters: Filters): Filters => {
   return { ...filters, locationId, providerId };
 };
 
-/** The only location in the phone's zone, unless a provider is wanted: then it's wherever they work. */
+/** The only location near the member, unless a provider is wanted: then it's wherever they work. */
 export const likelyLocationId = (
   booking: Booking,
   zone: string,
   providerId: string | undefined,
 ): string | undefined => {
-  const nearby = locationsFor(booking).filter(
-    ({ timezone }) => timezone === zone,
-  );
+  const nearby = nearbyLocations(locationsFor(booking), {
+    state: booking.state,
+    zone,
+  });
   return nearby.length === 1 && !providerId ? nearby[0].id : undefined;
 };
 

@@ -38,7 +38,7 @@ export const CancelCost = ({ visit, zone, isRefunded }: Props) => {
         >
           {visit.nonRefundable
             ? 'This visit was moved after free changes had ended.'
-            : `Free changes ended ${formatMoment(freeChangeDeadline(visit.start), zone)}.`}
+            : `The time for free changes ended on ${formatMoment(freeChangeDeadline(visit.start), zone)}.`}
         </Note>
       )}
       <AmountLine title={howPaid(payment)} cents={payment.amountCents} />

@@ -5,7 +5,7 @@ import {
   isWaiting,
 } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect } from 'react';
 import { ListCard } from '../../../components/Card';
@@ -14,24 +14,22 @@ import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { useReadNotices } from '../../../network/notices';
 import { useMarkChangeSeen } from '../../../network/visits';
-import { useIsAppInFront, useIsOnline } from '../../../shared/hooks/useDevice';
-import { useIsCovered } from '../../../shared/hooks/useIsCovered';
+import { useIsOnline } from '../../../shared/hooks/useDevice';
+import { useIsInView } from '../../../shared/hooks/useIsInView';
 import { useNow } from '../../../shared/hooks/useNow';
 import { ArrivalButton } from '../../common/ArrivalButton';
 import { DelayNote } from '../../common/DelayNote';
 import { HowToPrepare } from '../../common/HowToPrepare';
 import { JoinButton } from '../../common/JoinButton';
+import { VisitPreparation } from '../../common/VisitPreparation';
 import { EarlierTimeAlert } from './EarlierTimeAlert';
 
 /** Coordinators phone a member about a change until it is seen, so it counts only while they can be looking. */
 const useSeeChange = ({ id, hasUnseenChange }: Visit) => {
   const { mutate: markSeen } = useMarkChangeSeen();
-  const isFocused = useIsFocused();
-  const isInFront = useIsAppInFront();
-  const isCovered = useIsCovered();
+  const isInView = useIsInView();
   const isOnline = useIsOnline();
-  const isSeen =
-    hasUnseenChange && isFocused && isInFront && !isCovered && isOnline;
+  const isSeen = hasUnseenChange && isInView && isOnline;
 
   useEffect(() => {
     if (isSeen) {
@@ -62,7 +60,7 @@ export const MemberParts = ({ visit }: { visit: Visit }) => {
         <ListCard>
           <ListRow
             title="After-visit summary"
-            subtitle="What you talked about, and next steps"
+            subtitle="Your answers and next steps"
             label="After-visit summary"
             leading={<IconTile icon={FileText} />}
             onPress={() =>
@@ -71,11 +69,8 @@ export const MemberParts = ({ visit }: { visit: Visit }) => {
           />
         </ListCard>
       )}
-      {isAhead && (
-        <>
-          <HowToPrepare visit={visit} />
-        </>
-      )}
+      <VisitPreparation visit={visit} />
+      {isAhead && <HowToPrepare visit={visit} />}
       {canMoveEarlier && <EarlierTimeAlert visit={visit} />}
     </>
   );

@@ -1,10 +1,12 @@
 import type { Payment } from '@andante/contract/payments';
 import { dayIn } from '@andante/contract/time';
+import { useNavigation } from '@react-navigation/native';
 import { Card, Divider } from '../../../components/Card';
+import { Link } from '../../../components/Link';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { useUser } from '../../../shared/hooks/useUser';
 import { formatFullDay } from '../../../utils/dates';
 import { AmountLine } from '../../common/AmountLine';
 import { howPaid, howRefunded } from '../../common/bookingWords';
@@ -16,6 +18,8 @@ export const Receipt = ({
   payment: Payment;
   isCancelled: boolean;
 }) => {
+  const navigation = useNavigation();
+  const isMember = useUser().role === 'member';
   const zone = useDeviceZone();
   const { id, amountCents, createdAt, refundedAt } = payment;
   const refund = howRefunded(payment);
@@ -24,15 +28,23 @@ export const Receipt = ({
   return (
     <Card>
       <SectionHeader title="Receipt">
-        {isCancelled && !refund && <Tag title="Not refunded" tint="neutral" />}
+        {isMember && (
+          <Link
+            title={payment.card ? 'Your cards' : 'Your bill'}
+            onPress={() => navigation.navigate('PaymentMethods')}
+          />
+        )}
       </SectionHeader>
       <AmountLine title={howPaid(payment)} cents={amountCents} />
       {refund && <AmountLine title={refund} cents={-amountCents} />}
+      {isCancelled && !refund && (
+        <AmountLine title="No refund: cancelled late" cents={0} />
+      )}
       <Divider />
       <AmountLine title="Total" cents={refund ? 0 : amountCents} isTotal />
       <Text variant="caption" color="muted" selectable>
         Ref. {id.slice(0, 8).toUpperCase()} · Booked {dayOf(createdAt)}
-        {refundedAt && ` · Returned ${dayOf(refundedAt)}`}
+        {refundedAt && `\nReturned ${dayOf(refundedAt)}`}
       </Text>
     </Card>
   );

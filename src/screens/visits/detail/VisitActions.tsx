@@ -1,3 +1,4 @@
+import { hasShortCheck } from '@andante/contract/guidance/routing';
 import { addDays, dayIn } from '@andante/contract/time';
 import {
   isFreeChangeFor,
@@ -59,6 +60,9 @@ export const ChangeActions = ({
 
     navigation.navigate('Slots', {
       ...search,
+      // A move skips the short check, whose answers may be why this visit is in person.
+      inPersonOnly:
+        visit.mode === 'in_person' && hasShortCheck(visit.service.id),
       from: addDays(dayIn(visit.start, zone), -DAYS_BEFORE_VISIT),
       forMember: isMember ? undefined : { id, name, state: search.state },
     });
