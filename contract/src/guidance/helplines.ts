@@ -26,7 +26,7 @@ const helplines = {
   },
   domesticViolence: {
     name: 'National Domestic Violence Hotline',
-    about: 'Free, any hour, if someone scares or controls you',
+    about: 'Free, any hour, if someone scares you',
     phone: '800-799-7233',
     text: { number: '88788', word: 'START' },
   },

@@ -30,6 +30,10 @@ const ALWAYS_PREPARE: Record<Category, string> = {
 const PREPARE_FOR_VIDEO =
   'Find a private spot with a good connection. Headphones help.';
 
+/** For a service that this clinic has switched off. */
+export const NOT_OFFERED_ADVICE =
+  'A coordinator can help find this care somewhere else.';
+
 export const warningSignsOf = (id: ServiceId): UrgentNeedId[] => [
   ...SERVICE_PAGES[id].urgentIf,
   ...ALWAYS_URGENT,

@@ -21,7 +21,7 @@ export const SHORT_CHECKS = {
       UNDER_18,
       'Blood in your pee, or unusual discharge',
       '2 UTIs in 6 months, or 3 in a year',
-      'Recent antibiotics, or ones that didn’t work',
+      'Recent or unsuccessful antibiotics',
       'Diabetes or a weak immune system',
       'Kidney trouble or a catheter',
     ],

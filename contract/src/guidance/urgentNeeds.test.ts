@@ -23,7 +23,7 @@ const SIGNS: [sign: string, UrgentNeedId, sentTo: string][] = [
   ['severe pain low in the belly', 'severePain', 'emergency room'],
   ['in pregnancy, or in the year after', 'pregnancyIllness', 'emergency room'],
   ['swollen leg', 'swollenLeg', 'emergency room'],
-  ['peeing, with a fever', 'urinaryFever', 'urgent care today'],
+  ['pee with a fever', 'urinaryFever', 'urgent care today'],
   ['unable to pee', 'urinaryFever', 'urgent care today'],
   ['belly pain with a fever', 'pelvicFever', 'urgent care today'],
   ['stuck tampon', 'pelvicFever', 'urgent care today'],

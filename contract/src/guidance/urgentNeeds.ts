@@ -136,9 +136,9 @@ const urgentNeeds = {
   },
   urinaryFever: {
     urgency: 'today',
-    sign: 'Trouble peeing, with a fever or back pain',
+    sign: 'Burning pee with a fever or back pain',
     detail:
-      'Burning or urgency with 100.4°F (38°C) or more, chills, side pain, nausea or vomiting. Or being unable to pee',
+      'Any pee symptom with 100.4°F (38°C) or more, chills, side pain, nausea or vomiting. Or being unable to pee',
     action: GO_TO_URGENT_CARE,
     steps: [
       'This needs an exam and tests today. A video visit isn’t enough.',
@@ -160,14 +160,25 @@ const urgentNeeds = {
   },
   urinaryPregnancy: {
     urgency: 'today',
-    sign: 'Trouble peeing, and could be pregnant',
-    detail: 'Burning or urgency, even without a fever',
+    sign: 'Burning pee, and could be pregnant',
+    detail: 'Any pee symptom, even without a fever',
     action: 'Be seen in person today',
     steps: [
       'Call your pregnancy care team if you have one, or go to urgent care for a urine test.',
       'Go to an emergency room if you also have a fever, bleeding, or back or belly pain.',
     ],
     helplines: ['emergency'],
+  },
+  iudStrings: {
+    urgency: 'today',
+    sign: 'IUD strings have changed',
+    detail: 'They’re missing, or feel longer',
+    action: 'Speak to a clinician today',
+    steps: [
+      'Call the clinic that placed it, and use condoms until it has been checked.',
+      'Go to an emergency room if you have severe pain, heavy bleeding or a positive pregnancy test.',
+    ],
+    helplines: [],
   },
   emergencyContraception: {
     urgency: 'deadline',

@@ -22,6 +22,9 @@ const services = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'service-what-to-expect');
   await scrollTo(page, 'Who offers it');
   await shoot(page, 'service-when-not-to-wait');
+  await tap(page, /^Dr. Amara Okafor/);
+  await shoot(page, 'service-provider');
+  await tap(page, 'Close');
   await tap(page, 'Back');
 
   await tap(page, 'Mental health', 'tab');
@@ -43,7 +46,7 @@ const services = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'short-check');
   await tap(page, /^Blood in your pee/, 'checkbox');
   await shoot(page, 'short-check-in-person');
-  await tap(page, /^Trouble peeing, with a fever/, 'checkbox');
+  await tap(page, /^Burning pee with a fever/, 'checkbox');
   await tap(page, 'See what to do now');
   await shoot(page, 'urgent-advice');
 };

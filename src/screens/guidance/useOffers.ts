@@ -1,7 +1,7 @@
 import type { Opening } from '@andante/contract/booking';
-import type { Location, Service } from '@andante/contract/catalog';
+import type { Service } from '@andante/contract/catalog';
 import { SERVICE_PAGES } from '@andante/contract/guidance/servicePages';
-import type { ServiceId } from '@andante/contract/services';
+import { MODE_NAMES, type ServiceId } from '@andante/contract/services';
 import { useCatalog } from '../../network/catalog';
 import { useNextOpenings } from '../../network/nextOpenings';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
@@ -12,9 +12,10 @@ import { useMemberAge } from './useMemberAge';
 
 export interface OfferedOpening {
   opening: Opening;
-  location?: Location;
   /** "Tomorrow at 10:00 AM EST" */
   when: string;
+  /** "Alder House · Dr. Okafor" */
+  whereAndWho: string;
 }
 
 /** A service as this clinic offers it to this member. */
@@ -36,10 +37,19 @@ export const useOffers = (forMember?: BookingFor) => {
     const location = catalog.data?.locations.find(
       ({ id }) => id === opening.locationId,
     );
+    const provider = catalog.data?.providers.find(
+      ({ id }) => id === opening.providerId,
+    );
     const zone = location?.timezone ?? deviceZone;
     const when = `${formatNearMoment(opening.start, zone, now)} ${zoneAbbreviation(opening.start, zone)}`;
+    const whereAndWho = [
+      location?.name ?? MODE_NAMES.virtual,
+      provider?.shortName,
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
-    return { opening, location, when };
+    return { opening, when, whereAndWho };
   };
 
   // A shortcut to video would sell it to people who need a swab or a sample.

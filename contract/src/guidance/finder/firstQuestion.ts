@@ -37,7 +37,7 @@ const FIRST_QUESTION = ask('Which feels closest to what’s going on?', [
   {
     topic: 'mind',
     title: 'How I’m feeling',
-    detail: 'Stress, mood, identity or relationships',
+    detail: 'Mood, identity or relationships',
     next: MIND,
   },
   {

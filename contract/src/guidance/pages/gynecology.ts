@@ -23,7 +23,7 @@ export const GYNECOLOGY_PAGES = {
     where: 'At the clinic only, since exams, samples and shots are hands-on.',
     notIncluded: 'Lab fees for Pap, HPV, STI or blood tests, and vaccines.',
     urgentIf: ['pregnancyPain', 'heavyBleeding', 'severePain', 'pelvicFever'],
-    dontWait:
+    beforeBooking:
       'A new lump in your breast or chest should be seen within days, not at your next yearly visit.',
   },
   'birth-control': {
@@ -53,9 +53,8 @@ export const GYNECOLOGY_PAGES = {
       'swollenLeg',
       'pregnancyPain',
       'pelvicFever',
+      'iudStrings',
     ],
-    dontWait:
-      'If your IUD strings are missing or feel longer, call the clinic now and use condoms until it’s checked.',
   },
   'period-care': {
     summary: 'Painful, heavy or unpredictable periods deserve a real answer.',

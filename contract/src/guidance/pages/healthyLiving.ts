@@ -27,7 +27,7 @@ export const HEALTHY_LIVING_PAGES = {
     prepare: ['Think over what you ate yesterday, and note any supplements.'],
     notIncluded: 'Lab tests and supplements.',
     urgentIf: ['notEating'],
-    dontWait: IF_EATING_IS_HARD,
+    beforeBooking: IF_EATING_IS_HARD,
   },
   exercise: {
     ...COACHING,
@@ -86,7 +86,7 @@ export const HEALTHY_LIVING_PAGES = {
       'Video works for most people. Come in if your weight has changed and you don’t know why.',
     notIncluded: 'Medication and lab tests.',
     urgentIf: ['notEating'],
-    dontWait: IF_EATING_IS_HARD,
+    beforeBooking: IF_EATING_IS_HARD,
   },
   sleep: {
     ...COACHING,
@@ -120,6 +120,6 @@ export const HEALTHY_LIVING_PAGES = {
     prepare: ['Sketch a usual week of meals, movement and busy times.'],
     notIncluded: 'Follow-up visits, lab tests, food and equipment.',
     urgentIf: ['notEating'],
-    dontWait: IF_EATING_IS_HARD,
+    beforeBooking: IF_EATING_IS_HARD,
   },
 } satisfies Record<string, ServicePage>;

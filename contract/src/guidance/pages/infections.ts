@@ -24,7 +24,8 @@ export const INFECTION_PAGES = {
       'Video works for adults with typical symptoms who aren’t pregnant. Come in for a urine test if you’re under 18, see blood or get UTIs often.',
     notIncluded: 'Medication and lab tests, such as a urine culture.',
     urgentIf: ['urinaryFever', 'pregnancyPain', 'urinaryPregnancy'],
-    dontWait: 'If you can’t get a time within 24 hours, go to urgent care.',
+    beforeBooking:
+      'If you can’t get a time within 24 hours, go to urgent care.',
   },
   sti: {
     summary:

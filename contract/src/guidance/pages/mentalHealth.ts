@@ -25,7 +25,7 @@ export const MENTAL_HEALTH_PAGES = {
       'You choose one or two small things to try.',
     ],
     prepare: ['Think of one thing that you’d like to feel different.'],
-    dontWait:
+    beforeBooking:
       'If you’ve felt low or anxious most days for 2 weeks, book Anxiety and depression instead.',
   },
   'anxiety-depression': {
@@ -137,7 +137,7 @@ export const MENTAL_HEALTH_PAGES = {
     ],
     prepare: ['Think of something you’d do if these thoughts were quieter.'],
     urgentIf: ['notEating'],
-    dontWait:
+    beforeBooking:
       'If you’re restricting food, bingeing or purging, book Eating disorders instead.',
   },
   adhd: {

@@ -19,7 +19,7 @@ export interface ServicePage {
   videoLimit?: string;
   notIncluded: string;
   urgentIf: UrgentNeedId[];
-  /** Not an emergency, but not something to leave either. */
-  dontWait?: string;
+  /** Shown beside the openings, as it may change what or when someone books. */
+  beforeBooking?: string;
   helplines?: HelplineId[];
 }

@@ -143,6 +143,7 @@ const URGENT = casesOf({
     'can’t stop peeing and I have a fever',
   ],
   pelvicFever: ['tampon stuck', 'IUD and fever'],
+  iudStrings: ['can’t feel my IUD strings'],
   urinaryPregnancy: ['UTI while pregnant'],
   emergencyContraception: [
     'plan b',

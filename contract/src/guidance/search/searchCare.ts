@@ -44,7 +44,7 @@ const OFFERED = serviceId.options.map(id =>
 const KNOWN_WORDS = [
   ...new Set([
     ...MAIN_WORDS.keys(),
-    ...[...URGENT, ...ELSEWHERE, ...OFFERED].flatMap(entry =>
+    ...[...URGENT, ...ELSEWHERE, ...OFFERED].flatMap((entry: Trigger) =>
       wordsOf(`${entry.words} ${entry.unless ?? ''}`),
     ),
   ]),

@@ -74,6 +74,11 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   },
   { need: 'urinaryPregnancy', words: 'uti pregnant, burning pee pregnant' },
   {
+    need: 'iudStrings',
+    words:
+      'strings missing, strings longer, cant feel strings, cant find strings',
+  },
+  {
     need: 'emergencyContraception',
     words:
       'plan b, planb, morning after, emergency contraception, emergency pill, emergency birth control, ella, condom broke, condom came off, no condom, unprotected, missed pill, forgot pill',

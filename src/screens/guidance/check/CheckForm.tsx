@@ -32,7 +32,7 @@ interface Props {
   onDone(outcome: CheckOutcome, needs: UrgentNeedId[]): void;
 }
 
-/** A service's short check, on one screen whose button says where the answers lead. */
+/** A service's short check, whose button says where the answers lead. "None" comes only after the whole list. */
 export const CheckForm = ({
   header,
   step,
@@ -44,30 +44,39 @@ export const CheckForm = ({
   const [needs, setNeeds] = useState<UrgentNeedId[]>([]);
   const [reasons, setReasons] = useState<string[]>([]);
   const outcome = checkOutcome(serviceId, { needs, reasons, age });
+  const reasonsAsked = reasonsToAsk(serviceId, age);
+  const isAllClear = outcome === 'eitherMode';
+
+  const button = (
+    <Button
+      title={BUTTON_TITLES[outcome]}
+      variant={outcome === 'urgent' ? 'accent' : 'primary'}
+      onPress={() => onDone(outcome, needs)}
+    />
+  );
+  const whyInPerson = outcome === 'inPerson' && (
+    <Note
+      icon={MapPin}
+      title={
+        reasons.length > 0
+          ? 'This needs a clinic visit'
+          : 'Under 18, this is a clinic visit'
+      }
+    >
+      {SHORT_CHECKS[serviceId].whyInPerson}
+    </Note>
+  );
 
   return (
     <Screen
       header={header}
       footer={
-        <>
-          {outcome === 'inPerson' && (
-            <Note
-              icon={MapPin}
-              title={
-                reasons.length > 0
-                  ? 'This needs a clinic visit'
-                  : 'Under 18, this is a clinic visit'
-              }
-            >
-              {SHORT_CHECKS[serviceId].whyInPerson}
-            </Note>
-          )}
-          <Button
-            title={BUTTON_TITLES[outcome]}
-            variant={outcome === 'urgent' ? 'accent' : 'primary'}
-            onPress={() => onDone(outcome, needs)}
-          />
-        </>
+        !isAllClear && (
+          <>
+            {whyInPerson}
+            {button}
+          </>
+        )
       }
     >
       <Prompt
@@ -78,12 +87,9 @@ export const CheckForm = ({
       {signs.length > 0 && (
         <SignChecklist items={signs} checked={needs} onChange={setNeeds} />
       )}
-      <Checklist
-        items={reasonsToAsk(serviceId, age)}
-        checked={reasons}
-        onChange={setReasons}
-      />
-      <CheckNotes />
+      <Checklist items={reasonsAsked} checked={reasons} onChange={setReasons} />
+      {isAllClear && button}
+      <CheckNotes signs={signs} reasons={reasonsAsked} />
     </Screen>
   );
 };

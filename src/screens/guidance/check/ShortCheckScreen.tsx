@@ -5,7 +5,10 @@ import {
 } from '@andante/contract/guidance/shortChecks';
 import type { UrgentNeedId } from '@andante/contract/guidance/urgentNeeds';
 import { SERVICES } from '@andante/contract/services';
-import { useNavigation } from '@react-navigation/native';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import { Header } from '../../../components/Header';
 import {
   type BookingStart,
@@ -25,9 +28,7 @@ const atTheClinic = ({ opening, ...start }: BookingStart): BookingStart => ({
 
 export const ShortCheckScreen = ({
   route: { params },
-}: {
-  route: { params: ShortCheckParams };
-}) => {
+}: StaticScreenProps<ShortCheckParams>) => {
   const navigation = useNavigation();
   const continueBooking = useContinueBooking();
   const { serviceId, forMember } = params;

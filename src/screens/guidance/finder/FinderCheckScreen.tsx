@@ -4,20 +4,19 @@ import {
   MOST_QUESTIONS,
   signsLeftToAsk,
 } from '@andante/contract/guidance/finder/steps';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { CheckForm } from '../check/CheckForm';
 import { FinderHeader } from './FinderHeader';
 import { useFinderStep } from './useFinderStep';
 
-export interface FinderCheckParams {
+export type FinderCheckParams = {
   check: Check;
   number: number;
-}
+};
 
 export const FinderCheckScreen = ({
   route,
-}: {
-  route: { params: FinderCheckParams };
-}) => {
+}: StaticScreenProps<FinderCheckParams>) => {
   const { check, number } = route.params;
   const goTo = useFinderStep(number);
 

@@ -3,6 +3,7 @@ import {
   MOST_QUESTIONS,
   type Question,
 } from '@andante/contract/guidance/finder/steps';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
@@ -12,16 +13,14 @@ import { AnswerCard } from './AnswerCard';
 import { FinderHeader } from './FinderHeader';
 import { useFinderStep } from './useFinderStep';
 
-export interface FinderQuestionParams {
+export type FinderQuestionParams = {
   question: Question;
   number: number;
-}
+};
 
 export const FinderQuestionScreen = ({
   route,
-}: {
-  route: { params: FinderQuestionParams };
-}) => {
+}: StaticScreenProps<FinderQuestionParams>) => {
   const { question, number } = route.params;
   const goTo = useFinderStep(number);
   const [chosen, setChosen] = useState<Answer>();

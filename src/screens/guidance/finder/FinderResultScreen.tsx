@@ -1,6 +1,9 @@
 import type { Suggestion } from '@andante/contract/guidance/finder/steps';
 import { SERVICE_PAGES } from '@andante/contract/guidance/servicePages';
-import { useNavigation } from '@react-navigation/native';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import Hand from 'lucide-react-native/icons/hand';
 import { Button } from '../../../components/Button';
@@ -10,22 +13,20 @@ import { Text } from '../../../components/Text';
 import { AskCoordinatorButton } from '../AskCoordinatorButton';
 import { Availability } from '../service/Availability';
 import { BookingBar } from '../service/BookingBar';
-import { DontWaitNote } from '../service/DontWaitNote';
+import { BeforeBookingNote } from '../service/BeforeBookingNote';
 import { Fact } from '../service/Fact';
 import { ServiceHero } from '../service/ServiceHero';
 import { useServiceBooking } from '../service/useServiceBooking';
 import { FinderHeader } from './FinderHeader';
 
-export interface FinderResultParams {
+export type FinderResultParams = {
   suggestion: Suggestion;
   number: number;
-}
+};
 
 export const FinderResultScreen = ({
   route,
-}: {
-  route: { params: FinderResultParams };
-}) => {
+}: StaticScreenProps<FinderResultParams>) => {
   const { suggestion, number } = route.params;
   const { serviceId, reason } = suggestion;
   const navigation = useNavigation();
@@ -47,7 +48,7 @@ export const FinderResultScreen = ({
         />
       </ListCard>
       <Availability booking={booking} />
-      <DontWaitNote serviceId={serviceId} />
+      <BeforeBookingNote serviceId={serviceId} />
       <Button
         title="More about this visit"
         variant="soft"

@@ -43,8 +43,8 @@ export const FinderScreen = () => {
       <Section title="Or in the last few days">
         <SignChecklist items={DEADLINES} checked={needs} onChange={setNeeds} />
       </Section>
-      <CheckNotes />
       {!isUrgent && <Button title="None of these apply" onPress={goOn} />}
+      <CheckNotes signs={WARNING_SIGNS} />
     </Screen>
   );
 };

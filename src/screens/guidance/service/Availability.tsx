@@ -1,5 +1,8 @@
 import { BOOK_AHEAD_DAYS } from '@andante/contract/booking';
-import { SERVICE_PAGES } from '@andante/contract/guidance/servicePages';
+import {
+  NOT_OFFERED_ADVICE,
+  SERVICE_PAGES,
+} from '@andante/contract/guidance/servicePages';
 import { MODE_NAMES } from '@andante/contract/services';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
@@ -25,33 +28,30 @@ interface RowProps extends OfferedOpening {
 const OpeningRow = ({
   title,
   opening,
-  location,
   when,
+  whereAndWho,
   videoLimit,
   onPress,
-}: RowProps) => {
-  const place = location
-    ? [location.name, location.addressText]
-    : [MODE_NAMES.virtual, videoLimit];
-
-  return (
-    <Touchable onPress={onPress}>
-      <Row gap={12} style={styles.row}>
-        <IconTile icon={MODE_ICONS[opening.mode]} tint="accent" />
-        <Column fill>
-          <Text variant="caption" color="muted">
-            {title}
-          </Text>
-          <Text variant="label" color="primaryInk">
-            {when}
-          </Text>
-          <Text color="muted">{place.filter(Boolean).join(' · ')}</Text>
-        </Column>
-        <Icon icon={ChevronRight} />
-      </Row>
-    </Touchable>
-  );
-};
+}: RowProps) => (
+  <Touchable onPress={onPress}>
+    <Row gap={12} style={styles.row}>
+      <IconTile icon={MODE_ICONS[opening.mode]} tint="accent" />
+      <Column fill>
+        <Text variant="caption" color="muted">
+          {title}
+        </Text>
+        <Text variant="label" color="primaryInk">
+          {when}
+        </Text>
+        <Text color="muted">{whereAndWho}</Text>
+        {videoLimit && opening.mode === 'virtual' ? (
+          <Text color="accentInk">{videoLimit}</Text>
+        ) : null}
+      </Column>
+      <Icon icon={ChevronRight} />
+    </Row>
+  </Touchable>
+);
 
 /** The soonest times, one tap from Confirm, or why there are none. */
 export const Availability = ({ booking }: { booking: ServiceBooking }) => {
@@ -68,7 +68,7 @@ export const Availability = ({ booking }: { booking: ServiceBooking }) => {
         tint="accent"
         title="We don’t offer this visit right now"
       >
-        A coordinator can help find this care somewhere else.
+        {NOT_OFFERED_ADVICE}
       </Note>
     );
   }

@@ -10,7 +10,10 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../styles/theme';
 import type { ServiceBooking } from './useServiceBooking';
 
-const ART_SHARE_OF_WIDTH = 0.28;
+const LARGEST_ART = 110;
+const SMALLEST_ART = 48;
+/** The art gives way until "recommendations" fits on a line, with the padding around it. */
+const ROOM_FOR_WORDS = 266;
 
 export const ServiceHero = ({
   booking,
@@ -24,7 +27,7 @@ export const ServiceHero = ({
   const { serviceId, offer, suggestion } = booking;
   const { name, category } = SERVICES[serviceId];
   const modes = suggestion ? [suggestion.mode] : SERVICES[serviceId].modes;
-  const artSize = (width * ART_SHARE_OF_WIDTH) / fontScale;
+  const artSize = Math.min(LARGEST_ART, width - ROOM_FOR_WORDS * fontScale);
 
   return (
     <Row style={[styles.hero, { backgroundColor: tints[category].soft }]}>
@@ -52,7 +55,9 @@ export const ServiceHero = ({
           />
         </Row>
       </Column>
-      <Art art={CATEGORY_ART[category]} width={artSize} height={artSize} />
+      {artSize >= SMALLEST_ART && (
+        <Art art={CATEGORY_ART[category]} width={artSize} height={artSize} />
+      )}
     </Row>
   );
 };

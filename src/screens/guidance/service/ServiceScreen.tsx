@@ -4,6 +4,7 @@ import {
   warningSignsOf,
 } from '@andante/contract/guidance/servicePages';
 import { CATEGORY_NAMES, SERVICES } from '@andante/contract/services';
+import type { StaticScreenProps } from '@react-navigation/native';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Hand from 'lucide-react-native/icons/hand';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -17,17 +18,13 @@ import { HelplineRow } from '../urgent/HelplineRow';
 import { UrgentNeedList } from '../urgent/UrgentNeedList';
 import { Availability } from './Availability';
 import { BookingBar } from './BookingBar';
-import { DontWaitNote } from './DontWaitNote';
+import { BeforeBookingNote } from './BeforeBookingNote';
 import { Fact } from './Fact';
 import { ServiceHero } from './ServiceHero';
 import { type ServiceParams, useServiceBooking } from './useServiceBooking';
 import { WhoOffersIt } from './WhoOffersIt';
 
-export const ServiceScreen = ({
-  route,
-}: {
-  route: { params: ServiceParams };
-}) => {
+export const ServiceScreen = ({ route }: StaticScreenProps<ServiceParams>) => {
   const { serviceId, forMember } = route.params;
   const booking = useServiceBooking(route.params);
   const { category, modes } = SERVICES[serviceId];
@@ -49,7 +46,7 @@ export const ServiceScreen = ({
         <Points points={page.covers} />
       </Section>
       <Availability booking={booking} />
-      <DontWaitNote serviceId={serviceId} />
+      <BeforeBookingNote serviceId={serviceId} />
 
       <Section title="What to expect">
         <Card>

@@ -1,16 +1,20 @@
+import type { Provider } from '@andante/contract/catalog';
 import type { ServiceId } from '@andante/contract/services';
+import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useCatalog } from '../../../network/catalog';
+import { ProviderSheet, titleAndPronouns } from '../../common/ProviderSheet';
 import { Section } from '../Section';
 
 export const WhoOffersIt = ({ serviceId }: { serviceId: ServiceId }) => {
-  const catalog = useCatalog();
-  const providers = catalog.data?.providers.filter(provider =>
+  const catalog = useCatalog().data;
+  const [opened, setOpened] = useState<Provider | null>(null);
+  const providers = catalog?.providers.filter(provider =>
     provider.serviceIds.includes(serviceId),
   );
-  if (!providers?.length) {
+  if (!catalog || !providers?.length) {
     return null;
   }
 
@@ -21,13 +25,19 @@ export const WhoOffersIt = ({ serviceId }: { serviceId: ServiceId }) => {
           <ListRow
             key={provider.id}
             title={provider.name}
-            subtitle={[provider.title, provider.pronouns]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={titleAndPronouns(provider)}
             leading={<Avatar name={provider.name} />}
+            onPress={() => setOpened(provider)}
           />
         ))}
       </ListCard>
+      {opened && (
+        <ProviderSheet
+          catalog={catalog}
+          provider={opened}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Section>
   );
 };

@@ -9,12 +9,12 @@ import {
 } from '../../common/useStartBooking';
 import { useOffers } from '../useOffers';
 
-export interface ServiceParams {
+export type ServiceParams = {
   serviceId: ServiceId;
   forMember?: BookingFor;
   /** From the finder, which has asked the short check and chosen the mode. */
   suggestion?: Suggestion;
-}
+};
 
 /** Whether and when one service can be booked, and the way on to its times. */
 export const useServiceBooking = ({
@@ -28,23 +28,25 @@ export const useServiceBooking = ({
   const offer = offerOf(serviceId);
   const canBook = offer !== undefined && !offer.isTooYoung;
   const openings = offer?.openings?.filter(
-    ({ opening }) => !suggestion || opening.mode === suggestion.mode,
+    ({ opening }) => opening.mode === 'in_person' || !suggestion?.inPersonOnly,
   );
+
+  // The times open on a mode that has some, which for video depends on the member's state.
+  const openModes = openings?.map(({ opening }) => opening.mode) ?? [];
+  const wanted = suggestion?.mode ?? usualModeOf(serviceId);
+  const mode = openModes.length === 1 ? openModes[0] : wanted;
 
   const book = (opening?: Opening) => {
     if (suggestion) {
-      const { mode, inPersonOnly } = suggestion;
-      continueBooking({ serviceId, mode, inPersonOnly, opening });
-      return;
+      continueBooking({
+        serviceId,
+        mode,
+        opening,
+        inPersonOnly: suggestion.inPersonOnly,
+      });
+    } else {
+      startBooking({ serviceId, mode, opening, forMember });
     }
-
-    const soonest = opening ?? openings?.[0]?.opening;
-    startBooking({
-      serviceId,
-      forMember,
-      mode: soonest?.mode ?? usualModeOf(serviceId),
-      opening,
-    });
   };
 
   return {

@@ -26,6 +26,7 @@ export const CategoryTabs = ({ value, onChange }: Props) => {
     <Row role="tablist" align="stretch">
       {category.options.map(option => {
         const { soft, ink } = tints[option];
+        const name = CATEGORY_NAMES[option];
         const selected = option === value;
 
         return (
@@ -44,9 +45,10 @@ export const CategoryTabs = ({ value, onChange }: Props) => {
               variant="strong"
               tint={option}
               centered
-              maxFontSizeMultiplier={1.2}
+              adjustsFontSizeToFit
+              numberOfLines={name.split(' ').length}
             >
-              {CATEGORY_NAMES[option]}
+              {name}
             </Text>
             {selected && (
               <View style={[styles.mark, { backgroundColor: ink }]}>

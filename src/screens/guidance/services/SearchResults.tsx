@@ -1,4 +1,5 @@
 import { searchCare } from '@andante/contract/guidance/search/searchCare';
+import { NOT_OFFERED_ADVICE } from '@andante/contract/guidance/servicePages';
 import { SERVICES } from '@andante/contract/services';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
@@ -58,7 +59,7 @@ export const SearchResults = ({
       {bestMatch && catalog.data && !offerOf(bestMatch) && (
         <NotOfferedCard
           title={`We don’t offer “${SERVICES[bestMatch].name}” right now`}
-          advice="A coordinator can help find this care somewhere else."
+          advice={NOT_OFFERED_ADVICE}
         />
       )}
       {offered.length > 0 && (
@@ -74,7 +75,7 @@ export const SearchResults = ({
       {foundNothing && (
         <EmptyState
           title="No visits match"
-          message="Try a simpler word, such as “cramps,” “the pill” or “sleep.”"
+          message="Try a simpler word, such as “cramps.”"
         >
           <AskCoordinatorButton />
         </EmptyState>

@@ -45,7 +45,7 @@ const ServiceRow = ({ offer, onPress }: { offer: Offer; onPress(): void }) => {
         </Text>
         <Text variant="label">{price}</Text>
       </Row>
-      <Row wrap style={styles.facts}>
+      <Row gap={12} wrap style={styles.facts}>
         <IconLine icon={Clock}>{durationMin} min</IconLine>
         {modes.map(mode => (
           <IconLine key={mode} icon={MODE_ICONS[mode]}>
@@ -92,5 +92,5 @@ export const ServiceList = ({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12, gap: 2 },
-  facts: { columnGap: 12, rowGap: 2 },
+  facts: { rowGap: 2 },
 });

@@ -1,14 +1,19 @@
+import { NOT_OFFERED_ADVICE } from '@andante/contract/guidance/servicePages';
 import { type Category, serviceId, SERVICES } from '@andante/contract/services';
 import { useNavigation } from '@react-navigation/native';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/fields/SearchField';
 import { Header } from '../../../components/Header';
+import { Column } from '../../../components/Layout';
 import { NotLoaded } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { ScreenFrame } from '../../../components/Screen';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { GUTTER } from '../../../styles/spacing';
 import type { BookingFor } from '../../common/bookingParams';
 import { AskCoordinatorButton } from '../AskCoordinatorButton';
 import { type Offers, useOffers } from '../useOffers';
@@ -17,9 +22,9 @@ import { FinderCard } from './FinderCard';
 import { SearchResults } from './SearchResults';
 import { ServiceList } from './ServiceList';
 
-export interface ServicesParams {
+export type ServicesParams = {
   forMember?: BookingFor;
-}
+};
 
 interface CategoryProps {
   category: Category;
@@ -38,10 +43,7 @@ const CategoryServices = ({ category, offers, forMember }: CategoryProps) => {
   }
   if (offered.length === 0) {
     return (
-      <EmptyState
-        title="Not offered right now"
-        message="A coordinator can help find this care somewhere else."
-      >
+      <EmptyState title="Not offered right now" message={NOT_OFFERED_ADVICE}>
         <AskCoordinatorButton variant="primary" />
       </EmptyState>
     );
@@ -72,9 +74,18 @@ export const ServicesScreen = ({
   const offers = useOffers(forMember);
   const [category, setCategory] = useState<Category>('gynecology');
   const [search, setSearch] = useState('');
+  const scroll = useRef<ScrollView>(null);
+  const queries = [offers.catalog, offers.nextOpenings];
+  const refreshControl = usePullToRefresh(queries);
+
+  // Urgent advice is at the top, where a scrolled list would hide it.
+  const changeSearch = (text: string) => {
+    setSearch(text);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  };
 
   return (
-    <Screen
+    <ScreenFrame
       header={
         <Header
           title="Book a visit"
@@ -83,32 +94,48 @@ export const ServicesScreen = ({
           <SearchField
             label="Search a symptom or visit"
             value={search}
-            onChangeText={setSearch}
+            onChangeText={changeSearch}
             onBand
           />
         </Header>
       }
-      queries={[offers.catalog, offers.nextOpenings]}
+      queries={queries}
     >
-      {search.trim() ? (
-        <SearchResults text={search} offers={offers} forMember={forMember} />
-      ) : (
-        <>
-          <CategoryTabs value={category} onChange={setCategory} />
-          {!forMember && <FinderCard />}
-          <CategoryServices
-            category={category}
-            offers={offers}
-            forMember={forMember}
+      <ScrollView
+        ref={scroll}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      >
+        <Column gap={12} style={styles.content}>
+          {search.trim() ? (
+            <SearchResults
+              text={search}
+              offers={offers}
+              forMember={forMember}
+            />
+          ) : (
+            <>
+              <CategoryTabs value={category} onChange={setCategory} />
+              {!forMember && <FinderCard />}
+              <CategoryServices
+                category={category}
+                offers={offers}
+                forMember={forMember}
+              />
+            </>
+          )}
+          <Button
+            title="Get help now"
+            icon={LifeBuoy}
+            variant="text"
+            onPress={() => navigation.navigate('HelpNow')}
           />
-        </>
-      )}
-      <Button
-        title="Get help now"
-        icon={LifeBuoy}
-        variant="text"
-        onPress={() => navigation.navigate('HelpNow')}
-      />
-    </Screen>
+        </Column>
+      </ScrollView>
+    </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER },
+});

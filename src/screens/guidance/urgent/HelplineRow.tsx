@@ -1,4 +1,5 @@
 import {
+  type Helpline,
   type HelplineId,
   HELPLINES,
 } from '@andante/contract/guidance/helplines';
@@ -12,22 +13,29 @@ import { ErrorNote } from '../../../components/Note';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../shared/services/services';
 
-const textUrl = (number: string, word?: string) => {
-  const separator = Platform.OS === 'ios' ? '&' : '?';
-  return word ? `sms:${number}${separator}body=${word}` : `sms:${number}`;
-};
+const BEFORE_TEXT_BODY = Platform.OS === 'ios' ? '&' : '?';
 
-export const HelplineButtons = ({
-  id,
-  variant,
-}: { id: HelplineId } & Pick<ButtonProps, 'variant'>) => {
+const byCall = (phone: string) => ({
+  icon: Phone,
+  title: `Call ${phone}`,
+  url: `tel:${phone.replace(/\D/g, '')}`,
+});
+
+const byText = ({ number, word }: NonNullable<Helpline['text']>) => ({
+  icon: MessageSquareText,
+  title: word ? `Text ${word} to ${number}` : `Text ${number}`,
+  url: word ? `sms:${number}${BEFORE_TEXT_BODY}body=${word}` : `sms:${number}`,
+});
+
+interface Props extends Pick<ButtonProps, 'variant'> {
+  id: HelplineId;
+}
+
+export const HelplineRow = ({ id, variant = 'soft' }: Props) => {
   const { device } = useServices();
   const [problem, setProblem] = useState<string>();
-  const { phone, text } = HELPLINES[id];
-  const callTitle = `Call ${phone}`;
-  const textTitle = text?.word
-    ? `Text ${text.word} to ${text.number}`
-    : `Text ${text?.number}`;
+  const { name, about, phone, text } = HELPLINES[id];
+  const ways = text ? [byCall(phone), byText(text)] : [byCall(phone)];
 
   // A tablet may have no app for calls or texts.
   const open = (url: string, title: string) =>
@@ -38,46 +46,28 @@ export const HelplineButtons = ({
       );
 
   return (
-    <Column gap={8}>
+    <Column gap={10} style={styles.row}>
+      <Column accessible>
+        <Text variant="label">{name}</Text>
+        <Text color="muted">{about}</Text>
+      </Column>
       <Row wrap>
-        <View style={styles.button}>
-          <Button
-            title={callTitle}
-            icon={Phone}
-            variant={variant}
-            compact
-            onPress={() => open(`tel:${phone.replace(/\D/g, '')}`, callTitle)}
-          />
-        </View>
-        {text && (
-          <View style={styles.button}>
+        {ways.map(({ icon, title, url }) => (
+          <View key={url} style={styles.button}>
             <Button
-              title={textTitle}
-              icon={MessageSquareText}
+              title={title}
+              icon={icon}
               variant={variant}
               compact
-              onPress={() => open(textUrl(text.number, text.word), textTitle)}
+              onPress={() => open(url, title)}
             />
           </View>
-        )}
+        ))}
       </Row>
       <ErrorNote error={problem} />
     </Column>
   );
 };
-
-export const HelplineRow = ({
-  id,
-  variant = 'soft',
-}: { id: HelplineId } & Pick<ButtonProps, 'variant'>) => (
-  <Column gap={10} style={styles.row}>
-    <Column accessible>
-      <Text variant="label">{HELPLINES[id].name}</Text>
-      <Text color="muted">{HELPLINES[id].about}</Text>
-    </Column>
-    <HelplineButtons id={id} variant={variant} />
-  </Column>
-);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14 },

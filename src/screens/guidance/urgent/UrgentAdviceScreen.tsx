@@ -5,7 +5,10 @@ import {
   type UrgentNeedId,
 } from '@andante/contract/guidance/urgentNeeds';
 import { SERVICES } from '@andante/contract/services';
-import { useNavigation } from '@react-navigation/native';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import { CategoryArch } from '../../../components/Arches';
 import { ListCard } from '../../../components/Card';
 import { Header } from '../../../components/Header';
@@ -17,17 +20,15 @@ import type { BookingFor } from '../../common/bookingParams';
 import { Section } from '../Section';
 import { UrgentCard } from './UrgentCard';
 
-export interface UrgentAdviceParams {
+export type UrgentAdviceParams = {
   needs: UrgentNeedId[];
   forMember?: BookingFor;
-}
+};
 
 /** Opens signed out and offline too, so it fetches nothing. */
 export const UrgentAdviceScreen = ({
   route,
-}: {
-  route: { params: UrgentAdviceParams };
-}) => {
+}: StaticScreenProps<UrgentAdviceParams>) => {
   const navigation = useNavigation();
   const { forMember } = route.params;
   const needs = mostUrgentFirst(route.params.needs);

@@ -2,14 +2,15 @@ import {
   URGENT_NEEDS,
   type UrgentNeedId,
 } from '@andante/contract/guidance/urgentNeeds';
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { GUTTER, radii } from '../../../styles/spacing';
 import { useTheme } from '../../../styles/theme';
-import { HelplineButtons } from './HelplineRow';
+import { HelplineRow } from './HelplineRow';
 import { URGENCY_LOOKS } from './urgencyLooks';
 
 /** What to do now, with the numbers to tap. */
@@ -19,6 +20,8 @@ export const UrgentCard = ({ id }: { id: UrgentNeedId }) => {
   const { icon, tint } = URGENCY_LOOKS[need.urgency];
   const isCallTheAdvice =
     need.urgency === 'ambulance' || need.urgency === 'crisis';
+  const firstCall = isCallTheAdvice ? need.helplines[0] : undefined;
+  const otherCalls = need.helplines.filter(line => line !== firstCall);
 
   return (
     <Card style={styles.card}>
@@ -34,18 +37,25 @@ export const UrgentCard = ({ id }: { id: UrgentNeedId }) => {
         </Row>
         <Text variant="title">{need.action}</Text>
       </Column>
-      <Column gap={12} style={styles.body}>
-        {need.steps.map(step => (
-          <Text key={step} variant="reading">
-            {step}
-          </Text>
-        ))}
-        {need.helplines.map((helpline, index) => (
-          <HelplineButtons
-            key={helpline}
-            id={helpline}
-            variant={isCallTheAdvice && index === 0 ? 'primary' : 'outline'}
-          />
+      <Column style={styles.body}>
+        {firstCall && (
+          <>
+            <HelplineRow id={firstCall} variant="primary" />
+            <Divider />
+          </>
+        )}
+        <Column gap={12} style={styles.steps}>
+          {need.steps.map(step => (
+            <Text key={step} variant="reading">
+              {step}
+            </Text>
+          ))}
+        </Column>
+        {otherCalls.map(line => (
+          <Fragment key={line}>
+            <Divider />
+            <HelplineRow id={line} />
+          </Fragment>
         ))}
       </Column>
     </Card>
@@ -59,5 +69,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card - 1,
     borderTopRightRadius: radii.card - 1,
   },
-  body: { padding: GUTTER },
+  body: { paddingHorizontal: GUTTER },
+  steps: { paddingVertical: 14 },
 });

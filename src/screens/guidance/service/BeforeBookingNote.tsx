@@ -3,12 +3,12 @@ import type { ServiceId } from '@andante/contract/services';
 import Info from 'lucide-react-native/icons/info';
 import { Note } from '../../../components/Note';
 
-export const DontWaitNote = ({ serviceId }: { serviceId: ServiceId }) => {
-  const { dontWait } = SERVICE_PAGES[serviceId];
+export const BeforeBookingNote = ({ serviceId }: { serviceId: ServiceId }) => {
+  const { beforeBooking } = SERVICE_PAGES[serviceId];
 
-  return dontWait ? (
+  return beforeBooking ? (
     <Note icon={Info} tint="accent">
-      {dontWait}
+      {beforeBooking}
     </Note>
   ) : null;
 };
