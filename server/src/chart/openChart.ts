@@ -5,6 +5,7 @@ import type { Caller, Context } from '../context';
 import type { Tx } from '../database/connect';
 import { afterCommit, transact } from '../database/transact';
 import { announceChange, userRoom } from '../realtime/rooms';
+import type { SocketServer } from '../realtime/socketServer';
 import { lockMember } from '../visits/lockVisit';
 import { careTeamRooms } from './careTeamRooms';
 
@@ -28,12 +29,30 @@ export const openChart = async (
   });
 };
 
+type ChartPart = 'records' | 'plan' | 'cautions';
+
+const announceChart = (
+  io: SocketServer,
+  memberId: string,
+  part: ChartPart,
+  team: string[],
+) => {
+  const readers = part === 'cautions' ? team : [userRoom(memberId), ...team];
+  announceChange(io, [part, memberId], readers);
+
+  // A visit's brief and a refill show allergies too.
+  if (part === 'records') {
+    announceChange(io, ['visits'], team);
+    announceChange(io, ['refills'], team);
+  }
+};
+
 /** Runs a provider's change to one part of a chart, one at a time, then audits and announces it. */
 export const changeChart = (
   { db, clock, io }: Context,
   caller: Caller,
   memberId: string,
-  subject: 'records' | 'plan' | 'cautions',
+  subject: ChartPart,
   change: (tx: Tx, now: Date) => Promise<unknown>,
 ): Promise<void> =>
   transact(db, async tx => {
@@ -50,6 +69,5 @@ export const changeChart = (
     });
 
     const team = await careTeamRooms(tx, memberId);
-    const rooms = subject === 'cautions' ? team : [userRoom(memberId), ...team];
-    afterCommit(tx, () => announceChange(io, [subject, memberId], rooms));
+    afterCommit(tx, () => announceChart(io, memberId, subject, team));
   });

@@ -24,7 +24,9 @@ export const JournalEntryRow = ({ entry, lines, children }: Props) => {
     <Row gap={12} align="flex-start">
       <MoodArch mood={entry.mood} />
       <Column fill gap={4}>
-        <Text numberOfLines={lines}>{entry.text}</Text>
+        <Text numberOfLines={lines}>
+          {lines ? entry.text.replace(/\s+/g, ' ') : entry.text}
+        </Text>
         <Text variant="caption" color="muted">
           {day}, {formatTime(entry.createdAt, zone)} · {moodName(entry.mood)}
         </Text>

@@ -24,7 +24,7 @@ const NoGoals = () => (
         No action items yet
       </Text>
       <Text color="muted">
-        After a visit, your provider adds small steps here for you to check off.
+        After a visit, your provider adds small steps here.
       </Text>
     </ArtNote>
     <BookVisitButton />

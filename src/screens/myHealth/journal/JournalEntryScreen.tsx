@@ -45,7 +45,7 @@ const EntryActions = ({ entry, onDelete }: ActionsProps) => {
   return (
     <>
       <Text color="muted" centered>
-        Changes until {formatMoment(entryLocksAt(entry.createdAt), zone)}
+        Editable until {formatMoment(entryLocksAt(entry.createdAt), zone)}
       </Text>
       <Row>
         <Button
@@ -65,7 +65,7 @@ const EntryActions = ({ entry, onDelete }: ActionsProps) => {
       {isDeleting && (
         <ConfirmSheet
           title="Delete this entry?"
-          message="It will be gone for you and your care team, for good."
+          message="Neither you nor your care team will see it again. This can’t be undone."
           keepTitle="Keep my entry"
           confirmTitle="Delete entry"
           onClose={() => setIsDeleting(false)}

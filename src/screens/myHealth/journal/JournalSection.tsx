@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 import { Button } from '../../../components/Button';
@@ -7,10 +8,12 @@ import { MoodArch } from '../../../components/health/MoodArt';
 import { MoodWeek } from '../../../components/health/MoodTrends';
 import { Row } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
+import { Note } from '../../../components/Note';
 import { NotLoaded } from '../../../components/QueryState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useMyJournal } from '../../../network/journal';
+import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { OwnEntryRow } from './OwnEntryRow';
 import { RefusedWork } from './RefusedWork';
 
@@ -19,6 +22,7 @@ const LATEST_ENTRIES = 3;
 /** The Care Plan's part of the journal: the week's mood and the latest entries. */
 export const JournalSection = () => {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { entriesQuery, entries, moods, waiting } = useMyJournal();
 
   return (
@@ -33,6 +37,11 @@ export const JournalSection = () => {
         />
       </SectionHeader>
       <RefusedWork />
+      {!isOnline && waiting.some(work => work.kind === 'delete') && (
+        <Note icon={Clock} tint="accent" title="Deletion pending">
+          An entry that you deleted stays with us until you’re back online.
+        </Note>
+      )}
       {entries.length > 0 && (
         <Card>
           <MoodWeek moods={moods} />

@@ -19,8 +19,8 @@ const RoughDayHelp = () => {
       <Column gap={2} aria-live="polite">
         <Text variant="label">That sounds like a hard day</Text>
         <Text tint="accent">
-          You don’t have to get through it alone. If you’d like to talk to
-          someone now, help is there day and night.
+          You don’t have to get through it alone. There’s someone to talk to,
+          day or night.
         </Text>
       </Column>
       <Button

@@ -17,7 +17,7 @@ export const SomethingWrong = ({ kind }: { kind: RecordKind }) => {
       <ListRow
         leading={<IconTile icon={MessageCircle} />}
         title="Something look wrong?"
-        subtitle={`Tell ${coordinator ? firstNameOf(coordinator) : 'your coordinator'}, who’ll ask your provider`}
+        subtitle={`Tell ${coordinator ? firstNameOf(coordinator) : 'your coordinator'} in Chat`}
         onPress={() =>
           openChat(
             `Something looks wrong in my records, under ${RECORD_KINDS[kind].many}: `,

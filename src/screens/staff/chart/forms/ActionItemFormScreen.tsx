@@ -11,6 +11,7 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { Form } from 'react-final-form';
 import type { z } from 'zod';
@@ -18,6 +19,7 @@ import { FormText } from '../../../../components/fields/FormFields';
 import { Header } from '../../../../components/Header';
 import { TeamItemRow } from '../../../../components/health/ActionItemLine';
 import { TeamItems } from '../../../../components/health/TeamItems';
+import { Note } from '../../../../components/Note';
 import { NotLoaded } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import {
@@ -26,8 +28,9 @@ import {
   useSaveActionItem,
   useSaveGoal,
 } from '../../../../network/plan';
-import { useNewId } from '../../../../shared/hooks/useDevice';
+import { useDeviceZone, useNewId } from '../../../../shared/hooks/useDevice';
 import { useToday } from '../../../../shared/hooks/useNow';
+import { formatMoment } from '../../../../utils/dates';
 import { formHandlers } from '../../../../utils/forms';
 import { Cautions } from '../../../common/Cautions';
 import { EntryFormFrame } from './EntryFormFrame';
@@ -56,6 +59,7 @@ const ActionItemForm = ({
 }: ActionItemFormParams & { plan: Plan }) => {
   const navigation = useNavigation();
   const today = useToday();
+  const zone = useDeviceZone();
   const items = itemsOfPlan(plan);
   const entry = useEditedEntry(item, items);
   const saveGoal = useSaveGoal(memberId);
@@ -112,6 +116,11 @@ const ActionItemForm = ({
           deleteMessage="It leaves the Care Plan, and any summary that lists it."
         >
           <Cautions memberId={memberId} />
+          {item?.doneAt && (
+            <Note icon={CircleCheck} tint="success">
+              Done {formatMoment(item.doneAt, zone)}
+            </Note>
+          )}
           <FormText
             name="text"
             label="What to do"

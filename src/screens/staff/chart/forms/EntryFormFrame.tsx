@@ -19,6 +19,7 @@ import { Screen } from '../../../../components/Screen';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { type SeenEntry, useChart } from '../../../../network/chart';
+import { useUser } from '../../../../shared/hooks/useUser';
 import type { EditedEntry } from './useEditedEntry';
 
 interface ConflictProps<Entry> {
@@ -35,13 +36,14 @@ const Conflict = <Entry extends ChartEntry>({
   onKeepTheirs,
   onKeepMine,
 }: ConflictProps<Entry>) => {
+  const isOwn = useUser().id === newer.editor.id;
   const [isReading, setIsReading] = useState(false);
 
   return (
     <>
       <Note icon={UsersRound} tint="danger">
-        {newer.editor.shortName} changed this while you had it open. Nothing was
-        overwritten.
+        {isOwn ? 'You' : newer.editor.shortName} changed this while you had it
+        open. Nothing was overwritten.
       </Note>
       <Button title="See the change" onPress={() => setIsReading(true)} />
       {isReading && (
@@ -75,6 +77,8 @@ interface Props<Entry> {
   memberId: string;
   /** "record", "goal" or "action item". */
   noun: string;
+  /** Pinned under the header. */
+  tabs?: ReactNode;
   entry: EditedEntry<Entry>;
   renderEntry(entry: Entry): ReactNode;
   retract: UseMutationResult<void, Error, SeenEntry>;
@@ -86,6 +90,7 @@ interface Props<Entry> {
 export const EntryFormFrame = <Entry extends ChartEntry>({
   memberId,
   noun,
+  tabs,
   entry,
   renderEntry,
   retract,
@@ -113,21 +118,24 @@ export const EntryFormFrame = <Entry extends ChartEntry>({
   return (
     <Screen
       header={
-        <Header
-          closes
-          title={`${entry.isNew ? 'New' : 'Edit'} ${noun}`}
-          subtitle={member && `For ${member.name}`}
-          action={
-            !entry.isNew && (
-              <IconButton
-                icon={Trash}
-                label="Delete"
-                color="onBand"
-                onPress={() => setIsDeleting(true)}
-              />
-            )
-          }
-        />
+        <>
+          <Header
+            closes
+            title={`${entry.isNew ? 'New' : 'Edit'} ${noun}`}
+            subtitle={member && `For ${member.name}`}
+            action={
+              !entry.isNew && (
+                <IconButton
+                  icon={Trash}
+                  label="Delete"
+                  color="onBand"
+                  onPress={() => setIsDeleting(true)}
+                />
+              )
+            }
+          />
+          {tabs}
+        </>
       }
       footer={
         entry.newer && !isSaving ? (

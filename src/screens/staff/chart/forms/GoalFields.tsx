@@ -1,15 +1,40 @@
-import { CATEGORY_NAMES } from '@andante/contract/services';
-import { FormText } from '../../../../components/fields/FormFields';
-import { FormChips } from './FormChips';
+import {
+  type Category,
+  category,
+  CATEGORY_NAMES,
+} from '@andante/contract/services';
+import { CategoryArch } from '../../../../components/Arches';
+import { ListCard } from '../../../../components/Card';
+import { RadioRow } from '../../../../components/Choices';
+import { Field } from '../../../../components/fields/Field';
+import {
+  FormText,
+  useFormField,
+} from '../../../../components/fields/FormFields';
 
-export const GoalFields = () => (
-  <>
-    <FormText
-      name="title"
-      label="Goal name"
-      placeholder="Easier periods"
-      hint="Name it as the member would. The whole care team sees it."
-    />
-    <FormChips name="category" label="Kind of care" options={CATEGORY_NAMES} />
-  </>
-);
+export const GoalFields = () => {
+  const { value, onChange, error } = useFormField<Category>('category');
+
+  return (
+    <>
+      <FormText
+        name="title"
+        label="Goal name"
+        hint="The member and the whole care team see it."
+      />
+      <Field label="Kind of care" error={error}>
+        <ListCard>
+          {category.options.map(option => (
+            <RadioRow
+              key={option}
+              leading={<CategoryArch category={option} size={36} />}
+              title={CATEGORY_NAMES[option]}
+              checked={option === value}
+              onChange={() => onChange(option)}
+            />
+          ))}
+        </ListCard>
+      </Field>
+    </>
+  );
+};

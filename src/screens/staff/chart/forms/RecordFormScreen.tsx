@@ -6,6 +6,7 @@ import {
   RECORD_STATUS_NAMES,
   recordContent,
   type RecordKind,
+  recordKind,
   SEVERITY_NAMES,
 } from '@andante/contract/records';
 import {
@@ -13,8 +14,12 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { Form } from 'react-final-form';
-import { FormText } from '../../../../components/fields/FormFields';
+import {
+  FormText,
+  useFormField,
+} from '../../../../components/fields/FormFields';
 import { RecordSummary } from '../../../../components/health/RecordCard';
+import { UnderlineTabs } from '../../../../components/Tabs';
 import {
   useRecords,
   useRetractRecord,
@@ -34,9 +39,10 @@ export type RecordFormParams = {
   kind?: RecordKind;
 };
 
-const KIND_NAMES = Object.fromEntries(
-  Object.entries(RECORD_KINDS).map(([kind, names]) => [kind, names.one]),
-);
+const KINDS = recordKind.options.map(value => ({
+  value,
+  label: RECORD_KINDS[value].one,
+}));
 const NAME_PROMPTS: Record<RecordKind, string> = {
   concern: 'What you’re looking after',
   vaccine: 'Which vaccine, and which dose',
@@ -48,9 +54,12 @@ const renderRecord = (record: HealthRecord) => (
   <RecordSummary record={record} />
 );
 
+const KindTabs = () => (
+  <UnderlineTabs options={KINDS} {...useFormField<RecordKind>('kind')} />
+);
+
 const RecordFields = ({ kind }: { kind: RecordKind }) => (
   <>
-    <FormChips name="kind" label="Kind" options={KIND_NAMES} />
     <FormText name="title" label="Name" placeholder={NAME_PROMPTS[kind]} />
     <FormText
       name="plainSummary"
@@ -102,6 +111,7 @@ export const RecordFormScreen = ({
         <EntryFormFrame
           memberId={memberId}
           noun="record"
+          tabs={<KindTabs />}
           entry={entry}
           renderEntry={renderRecord}
           retract={retract}

@@ -1,0 +1,156 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { memberInCare } from '../../support/chart';
+import { openTab, tap, type } from '../../support/openApp';
+import { readVault } from '../../support/savedPhone';
+import { setUpClinic } from '../../support/setUpClinic';
+import { openMyHealth } from './steps';
+
+const clinic = setUpClinic();
+
+let care;
+
+beforeEach(async () => {
+  care = await memberInCare(clinic);
+});
+
+describe('the Care Plan', () => {
+  let app;
+
+  beforeEach(async () => {
+    const goal = await care.add.goal({ title: 'Easier periods' });
+    await care.add.item(goal, { text: 'Keep a pain diary' });
+    await care.add.item(goal, {
+      text: 'Get a blood test',
+      dueDate: '2027-01-06',
+    });
+    app = await openMyHealth(clinic, care.member);
+  });
+
+  test('an item due yesterday is overdue', () => {
+    expect(
+      screen.getByRole('checkbox', { name: /^Get a blood test/ }),
+    ).toHaveTextContent(/Overdue/);
+  });
+
+  test('a second tap undoes a tick', async () => {
+    await tap(/^Keep a pain diary/, 'checkbox');
+    await screen.findByText('Dr. Okafor · 1 of 2 done');
+
+    await tap(/^Keep a pain diary/, 'checkbox');
+
+    expect(
+      await screen.findByText('Dr. Okafor · 0 of 2 done'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Home counts a tick that has not been sent yet', async () => {
+    await app.goOffline();
+    await tap(/^Keep a pain diary/, 'checkbox');
+
+    await openTab('Home');
+
+    expect(await screen.findByText('1 to do')).toBeOnTheScreen();
+  });
+
+  test('a tick redraws neither its goal nor the other items', async () => {
+    // An element keeps its props object until it is drawn again.
+    const drawingOf = text => screen.getByText(text).props;
+    const texts = ['Easier periods', 'Keep a pain diary', 'Get a blood test'];
+    const before = texts.map(drawingOf);
+
+    await tap(/^Keep a pain diary/, 'checkbox');
+    await waitFor(async () =>
+      expect(await readVault(app.phone, 'saved')).toMatch(/doneAt\W+2027/),
+    );
+
+    const redrawn = texts.filter(text => !before.includes(drawingOf(text)));
+    expect(redrawn).toEqual(['Keep a pain diary']);
+  });
+});
+
+test('“Something look wrong?” starts a message to the coordinator', async () => {
+  await openMyHealth(clinic, care.member);
+  await tap('Records', 'tab');
+
+  await tap(/^Something look wrong/);
+
+  expect(
+    await screen.findByDisplayValue(/^Something looks wrong in my records/),
+  ).toBeOnTheScreen();
+});
+
+describe('a new entry', () => {
+  beforeEach(async () => {
+    await openMyHealth(clinic, care.member);
+    await tap('New entry');
+  });
+
+  test('the lowest mood leads to urgent help', async () => {
+    await tap('Rough, 1 of 5', 'radio');
+
+    await tap('Get help now');
+
+    expect((await screen.findAllByText(/988/))[0]).toBeOnTheScreen();
+  });
+
+  test('closing it asks before its words are lost', async () => {
+    await type('What’s on your mind?', 'Half a thought');
+
+    await tap('Close');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved entry', () => {
+  const openEntryAfter = async elapsed => {
+    await care.addEntries({ text: 'Felt heard today.', mood: 4 });
+    clinic.clock.advance(elapsed);
+    await openMyHealth(clinic, care.member);
+    await tap(/^Felt heard today/);
+  };
+  const savedTexts = async () =>
+    (await care.journalSeenBy(care.member)).map(entry => entry.text);
+
+  test('can be edited on its first day', async () => {
+    await openEntryAfter({ hours: 23 });
+
+    await tap('Edit');
+    await type('What’s on your mind?', 'Felt really heard.');
+    await tap('Save entry');
+
+    await waitFor(async () =>
+      expect(await savedTexts()).toEqual(['Felt really heard.']),
+    );
+  });
+
+  test('is deleted after a question', async () => {
+    await openEntryAfter({ hours: 1 });
+
+    await tap('Delete');
+    await tap('Delete entry');
+
+    await waitFor(async () => expect(await savedTexts()).toEqual([]));
+  });
+
+  test('offers neither after 24 hours', async () => {
+    await openEntryAfter({ hours: 25 });
+
+    await screen.findByRole('switch', { name: 'Share with my care team' });
+    expect(
+      screen.queryAllByRole('button', { name: /Edit|Delete/ }),
+    ).toHaveLength(0);
+  });
+
+  test('is read out by the mood chart', async () => {
+    await care.addEntries({ mood: 2 });
+
+    await openMyHealth(clinic, care.member);
+
+    expect(
+      await screen.findByLabelText(
+        'Mood chart, last 7 days. Thursday, January 7: Low.',
+      ),
+    ).toBeOnTheScreen();
+  });
+});
