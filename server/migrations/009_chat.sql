@@ -46,6 +46,8 @@ create index on chat_threads (inbox_rank, member_id);
 create index on chat_threads (coordinator_id, inbox_rank, member_id) where coordinator_id is not null;
 create index unassigned_threads on chat_threads (inbox_rank, member_id) where coordinator_id is null;
 
+create index coordinators on users (preferred_name) where role = 'coordinator';
+
 create table chat_messages (
   member_id uuid not null references chat_threads,
   sequence integer not null,

@@ -29,13 +29,15 @@ const conversation = async (stage: Stage) => {
 
   await tap(page, 'Add a photo');
   await shoot(page, 'add-photo');
-  await pickPhoto(page, Buffer.from('not a photo'));
+  await pickPhoto(page);
   await type(
     page,
     'Message',
     'Here is the label. I read about it at https://medlineplus.gov and have a few questions.',
   );
   await shoot(page, 'composing');
+  await tap(page, 'Add a photo');
+  await pickPhoto(page, Buffer.from('not a photo'));
   await tap(page, 'Send');
   await see(page, 'Not sent');
 

@@ -14,8 +14,11 @@ import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useNow } from '../../shared/hooks/useNow';
 import { GUTTER } from '../../styles/spacing';
 import { themedStyles } from '../../styles/theme';
-import { formatNearMoment } from '../../utils/dates';
-import { chatReopensAt, describeChatHours } from './chatHours';
+import {
+  chatReopensAt,
+  describeChatHours,
+  describeReopening,
+} from './chatHours';
 
 const EmergencyBanner = () => {
   const styles = useStyles();
@@ -82,7 +85,7 @@ export const ChatHeader = () => {
       {reopensAt && (
         <View style={styles.away}>
           <IconLine icon={Moon} color="primaryInk" centered>
-            Away now. Next replies: {formatNearMoment(reopensAt, zone, now)}
+            Away now. Replies start {describeReopening(reopensAt, zone, now)}.
           </IconLine>
         </View>
       )}

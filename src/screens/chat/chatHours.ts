@@ -1,6 +1,12 @@
 import type { Clinic, OpenHours } from '@andante/contract/catalog';
+import { dayIn, daysBetween } from '@andante/contract/time';
 import moment from 'moment-timezone';
-import { formatWallClock, zoneAbbreviation } from '../../utils/dates';
+import {
+  formatDay,
+  formatTime,
+  formatWallClock,
+  zoneAbbreviation,
+} from '../../utils/dates';
 
 type Hours = Pick<Clinic, 'chatHours' | 'timezone'>;
 
@@ -62,4 +68,16 @@ export const chatReopensAt = (clinic: Hours, now: Date): Date | null => {
     }
   }
   return null;
+};
+
+/** "today at 1:00 PM", "tomorrow at 8:00 AM" or "Monday at 8:00 AM", in the member's zone. */
+export const describeReopening = (
+  time: Date,
+  zone: string,
+  now: Date,
+): string => {
+  const day = dayIn(time, zone);
+  const nearName = ['today', 'tomorrow'][daysBetween(dayIn(now, zone), day)];
+
+  return `${nearName ?? formatDay(day, 'dddd')} at ${formatTime(time, zone)}`;
 };

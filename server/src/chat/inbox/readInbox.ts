@@ -11,6 +11,7 @@ import { canCoordinate } from '../../access';
 import { audit } from '../../audit';
 import type { Caller, Context } from '../../context';
 import type { Db } from '../../database/connect';
+import { plainly } from '../../database/plainly';
 import { notFound } from '../../errors';
 
 const PREVIEW = sql<string>`case
@@ -20,6 +21,8 @@ const PREVIEW = sql<string>`case
   when suggestion is not null then 'Suggested visit'
   else 'Booking update'
 end`;
+
+const NAME_AND_EMAIL = sql<string>`preferred_name || ' ' || email`;
 
 const personIn = (column: string) => sql<NamedPerson | null>`(
   select json_build_object('id', person.id, 'name', person.preferred_name)
@@ -72,7 +75,7 @@ const toEntry = ({
 
 const inInboxOrder = (entries: Entries, after?: string) =>
   entries
-    .where('inboxRank', '>', '0')
+    .where('inboxRank', 'is not', null)
     .$if(after !== undefined, query =>
       query.where(
         sql`(inbox_rank, member_id)`,
@@ -86,7 +89,7 @@ const inInboxOrder = (entries: Entries, after?: string) =>
 const matchingByName = (entries: Entries, search: string, after?: string) =>
   entries
     .where(
-      sql<SqlBool>`strpos(lower(preferred_name || ' ' || email), lower(${search})) > 0`,
+      sql<SqlBool>`strpos(${plainly(NAME_AND_EMAIL)}, ${plainly(sql.val(search))}) > 0`,
     )
     .$if(after !== undefined, query =>
       query.where(

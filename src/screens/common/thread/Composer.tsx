@@ -94,7 +94,6 @@ export const Composer = ({
             placeholder={placeholder}
             placeholderTextColor={colors.muted}
             multiline
-            numberOfLines={draft ? undefined : 1}
             value={draft}
             onChangeText={typed => {
               setDraft(typed);

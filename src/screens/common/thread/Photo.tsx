@@ -25,6 +25,11 @@ interface Props {
   label: string;
 }
 
+interface Size {
+  width: number;
+  height: number;
+}
+
 /** Shows the small copy until the large one has come. */
 const FullScreenPhoto = ({
   photoId,
@@ -71,12 +76,7 @@ const FullScreenPhoto = ({
 };
 
 /** A sent photo. A tap opens it full screen, or tries again if it didn't load. */
-export const Photo = ({
-  photoId,
-  label,
-  width,
-  height,
-}: Props & { width: number; height: number }) => {
+export const Photo = ({ photoId, label, width, height }: Props & Size) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const { data: uri, isFetching, refetch } = usePhoto(photoId, 'small');
@@ -121,9 +121,26 @@ export const Photo = ({
   );
 };
 
+/** A picked photo that is still on the phone. The icon shows through if its file can't be drawn. */
+export const LocalPhoto = ({ uri, ...size }: Size & { uri: string }) => {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.frame, size]}>
+      <Icon icon={ImageOff} />
+      <Image
+        alt="Your photo"
+        source={{ uri }}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+};
+
 const useStyles = themedStyles(({ colors }) => ({
   frame: {
     alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.neutral,

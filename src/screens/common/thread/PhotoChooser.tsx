@@ -3,7 +3,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
@@ -11,7 +10,7 @@ import { ErrorNote } from '../../../components/Note';
 import { Text } from '../../../components/Text';
 import type { PhotoSource } from '../../../shared/services/photos.service';
 import { useServices } from '../../../shared/services/services';
-import { radii } from '../../../styles/spacing';
+import { LocalPhoto } from './Photo';
 
 const PROBLEMS = {
   cameraOff:
@@ -91,14 +90,10 @@ export const ChosenPhoto = ({
   onRemove(): void;
 }) => (
   <Row gap={12}>
-    <Image source={{ uri }} style={styles.thumbnail} />
+    <LocalPhoto uri={uri} width={52} height={52} />
     <Text variant="strong" fill>
       Photo added
     </Text>
     <IconButton icon={X} label="Remove photo" onPress={onRemove} />
   </Row>
 );
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 52, height: 52, borderRadius: radii.control },
-});

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
@@ -14,6 +14,7 @@ import type { ChatWork } from '../../../shared/redux/work/chatWork';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { Bubble, PHOTO_SIZE } from './Bubble';
+import { LocalPhoto } from './Photo';
 import { RefillCard } from './RefillCard';
 import { SuggestionCard } from './VisitCards';
 
@@ -93,7 +94,6 @@ const Refused = ({ item }: Props) => {
 
 /** A message in the outbox: queued, on its way, or refused. */
 export const UnsentMessage = ({ item }: Props) => {
-  const styles = useStyles();
   const { text, photoUri, refill, suggestion } = item.work;
 
   return (
@@ -103,14 +103,7 @@ export const UnsentMessage = ({ item }: Props) => {
         isOwnSide
         wide={Boolean(refill || suggestion)}
         photo={
-          photoUri &&
-          !refill && (
-            <Image
-              alt="Your photo"
-              source={{ uri: photoUri }}
-              style={styles.photo}
-            />
-          )
+          photoUri && !refill && <LocalPhoto uri={photoUri} {...PHOTO_SIZE} />
         }
         text={text}
       >
@@ -123,11 +116,6 @@ export const UnsentMessage = ({ item }: Props) => {
 };
 
 const useStyles = themedStyles(({ colors }) => ({
-  photo: {
-    ...PHOTO_SIZE,
-    borderRadius: radii.control,
-    backgroundColor: colors.neutral,
-  },
   status: { flexShrink: 1, textAlign: 'right' },
   track: {
     width: 96,

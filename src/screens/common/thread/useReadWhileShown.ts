@@ -1,9 +1,8 @@
 import { isFromMember, type Thread } from '@andante/contract/chat';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useMarkThreadRead } from '../../../network/chat';
-import { useIsAppInFront, useIsOnline } from '../../../shared/hooks/useDevice';
-import { useIsCovered } from '../../../shared/hooks/useIsCovered';
+import { useIsOnline } from '../../../shared/hooks/useDevice';
+import { useIsInView } from '../../../shared/hooks/useIsInView';
 import { useUser } from '../../../shared/hooks/useUser';
 
 const latestUnread = (thread: Thread, asMember: boolean) => {
@@ -19,13 +18,11 @@ const latestUnread = (thread: Thread, asMember: boolean) => {
 export const useReadWhileShown = (thread: Thread | undefined) => {
   const { role } = useUser();
   const { mutate: markRead } = useMarkThreadRead();
-  const isFocused = useIsFocused();
-  const isInFront = useIsAppInFront();
-  const isCovered = useIsCovered();
+  const isInView = useIsInView();
   const isOnline = useIsOnline();
 
   const unread = thread && latestUnread(thread, role === 'member');
-  const canRead = isFocused && isInFront && !isCovered && isOnline;
+  const canRead = isInView && isOnline;
 
   useEffect(() => {
     if (canRead && unread) {

@@ -36,7 +36,7 @@ export const SuggestSheet = ({ onChoose, onClose }: Props) => {
   return (
     <Sheet
       title="Suggest a visit"
-      subtitle="The member gets a card that opens its times."
+      subtitle="Sends a card that opens its times."
       onClose={onClose}
     >
       <QueryState query={catalog} compact>

@@ -1,0 +1,319 @@
+import { randomUUID } from 'node:crypto';
+import { type InboxEntry, MAX_SAVED_REPLIES } from '@andante/contract/inbox';
+import { PAGE_SIZE } from '@andante/contract/paging';
+import { at, book, cancel, move } from '../../support/booking';
+import { ownThread, reply, say } from '../../support/chat';
+import { nextEvent, type Person } from '../../support/person';
+import { setUpClinic } from '../../support/setUpClinic';
+
+const clinic = setUpClinic();
+let tess: Person;
+let omar: Person;
+
+beforeEach(async () => {
+  tess = await clinic.coordinator();
+  omar = await clinic.coordinator({ preferredName: 'Omar Siddiqui' });
+});
+
+const memberWhoWrote = async (preferredName = 'Noa') => {
+  const member = await clinic.member({ preferredName });
+  await say(member, 'Hello');
+  clinic.clock.advance({ seconds: 10 });
+  return member;
+};
+
+const namesIn = async (query: Record<string, string> = {}) =>
+  (await tess.get('/inbox', query)).body.items.map(
+    (entry: InboxEntry) => entry.name,
+  );
+const entryOf = async (member: Person) =>
+  (await tess.get(`/inbox/${member.id}`)).body;
+const assign = (member: Person, { from, to }: { from?: Person; to: Person }) =>
+  tess.put(`/inbox/${member.id}/coordinator`, {
+    coordinatorId: to.id,
+    fromCoordinatorId: from?.id ?? null,
+  });
+const closeAccount = (person: Person) =>
+  clinic.db
+    .updateTable('users')
+    .set({ deletedAt: clinic.clock.now() })
+    .where('id', '=', person.id)
+    .execute();
+
+describe('the order', () => {
+  test('is the longest wait first, then answered threads latest first', async () => {
+    await reply(tess, await memberWhoWrote('Answered early'), 'Hi');
+    await memberWhoWrote('Waiting long');
+    await reply(tess, await memberWhoWrote('Answered late'), 'Hi');
+    await memberWhoWrote('Waiting briefly');
+
+    expect(await namesIn()).toEqual([
+      'Waiting long',
+      'Waiting briefly',
+      'Answered late',
+      'Answered early',
+    ]);
+  });
+
+  test('doesn’t send a member who writes again to the back', async () => {
+    const first = await memberWhoWrote('First');
+    await memberWhoWrote('Second');
+
+    await say(first, 'Anyone there?');
+
+    expect(await namesIn()).toEqual(['First', 'Second']);
+  });
+
+  test('carries on over the next page', async () => {
+    for (let count = 0; count <= PAGE_SIZE; count += 1) {
+      await memberWhoWrote(`Member ${count}`);
+    }
+    const { next } = (await tess.get('/inbox')).body;
+
+    expect(await namesIn({ after: next })).toEqual([`Member ${PAGE_SIZE}`]);
+  });
+
+  test('leaves out a deleted member', async () => {
+    await closeAccount(await memberWhoWrote());
+
+    expect(await namesIn()).toEqual([]);
+  });
+});
+
+describe('waiting', () => {
+  test('ends when a thread is marked as needing no reply', async () => {
+    const member = await memberWhoWrote();
+
+    await tess.post(`/inbox/${member.id}/no-reply`, { answersUpTo: 1 });
+
+    expect((await entryOf(member)).waitingSince).toBeNull();
+  });
+
+  test('goes on for a message that crossed with the reply', async () => {
+    const member = await memberWhoWrote();
+    const crossing = await say(member, 'One more thing');
+
+    await reply(tess, member, 'Hi', { answersUpTo: 1 });
+
+    expect((await entryOf(member)).waitingSince).toBe(crossing.body.sentAt);
+  });
+
+  test('is counted in the summary', async () => {
+    await memberWhoWrote();
+    await reply(tess, await memberWhoWrote(), 'Hi');
+
+    expect((await tess.get('/inbox/summary')).body.waitingCount).toBe(1);
+  });
+});
+
+describe('whose thread it is', () => {
+  test('the first to reply becomes the member’s coordinator', async () => {
+    const member = await memberWhoWrote();
+
+    await reply(omar, member, 'Hi');
+    await reply(tess, member, 'Hi from me too');
+
+    expect((await ownThread(member)).coordinator?.name).toBe('Omar Siddiqui');
+  });
+
+  test('of two claims at once, one is refused', async () => {
+    const member = await memberWhoWrote();
+
+    const answers = await Promise.all([
+      assign(member, { to: tess }),
+      assign(member, { to: omar }),
+    ]);
+
+    expect(answers.map(answer => answer.status).sort()).toEqual([200, 409]);
+  });
+
+  test('a thread can be handed to a colleague', async () => {
+    const member = await memberWhoWrote();
+    await assign(member, { to: tess });
+
+    await assign(member, { from: tess, to: omar });
+
+    expect((await ownThread(member)).coordinator?.id).toBe(omar.id);
+  });
+
+  test('a thread can’t be handed to someone who isn’t a coordinator', async () => {
+    const answer = await assign(await memberWhoWrote(), {
+      to: await clinic.editor(),
+    });
+
+    expect(answer.status).toBe(400);
+  });
+
+  test.each([
+    ['mine', ['With Tess']],
+    ['unassigned', ['With nobody']],
+    ['all', ['With Tess', 'With Omar', 'With nobody']],
+  ])('the view "%s" lists %j', async (view, names) => {
+    await assign(await memberWhoWrote('With Tess'), { to: tess });
+    await assign(await memberWhoWrote('With Omar'), { to: omar });
+    await memberWhoWrote('With nobody');
+
+    expect(await namesIn({ view })).toEqual(names);
+  });
+
+  test('the threads of a coordinator who leaves become unassigned', async () => {
+    await assign(await memberWhoWrote(), { to: omar });
+
+    await closeAccount(omar);
+
+    expect(await namesIn({ view: 'unassigned' })).toEqual(['Noa']);
+  });
+
+  test('a colleague hears that someone is replying', async () => {
+    const member = await memberWhoWrote();
+    const typing = nextEvent(await omar.connect(), 'thread:typing');
+
+    (await tess.connect()).emit('thread:typing', { memberId: member.id });
+
+    expect(await typing).toEqual({
+      memberId: member.id,
+      typist: { id: tess.id, name: 'Tess Marlow' },
+    });
+  });
+});
+
+describe('search', () => {
+  test.each([
+    [' ZOE ', ['Zoë']],
+    ['z.park@', ['Zoë']],
+    ['%', []],
+    ['Marlow', []],
+  ])('for %j finds %j, though nobody has written', async (search, names) => {
+    await clinic.member({
+      preferredName: 'Zoë',
+      email: 'z.park@clinic.invalid',
+    });
+
+    expect(await namesIn({ search })).toEqual(names);
+  });
+});
+
+describe('notes', () => {
+  const note = { id: randomUUID(), text: 'Prefers mornings' };
+
+  test('a colleague reads a note once, even if it was sent twice', async () => {
+    const path = `/inbox/${(await memberWhoWrote()).id}/notes`;
+
+    await tess.post(path, note);
+    await tess.post(path, note);
+
+    expect((await omar.get(path)).body.items).toMatchObject([
+      { ...note, authorName: 'Tess Marlow' },
+    ]);
+  });
+
+  test('a note changes nothing in the member’s thread', async () => {
+    const member = await memberWhoWrote();
+    const before = await ownThread(member);
+
+    await tess.post(`/inbox/${member.id}/notes`, note);
+
+    expect(await ownThread(member)).toEqual(before);
+  });
+
+  test('a member can’t ask for the notes about them', async () => {
+    const member = await memberWhoWrote();
+
+    expect((await member.get(`/inbox/${member.id}/notes`)).status).toBe(404);
+  });
+});
+
+describe('saved replies', () => {
+  const save = (id: string, text = 'Welcome!') =>
+    tess.put(`/saved-replies/${id}`, { title: 'Greeting', text });
+
+  test('an edit shows for every coordinator', async () => {
+    const id = randomUUID();
+    await save(id);
+
+    await save(id, 'Hello there');
+
+    expect((await omar.get('/saved-replies')).body).toEqual([
+      { id, title: 'Greeting', text: 'Hello there' },
+    ]);
+  });
+
+  test('a deleted reply is gone', async () => {
+    const { body: saved } = await save(randomUUID());
+
+    await omar.delete(`/saved-replies/${saved.id}`);
+
+    expect((await tess.get('/saved-replies')).body).toEqual([]);
+  });
+
+  test('one more than the limit is refused', async () => {
+    await Promise.all(
+      Array.from({ length: MAX_SAVED_REPLIES }, () => save(randomUUID())),
+    );
+
+    expect((await save(randomUUID())).body.code).toBe('too_many_replies');
+  });
+});
+
+describe('bookings', () => {
+  const changesIn = async (member: Person) =>
+    (await ownThread(member)).messages.map(
+      ({ booking, sender }) => `${booking?.change} by ${sender.name}`,
+    );
+
+  test('a move shows in the thread with who made it', async () => {
+    const member = await clinic.memberWithCard();
+    const provider = await clinic.provider({ hours: {} });
+    const visit = await book(member, provider, at('10:00'));
+
+    await move(omar, visit, provider, at('11:00'));
+
+    expect(await changesIn(member)).toEqual(['moved by Omar Siddiqui']);
+  });
+
+  test('a late cancellation and its waived fee both show in the thread', async () => {
+    const { member, visit } = await clinic.bookedVisit({ startsInHours: 3 });
+    await cancel(tess, visit, { acceptsNoRefund: true });
+
+    await omar.post(`/appointments/${visit.id}/waive-fee`, {
+      reason: 'Family emergency',
+    });
+
+    expect(await changesIn(member)).toEqual([
+      'cancelled by Tess Marlow',
+      'fee_waived by Omar Siddiqui',
+    ]);
+  });
+
+  test('changing a booking doesn’t count as answering the member', async () => {
+    const { member, visit } = await clinic.bookedVisit();
+    const question = await say(
+      member,
+      'Please cancel. Also, is this rash normal?',
+    );
+
+    await cancel(tess, visit);
+
+    expect((await entryOf(member)).waitingSince).toBe(question.body.sentAt);
+  });
+
+  test('a member whose visit staff cancelled is listed to phone', async () => {
+    const member = await clinic.member({ phone: '+15185550142' });
+    const { visit } = await clinic.bookedVisit({ member });
+
+    await cancel(tess, visit);
+
+    expect((await omar.get('/inbox/to-phone')).body.items).toMatchObject([
+      { id: visit.id, phone: '+15185550142' },
+    ]);
+  });
+
+  test('a member who has seen the change needs no call', async () => {
+    const { member, visit } = await clinic.bookedVisit();
+    await cancel(tess, visit);
+
+    await member.post(`/appointments/${visit.id}/change-seen`);
+
+    expect((await tess.get('/inbox/to-phone')).body.items).toEqual([]);
+  });
+});
