@@ -92,16 +92,22 @@ export type UnfinishedSummary = z.infer<typeof unfinishedSummarySchema>;
 export const canWriteSummary = (visit: Pick<Visit, 'status'>): boolean =>
   visit.status === 'in_progress' || visit.status === 'completed';
 
-/** Leaves out blank answers, and those to topics that the member has since removed. */
-export const answersFor = (
+/** Drops what nobody is shown: blank answers, answers to removed topics, and a reason without its follow-up. */
+export const withoutLeftovers = <Written extends Partial<SummaryContent>>(
+  written: Written,
   topics: { id: string }[],
-  answers: SummaryContent['answers'] = {},
-): SummaryContent['answers'] =>
-  Object.fromEntries(
-    topics
-      .filter(topic => answers[topic.id])
-      .map(topic => [topic.id, answers[topic.id]]),
-  );
+): Written => {
+  const { answers = {}, followUpWeeks, followUpReason } = written;
+  const answered = topics.filter(topic => answers[topic.id]);
+
+  return {
+    ...written,
+    answers: Object.fromEntries(
+      answered.map(topic => [topic.id, answers[topic.id]]),
+    ),
+    followUpReason: followUpWeeks ? followUpReason : '',
+  };
+};
 
 export const followUpDay = (visitDay: string, weeks: number): string =>
   addDays(visitDay, weeks * 7);

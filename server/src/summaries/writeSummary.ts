@@ -1,10 +1,10 @@
 import {
-  answersFor,
   canWriteSummary,
   type Draft,
   draftInput,
   type SavedDraft,
   sendSummaryInput,
+  withoutLeftovers,
 } from '@andante/contract/summaries';
 import { sql } from 'kysely';
 import { audit } from '../audit';
@@ -71,8 +71,8 @@ const storeDraft = async (
     );
   }
 
-  const answers = answersFor(await topicsOf(tx, visitId), written.answers);
-  const draft = JSON.stringify({ ...written, answers });
+  const topics = await topicsOf(tx, visitId);
+  const draft = JSON.stringify(withoutLeftovers(written, topics));
   const stored = await tx
     .insertInto('visitNotes')
     .values({

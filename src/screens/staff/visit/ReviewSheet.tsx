@@ -43,7 +43,7 @@ export const ReviewSheet = ({ visit, topics, draft, onClose }: Props) => {
           <ErrorNote error={send.error} />
           {visit.status === 'in_progress' && (
             <Text color="muted" centered>
-              Sending also ends the visit and marks it completed.
+              Sending also ends the visit.
             </Text>
           )}
           <Button

@@ -152,12 +152,12 @@ export const VisitBriefScreen = ({
       <Arrival visit={visit} />
       <RunningLateRow visit={visit} />
       <Allergies allergies={allergies} />
-      <Cautions memberId={visit.member.id} />
       <BriefTopics visit={visit} topics={topics} />
       <ComfortWords
         comfort={comfortOf(preparation)}
         isForOneVisit={preparation.visitComfort !== null}
       />
+      <Cautions memberId={visit.member.id} />
       <ReasonWords serviceId={visit.service.id} preparation={preparation} />
       <StoryWords story={preparation.story} />
       <LastSummary lastVisit={lastVisit} />

@@ -1,9 +1,9 @@
 import {
-  answersFor,
   canWriteSummary,
   type Draft,
   type SavedDraft,
   sendSummaryInput,
+  withoutLeftovers,
 } from '@andante/contract/summaries';
 import type { Topic } from '@andante/contract/topics';
 import { isWaiting } from '@andante/contract/visitRules';
@@ -14,6 +14,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { setIn } from 'final-form';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 import { Form, FormSpy } from 'react-final-form';
 import { emptyRecordsArt } from '../../../assets/art/scenes';
@@ -21,6 +22,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { LookAbove } from '../../../components/fields/LookAbove';
 import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
 import { NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useSavedDraft } from '../../../network/summaries';
@@ -51,15 +53,22 @@ const problemsOf = (draft: Partial<Draft>) =>
       {},
     );
 
+/** Leaves this screen, so that the stack never holds two forms for one draft. */
+const useGoToBrief = (visitId: string) => {
+  const navigation = useNavigation();
+
+  return () =>
+    navigation.dispatch(StackActions.popTo('VisitBrief', { visitId }));
+};
+
 const SummaryForm = ({ visit, topics, saved }: Props) => {
   const { nameDay } = useVisitDay();
+  const goToBrief = useGoToBrief(visit.id);
   const kept = useKeptDraft(visit.id, saved.draft);
   const [reviewed, setReviewed] = useState<Draft | null>(null);
 
-  const draftOf = (values?: Partial<Draft>) => ({
-    ...values,
-    answers: answersFor(topics, values?.answers),
-  });
+  const draftOf = (values: Partial<Draft> = {}) =>
+    withoutLeftovers(values, topics);
 
   return (
     <Form<Partial<Draft>>
@@ -73,6 +82,14 @@ const SummaryForm = ({ visit, topics, saved }: Props) => {
             <Header
               title={TITLE}
               subtitle={`${visit.member.name} · ${visit.service.name} · ${nameDay(visit)}`}
+              action={
+                <IconButton
+                  icon={ClipboardList}
+                  label="Open the brief"
+                  color="onBand"
+                  onPress={goToBrief}
+                />
+              }
             />
           }
           footer={
@@ -114,7 +131,7 @@ const SummaryForm = ({ visit, topics, saved }: Props) => {
 };
 
 const NothingToWrite = ({ visit }: { visit: Visit }) => {
-  const navigation = useNavigation();
+  const goToBrief = useGoToBrief(visit.id);
 
   return (
     <EmptyState
@@ -126,14 +143,7 @@ const NothingToWrite = ({ visit }: { visit: Visit }) => {
           : 'This visit didn’t take place.'
       }
     >
-      <Button
-        title="Open the brief"
-        onPress={() =>
-          navigation.dispatch(
-            StackActions.popTo('VisitBrief', { visitId: visit.id }),
-          )
-        }
-      />
+      <Button title="Open the brief" onPress={goToBrief} />
     </EmptyState>
   );
 };

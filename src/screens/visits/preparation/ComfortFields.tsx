@@ -10,7 +10,8 @@ import { useField } from 'react-final-form';
 import { shallowEqual } from 'react-redux';
 import { ListCard } from '../../../components/Card';
 import { CheckboxRow } from '../../../components/Choices';
-import { FormText } from '../../../components/fields/FormFields';
+import { FormText, useFormField } from '../../../components/fields/FormFields';
+import { TextField } from '../../../components/fields/TextField';
 import { Column } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
 
@@ -18,6 +19,7 @@ export const ComfortFields = () => {
   const { input } = useField<ComfortChoice[]>('choices', {
     isEqual: shallowEqual,
   });
+  const stopSignal = useFormField<string>('stopSignal');
 
   const renderGroup = (title: string, isForExams: boolean) => (
     <Column gap={10}>
@@ -41,9 +43,11 @@ export const ComfortFields = () => {
   return (
     <>
       {renderGroup('In any visit', false)}
-      {input.value.includes('stop_signal') && (
-        <FormText
-          name="stopSignal"
+      {(input.value.includes('stop_signal') || stopSignal.error) && (
+        <TextField
+          value={stopSignal.value}
+          error={stopSignal.error}
+          onChangeText={stopSignal.onChange}
           label="My stop signal"
           note="Optional"
           placeholder="I’ll raise my hand"
