@@ -70,6 +70,10 @@ const shootFeedStates = async ({ phoneOf, shoot, sample }: Stage) => {
 
 export const scene = async (stage: Stage) => {
   const page = await stage.phoneOf('noa');
+  await see(page, 'Your next visit');
+  await scrollTo(page, 'When is period pain too much?');
+  await stage.shoot(page, 'latest-reads');
+
   await openTab(page, 'Community');
   await see(page, 'Talking about STI tests');
   await stage.shoot(page, 'feed');

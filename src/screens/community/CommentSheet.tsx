@@ -50,7 +50,7 @@ const HideSheet = ({ comment, onClose }: Props) => {
     <ConfirmSheet
       title="Hide this comment?"
       subtitle="You can restore it from the Staff tab, under Reported."
-      keepTitle="Keep visible"
+      keepTitle="Don’t hide it"
       confirmTitle="Hide comment"
       busy={review.isPending}
       error={review.error}

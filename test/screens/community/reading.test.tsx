@@ -35,6 +35,22 @@ const openArticle = async () => {
   return app;
 };
 
+test('Home shows the latest three articles', async () => {
+  for (const title of ['Read 1', 'Read 2', 'Read 3', 'Read 4']) {
+    clinic.clock.advance({ minutes: 1 });
+    await insertArticle(clinic.context, { title });
+  }
+
+  await openApp(clinic, { as: member });
+
+  const titles = await screen.findAllByText(/^Read \d/);
+  expect(titles.map(title => title.props.children)).toEqual([
+    'Read 4',
+    'Read 3',
+    'Read 2',
+  ]);
+});
+
 test('a search that finds nothing offers the way back to every article', async () => {
   await openFeed();
   await type('Search articles', 'zebra');
@@ -58,6 +74,16 @@ test('Talk it through leads to the times for that visit', async () => {
   await tap(/Talk it through/);
 
   expect(await screen.findByText(/No openings match/)).toBeOnTheScreen();
+});
+
+test('a visit is not suggested to someone too young for it', async () => {
+  member = await clinic.member({ dateOfBirth: '2011-01-01' });
+  await clinic.db.updateTable('services').set({ minAge: 18 }).execute();
+
+  await openArticle();
+  await screen.findByText(NO_COMMENTS);
+
+  expect(screen.queryByText('Talk it through')).not.toBeOnTheScreen();
 });
 
 test('a like is counted', async () => {
