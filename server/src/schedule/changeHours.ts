@@ -10,12 +10,7 @@ import type { Span } from '../slots/openStarts';
 import { DAY_MINUTES, toMinutes } from '../slots/wallClock';
 import { lockProvider } from '../visits/lockVisit';
 import { auditVisitsRead } from './auditVisitsRead';
-import {
-  comingVisits,
-  type Hours,
-  isWithinHours,
-  loadHours,
-} from './loadHours';
+import { type Hours, loadHours } from './loadHours';
 import { comingVisitsWhere, isWithinHours } from './outsideHours';
 
 export const plannablePeriod = (now: Date): Span => [
