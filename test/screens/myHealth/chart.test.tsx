@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { memberInCare } from '../../support/chart';
 import { tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';

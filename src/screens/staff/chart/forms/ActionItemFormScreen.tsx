@@ -129,7 +129,7 @@ const ActionItemForm = ({
             limit={ACTION_ITEM_LENGTH}
           />
           <FormChips name="goalId" label="Goal" options={goalOptions} />
-          {needsNewGoal(values) && <GoalFields />}
+          <GoalFields hidden={!needsNewGoal(values)} />
           <OptionalDate
             name="dueDate"
             label="Due date"
