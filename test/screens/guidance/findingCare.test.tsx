@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ALDER_HOUSE } from '../../builders/catalog';
-import { openApp, tap, type } from '../../support/openApp';
+import { openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -123,6 +123,21 @@ describe('a service page', () => {
   });
 });
 
+test('a booked visit shows how to prepare', async () => {
+  const { member } = await clinic.bookedVisit({
+    serviceId: 'uti',
+    locationId: ALDER_HOUSE,
+  });
+  await openApp(clinic, { as: member });
+  await openTab('Visits');
+
+  await tap(/UTI treatment/);
+
+  expect(
+    await screen.findByText(/^Arrive at the clinic able to pee/),
+  ).toBeOnTheScreen();
+});
+
 describe('the short check', () => {
   test('a reason to come in swaps a chosen video time for the clinic’s times', async () => {
     await openServices();
@@ -143,6 +158,21 @@ describe('the short check', () => {
     await tap('See times');
 
     expect(await button('Continue in person')).toBeOnTheScreen();
+  });
+
+  test('a coordinator is told to put it to the member', async () => {
+    await clinic.member();
+    await openApp(clinic, { as: await clinic.coordinator() });
+    await tap('Book for a member');
+    await type('Search by name or email', 'Noa');
+    await tap(/^Noa/);
+    await tap(/^UTI treatment/);
+
+    await tap('See times');
+
+    expect(
+      await screen.findByText('Ask Noa before you book'),
+    ).toBeOnTheScreen();
   });
 });
 
