@@ -29,7 +29,7 @@ const prepare = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'questions');
   await tap(page, 'Save answers');
   await see(page, '2 of 4 answered');
-  await page.getByText('Jan 4, 2027').scrollIntoViewIfNeeded();
+  await page.getByText('Reason for the visit').scrollIntoViewIfNeeded();
   await shoot(page, 'visit-end');
 
   await tap(page, /^My story/);

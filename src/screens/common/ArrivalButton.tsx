@@ -1,7 +1,6 @@
 import { canArrive } from '@andante/contract/punctuality';
 import type { Visit } from '@andante/contract/visits';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { ErrorNote, Note } from '../../components/Note';
@@ -17,7 +16,7 @@ export const ArrivalButton = ({ visit }: { visit: Visit }) => {
     return null;
   }
   return (
-    <Column gap={8} style={styles.line}>
+    <Column gap={8}>
       {visit.arrivedAt || visit.status === 'checked_in' ? (
         <Note icon={MapPinCheck} tint="success">
           {visit.provider.shortName} can see that you’re here.
@@ -37,5 +36,3 @@ export const ArrivalButton = ({ visit }: { visit: Visit }) => {
     </Column>
   );
 };
-
-const styles = StyleSheet.create({ line: { flexGrow: 1, flexShrink: 1 } });

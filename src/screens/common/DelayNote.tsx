@@ -9,7 +9,7 @@ import { useNow } from '../../shared/hooks/useNow';
 import { formatTime } from '../../utils/dates';
 import { countOf } from '../../utils/words';
 
-const FREE_CHANGE = 'You can reschedule or cancel this visit for free.';
+const FREE_CHANGE = 'You can reschedule or cancel for free.';
 
 /** Tells the member that their provider is late. Draws nothing while all is on time. */
 export const DelayNote = ({ visit }: { visit: Visit }) => {

@@ -63,7 +63,7 @@ export const ComfortCard = ({ visit, preparation }: Props) => {
           />
         </SectionHeader>
         <Text color="muted">
-          {visit.provider.shortName} sees these. You can stop any time.
+          Your providers see these. You can stop any time.
         </Text>
       </Column>
       <Row wrap>

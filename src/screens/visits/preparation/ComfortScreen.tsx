@@ -57,7 +57,11 @@ const WhichVisits = ({ visit }: { visit: Visit }) => {
       <ListCard>
         <SwitchRow
           title="Save as my usual"
-          subtitle={value ? 'For future visits too' : 'For this visit only'}
+          subtitle={
+            value
+              ? 'On: future visits use these too'
+              : 'Off: only this visit changes'
+          }
           checked={value}
           onChange={onChange}
         />

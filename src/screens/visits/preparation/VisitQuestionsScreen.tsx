@@ -75,7 +75,7 @@ const Question = ({ question }: { question: VisitQuestion }) => {
         <FormText
           name={question.id}
           label={question.text}
-          placeholder={question.example}
+          placeholder={`Example: ${question.example}`}
           lines={2}
         />
       );
