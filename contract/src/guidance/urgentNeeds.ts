@@ -216,7 +216,7 @@ const urgentNeeds = {
       'It was not your fault. Call 911 or go to a hospital. RAINN can find one with a trained examiner.',
       'Medicine to prevent HIV must start within 72 hours, and emergency contraception within 5 days.',
       'Evidence is best collected within 72 hours, and often can be for 5 days or longer. Try not to wash first, but go even if you have. Care still matters later.',
-      'That exam is free, and you don’t have to decide about the police. Staff may have to make a report, such as for someone under 18.',
+      'The exam that collects it is free, and you don’t have to decide about the police. Staff may have to make a report, such as for someone under 18.',
     ],
     helplines: ['sexualAssault', 'emergency'],
     afterwards: 'sexual-trauma',

@@ -13,7 +13,7 @@ import type { ServiceBooking } from './useServiceBooking';
 const LARGEST_ART = 110;
 const SMALLEST_ART = 48;
 /** The art gives way until "recommendations" fits on a line, with the padding around it. */
-const ROOM_FOR_WORDS = 266;
+const ROOM_FOR_WORDS = 280;
 
 export const ServiceHero = ({
   booking,
