@@ -46,8 +46,6 @@ create index on chat_threads (inbox_rank, member_id);
 create index on chat_threads (coordinator_id, inbox_rank, member_id) where coordinator_id is not null;
 create index unassigned_threads on chat_threads (inbox_rank, member_id) where coordinator_id is null;
 
-create index coordinators on users (preferred_name) where role = 'coordinator';
-
 create table chat_messages (
   member_id uuid not null references chat_threads,
   sequence integer not null,
@@ -58,11 +56,57 @@ create table chat_messages (
   refill_id uuid references refill_requests,
   suggestion jsonb,
   booking jsonb,
+  -- For a coordinator's message: the last sequence that it answers.
+  answers_up_to integer not null default 0,
   sent_at timestamptz not null,
   primary key (member_id, sequence),
   constraint message_is_sent_once unique (client_id, member_id)
 );
 create index on chat_messages (photo_id) where photo_id is not null;
+
+-- A thread's waiting_since once everything up to a sequence is answered.
+create function waiting_after(thread chat_threads, answered integer) returns timestamptz language plpgsql as $$
+begin
+  return (
+    select min(sent_at) from chat_messages
+    where member_id = thread.member_id and sequence > answered
+      and sender_id = member_id and sent_at >= thread.waiting_since
+  );
+end
+$$;
+
+-- Gives a new message the next sequence. The thread's row stays locked until commit, so messages
+-- commit in order. As a trigger, this costs a send no extra round trip and is planned only once.
+create function advance_thread() returns trigger language plpgsql as $$
+declare
+  max_messages_a_minute constant integer := 120;
+  by_member constant boolean := new.sender_id = new.member_id;
+begin
+  insert into chat_threads as thread (member_id, coordinator_id, last_sequence, last_message_at, waiting_since)
+  values (new.member_id, nullif(new.sender_id, new.member_id), 1, new.sent_at, case when by_member then new.sent_at end)
+  on conflict (member_id) do update set
+    coordinator_id = coalesce(thread.coordinator_id, excluded.coordinator_id),
+    last_sequence = thread.last_sequence + 1,
+    last_message_at = new.sent_at,
+    waiting_since = case
+      when by_member then coalesce(thread.waiting_since, new.sent_at)
+      else waiting_after(thread, new.answers_up_to)
+    end
+  returning last_sequence into new.sequence;
+
+  if new.booking is null and exists (
+    select from chat_messages
+    where member_id = new.member_id and sequence = new.sequence - max_messages_a_minute
+      and sent_at > new.sent_at - interval '1 minute'
+  ) then
+    raise check_violation using constraint = 'thread_is_not_flooded';
+  end if;
+  return new;
+end
+$$;
+
+create trigger take_sequence before insert on chat_messages
+  for each row when (new.sequence is null) execute function advance_thread();
 
 -- Apart from messages, so that no query for a member can return one.
 create table thread_notes (
@@ -79,6 +123,8 @@ create table saved_replies (
   title text not null,
   text text not null
 );
+
+create index coordinators on users (preferred_name) where role = 'coordinator';
 
 -- However a staff account is closed, nobody is left waiting for that person.
 create function release_staff_work() returns trigger language plpgsql as $$

@@ -13,7 +13,7 @@ export const selectMessages = (db: Db, memberId: string) =>
     .select('preferredName as senderName')
     .where('memberId', '=', memberId);
 
-export type MessageRow = InferResult<ReturnType<typeof selectMessages>>[number];
+type MessageRow = InferResult<ReturnType<typeof selectMessages>>[number];
 
 export const toMessage = (row: MessageRow, refill?: Refill): Message => ({
   clientId: row.clientId,

@@ -5,7 +5,7 @@ import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import type { Db } from '../database/connect';
 import { transact } from '../database/transact';
-import { conflict } from '../errors';
+import { conflict, Refusal } from '../errors';
 import { notify } from '../notices/notify';
 import { addRefill } from '../refills/addRefill';
 import { appendMessage, type NewMessage } from './appendMessage';
@@ -31,26 +31,35 @@ const store = (db: Db, { refill, photoId, ...message }: Outgoing) => {
   );
 };
 
-const isRepeat = (error: unknown) =>
-  error instanceof DatabaseError && error.constraint === 'message_is_sent_once';
-
-const storeOnce = async (db: Db, outgoing: Outgoing): Promise<Message> => {
-  try {
-    return await store(db, outgoing);
-  } catch (error) {
-    if (!isRepeat(error)) {
-      throw error;
-    }
-  }
-
-  const first = await selectMessages(db, outgoing.memberId)
+const findAlreadySent = async (db: Db, outgoing: Outgoing) => {
+  const row = await selectMessages(db, outgoing.memberId)
     .where('clientId', '=', outgoing.clientId)
     .where('senderId', '=', outgoing.senderId)
     .executeTakeFirstOrThrow(() =>
       conflict('id_taken', 'Another message has this id. Write it again.'),
     );
-  const [message] = await toMessages(db, [first]);
+
+  const [message] = await toMessages(db, [row]);
   return message;
+};
+
+const storeOnce = async (db: Db, outgoing: Outgoing): Promise<Message> => {
+  try {
+    return await store(db, outgoing);
+  } catch (error) {
+    const constraint = error instanceof DatabaseError && error.constraint;
+    if (constraint === 'message_is_sent_once') {
+      return findAlreadySent(db, outgoing);
+    }
+    if (constraint === 'thread_is_not_flooded') {
+      throw new Refusal(
+        429,
+        'too_many_tries',
+        'That’s a lot of messages. Please try again in a minute.',
+      );
+    }
+    throw error;
+  }
 };
 
 /** Audits a reply, and notifies the member unless they have read it or been told of it. */

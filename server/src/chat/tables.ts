@@ -35,7 +35,7 @@ export interface ChatTables {
   };
   chatMessages: {
     memberId: string;
-    sequence: number;
+    sequence: Generated<number>;
     clientId: string;
     senderId: string;
     text: string;
@@ -43,6 +43,7 @@ export interface ChatTables {
     refillId: string | null;
     suggestion: Suggestion | null;
     booking: BookingChange | null;
+    answersUpTo: Generated<number>;
     sentAt: Date;
   };
   threadNotes: {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type Message, MESSAGES_PER_PAGE } from '@andante/contract/chat';
-import { MAX_MESSAGES_A_MINUTE } from '../../../server/src/chat/appendMessage';
 import { ownThread, reply, say, textsOf, threadOf } from '../../support/chat';
 import { nextEvent, type Person } from '../../support/person';
 import { setUpClinic } from '../../support/setUpClinic';
+
+const MAX_MESSAGES_A_MINUTE = 120;
 
 const clinic = setUpClinic();
 let member: Person;

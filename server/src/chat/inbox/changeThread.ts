@@ -1,4 +1,5 @@
 import type { AssignInput } from '@andante/contract/inbox';
+import { sql } from 'kysely';
 import { memberActedFor } from '../../access';
 import { audit } from '../../audit';
 import type { Caller, Context } from '../../context';
@@ -6,7 +7,6 @@ import type { Tx } from '../../database/connect';
 import { transact } from '../../database/transact';
 import { conflict, invalidField, notFound } from '../../errors';
 import { announceChange, roleRoom } from '../../realtime/rooms';
-import { waitingAfter } from '../appendMessage';
 import { selectCoordinators } from '../selectCoordinators';
 import { threadRooms } from '../threadRooms';
 
@@ -75,7 +75,7 @@ export const markNoReplyNeeded = (
   changeThread(context, caller, memberId, tx =>
     tx
       .updateTable('chatThreads')
-      .set({ waitingSince: waitingAfter(answersUpTo) })
+      .set({ waitingSince: sql`waiting_after(chat_threads, ${answersUpTo})` })
       .where('memberId', '=', memberId)
       .execute(),
   );
