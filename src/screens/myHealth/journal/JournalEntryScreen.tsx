@@ -130,13 +130,18 @@ export const JournalEntryScreen = ({
           {entry.text}
         </Text>
       </Card>
-      <SharingCard value={entry.sharedWithCareTeam} onChange={share} />
+      <SharingCard
+        value={entry.sharedWithCareTeam}
+        onChange={share}
+        pending={
+          status.pendingNote && (
+            <Note icon={status.icon} tint="accent" title={status.title}>
+              {status.pendingNote}
+            </Note>
+          )
+        }
+      />
       <ErrorNote error={change.error} />
-      {status.pendingNote && (
-        <Note icon={status.icon} tint="accent" title={status.title}>
-          {status.pendingNote}
-        </Note>
-      )}
       {!canChange && (
         <Text color="muted" centered>
           After {JOURNAL_EDIT_HOURS} hours an entry can’t be edited or deleted.

@@ -70,7 +70,7 @@ export const JournalFormScreen = ({
 
   return (
     <Form initialValues={edited ?? NEW_ENTRY} {...handlers}>
-      {({ handleSubmit, submitting }) => (
+      {({ handleSubmit, submitting, values }) => (
         <Screen
           header={
             <Header
@@ -95,6 +95,7 @@ export const JournalFormScreen = ({
           <FormText
             name="text"
             label="What’s on your mind?"
+            note={values?.sharedWithCareTeam ? 'Shared' : 'Not shared'}
             lines={6}
             limit={JOURNAL_TEXT_LENGTH}
           />

@@ -1,4 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/Choices';
@@ -8,9 +9,11 @@ import { Text } from '../../../components/Text';
 interface Props {
   value: boolean;
   onChange(isShared: boolean): void;
+  /** Takes the place of the words on who can read the entry, until those are true. */
+  pending?: ReactNode;
 }
 
-export const SharingCard = ({ value, onChange }: Props) => (
+export const SharingCard = ({ value, onChange, pending }: Props) => (
   <Card style={styles.card}>
     <SwitchRow
       leading={<IconTile icon={UsersRound} />}
@@ -18,11 +21,13 @@ export const SharingCard = ({ value, onChange }: Props) => (
       checked={value}
       onChange={onChange}
     />
-    <Text color="muted">
-      {value
-        ? 'Your providers can read this entry. Turn sharing off to keep it just for you.'
-        : 'With sharing off, your providers don’t see this entry or its mood.'}
-    </Text>
+    {pending || (
+      <Text color="muted">
+        {value
+          ? 'Your providers can read this entry. Turn sharing off to keep it just for you.'
+          : 'With sharing off, your providers don’t see this entry or its mood.'}
+      </Text>
+    )}
   </Card>
 );
 

@@ -1,7 +1,5 @@
 import type { Goal } from '@andante/contract/plan';
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
-import Hand from 'lucide-react-native/icons/hand';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { emptyAllClearArt } from '../../../assets/art/scenes';
@@ -76,17 +74,19 @@ export const PlanTab = ({ memberId, header }: ChartTabProps) => {
     >
       <Row align="stretch">
         <Button
-          title="New goal"
+          title="Goal"
+          label="New goal"
           variant="soft"
-          icon={Flag}
+          icon={Plus}
           compact
           fill
           onPress={() => navigation.navigate('GoalForm', { memberId })}
         />
         <Button
-          title="New caution"
+          title="Caution"
+          label="New caution"
           variant="soft"
-          icon={Hand}
+          icon={Plus}
           compact
           fill
           onPress={() => navigation.navigate('CautionForm', { memberId })}
