@@ -4,7 +4,7 @@ import {
   FRIDAY_MORNINGS,
   see,
   TEN_TOMORROW,
-} from '../screens/booking/steps';
+} from '../support/bookingSteps';
 import { at, openStarts } from '../support/booking';
 import { openApp, tap } from '../support/openApp';
 import { setUpClinic } from '../support/setUpClinic';

@@ -1,4 +1,4 @@
-import { openVisit, savedVisit, see } from '../screens/booking/steps';
+import { openVisit, savedVisit, see } from '../support/bookingSteps';
 import { tap } from '../support/openApp';
 import { setUpClinic } from '../support/setUpClinic';
 

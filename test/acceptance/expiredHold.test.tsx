@@ -4,7 +4,7 @@ import {
   holdTenTomorrow,
   see,
   TEN_TOMORROW,
-} from '../screens/booking/steps';
+} from '../support/bookingSteps';
 import { at, openStarts } from '../support/booking';
 import { tap } from '../support/openApp';
 import { setUpClinic } from '../support/setUpClinic';

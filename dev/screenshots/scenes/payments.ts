@@ -30,6 +30,7 @@ const actForMembers = async ({ phoneOf, shoot }: Stage) => {
   await reviewSoonest(page);
   await shoot(page, 'coordinator-no-card');
   await tap(page, 'Send as a suggested visit');
+  await tap(page, 'Done');
 
   await tap(page, /^Dee/);
   await reviewSoonest(page);

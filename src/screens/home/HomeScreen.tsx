@@ -22,7 +22,8 @@ export const HomeScreen = () => {
   const feed = useFeed();
   const { upcoming, past } = useMyVisits();
   const next = upcoming.visits.at(0);
-  const changed = [...upcoming.visits, ...past.visits].filter(
+  const cancelled = past.visits.filter(({ status }) => status === 'cancelled');
+  const changed = [...upcoming.visits, ...cancelled].filter(
     visit => visit.hasUnseenChange,
   );
   const isNewMember = past.query.data !== undefined && past.visits.length === 0;
@@ -51,8 +52,8 @@ export const HomeScreen = () => {
         </HomeHero>
       }
     >
-      <UnreadNotices />
       <BookVisitButton />
+      <UnreadNotices />
       <HomeTiles />
       <LatestReads />
       <BookAgain pastVisits={past.visits} />

@@ -17,7 +17,8 @@ import { VisitDayActions } from '../common/VisitDayActions';
 export const NextVisit = ({ visit }: { visit: Visit }) => {
   const navigation = useNavigation();
   const now = useNow();
-  const zone = zoneOfVisit(visit, useDeviceZone());
+  const deviceZone = useDeviceZone();
+  const zone = zoneOfVisit(visit, deviceZone);
   const { start, end, service, location } = visit;
 
   return (
@@ -39,10 +40,8 @@ export const NextVisit = ({ visit }: { visit: Visit }) => {
           <CategoryArch category={service.category} size={56} />
           <Column fill>
             <Text variant="heading">
-              {formatNearMoment(start, zone, now)}{' '}
-              <Text variant="caption" color="muted">
-                {zoneAbbreviation(start, zone)}
-              </Text>
+              {formatNearMoment(start, zone, now)}
+              {zone !== deviceZone && ` ${zoneAbbreviation(start, zone)}`}
             </Text>
             <Text color="muted">
               {service.name} · {location?.name ?? 'Virtual'} ·{' '}

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from '@andante/contract/time';
 import { MILLPOND } from '../../builders/catalog';
 import { createFakePhone } from '../../fakes/phone/phone';
-import { at, hold, openStarts, SEARCH } from '../../support/booking';
-import { openApp, openTab, tap, type } from '../../support/openApp';
+import { at, hold, openStarts } from '../../support/booking';
+import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 import {
   continueWith,
@@ -13,7 +13,7 @@ import {
   openTimes,
   see,
   TEN_TOMORROW,
-} from './steps';
+} from '../../support/bookingSteps';
 
 const clinic = setUpClinic();
 const REASON = 'I keep missing pills.';
@@ -215,17 +215,6 @@ describe('paying', () => {
     expect(await see('Billed by the clinic · $90')).toBeOnTheScreen();
     expect(screen.queryByText(/paid/i)).toBeNull();
   });
-});
-
-test('an alert can be stopped from Visits', async () => {
-  await member.post('/alerts', { ...SEARCH, state: 'TX' });
-  await openApp(clinic, { as: member });
-  await openTab('Visits');
-  await tap('Watching for 1 opening');
-
-  await tap('Stop watching Birth control');
-
-  expect(await see('No alerts')).toBeOnTheScreen();
 });
 
 describe('saved cards', () => {

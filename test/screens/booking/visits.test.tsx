@@ -1,8 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { at, book, cancel } from '../../support/booking';
+import { at, book, cancel, SEARCH } from '../../support/booking';
 import { openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
-import { continueWith, goTo, openVisit, savedVisit, see } from './steps';
+import {
+  continueWith,
+  goTo,
+  openVisit,
+  savedVisit,
+  see,
+} from '../../support/bookingSteps';
 
 const clinic = setUpClinic();
 
@@ -92,6 +98,18 @@ test('a member can ask to hear of an earlier time', async () => {
       { movingVisitId: visit.id },
     ]),
   );
+});
+
+test('an alert can be stopped from Visits', async () => {
+  const member = await clinic.member();
+  await member.post('/alerts', { ...SEARCH, state: 'TX' });
+  await openApp(clinic, { as: member });
+  await openTab('Visits');
+  await tap('Watching for 1 opening');
+
+  await tap('Stop watching Birth control');
+
+  expect(await see('No alerts')).toBeOnTheScreen();
 });
 
 describe('a visit that the provider cancelled', () => {

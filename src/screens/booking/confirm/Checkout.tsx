@@ -130,11 +130,13 @@ export const Checkout = ({
         opening={opening}
         durationMin={service.durationMin}
       />
+      {/* Near the top, so that a small phone shows it before anyone pays. */}
+      <RefundTerms booking={booking} opening={opening} />
       {!forMember && (
         <TextField
           label="Reason for your visit"
           note="Optional"
-          placeholder="In your own words, as much or as little as you like"
+          placeholder="As much or as little as you like"
           lines={3}
           limit={MAX_REASON_LENGTH}
           value={reason}
@@ -148,7 +150,6 @@ export const Checkout = ({
         priceCents={priceCents}
         onChange={isUnderWay ? undefined : () => setIsChoosingCard(true)}
       />
-      <RefundTerms booking={booking} opening={opening} />
       {forMember && !lacksCard && (
         <ListCard>
           <CheckboxRow

@@ -52,8 +52,8 @@ export const ClinicBill = ({ clinic }: { clinic: Clinic }) => {
                   isTotal
                 />
                 <Text color="muted">
-                  Payments that you’ve made to the clinic don’t show here. For
-                  your balance, call {formatPhone(clinic.phone)}.
+                  For your balance, call {formatPhone(clinic.phone)}. Payments
+                  that you’ve made to the clinic don’t show here.
                 </Text>
               </Card>
               <ListCard>

@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Chip } from '../../../components/Chip';
 import { type IconShape, IconTile } from '../../../components/Icon';
@@ -28,6 +29,9 @@ const MODE_DETAILS = {
   in_person: { icon: Building, subtitle: 'At one of our locations' },
 };
 
+/** Any narrower, and a chip's words need its icon's room. */
+const WIDTH_FOR_ICONS = 360;
+
 interface ChipProps {
   name: string;
   value: string;
@@ -48,6 +52,7 @@ const FilterChip = ({
   children,
 }: ChipProps) => {
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Row fill gap={0}>
@@ -55,7 +60,7 @@ const FilterChip = ({
         fill
         title={value}
         label={`${name}: ${value}`}
-        icon={icon}
+        icon={width / fontScale >= WIDTH_FOR_ICONS ? icon : undefined}
         trailingIcon={isFixed ? undefined : ChevronDown}
         selected={selected}
         disabled={isFixed}

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../../src/routes/navigationRef';
-import { openApp, openTab, tap } from '../../support/openApp';
+import { navigationRef } from '../../src/routes/navigationRef';
+import { openApp, openTab, tap } from './openApp';
 
 export const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
 export const FRIDAY_MORNINGS = { weekdays: [5], from: 9, to: 12 };
