@@ -68,6 +68,7 @@ export const TabBar = ({
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
+              style={styles.label}
             >
               {title}
             </Text>
@@ -79,8 +80,10 @@ export const TabBar = ({
 };
 
 const useStyles = themedStyles(({ colors }) => ({
+  label: { letterSpacing: -0.2 },
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: 4,
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderTopColor: colors.line,

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
@@ -11,6 +12,9 @@ import { App } from '../../src/App';
 import { createFakePhone } from '../fakes/phone/phone';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Every request listens to the one signal that ends a sign-in, and Node warns past ten.
+setMaxListeners(50);
 
 // The query cache's clean-up timers would keep Jest running for minutes.
 timeoutManager.setTimeoutProvider({
