@@ -28,6 +28,7 @@ test('a provider adds hours, a member books and moves a visit, the day is cancel
   await tap(member, /at 11:30 AM with Dr. Okafor$/, 'radio');
   await tap(member, 'Continue');
   await tap(member, 'Move to this time');
+  await tap(member, 'Go to my visits');
 
   await openTab(provider, 'Today');
   await tap(provider, 'Next day');
@@ -36,6 +37,9 @@ test('a provider adds hours, a member books and moves a visit, the day is cancel
   await tap(provider, 'Cancel this day');
   await type(provider, 'Reason', 'I’m unwell.');
   await tap(provider, 'Cancel and refund 1 visit');
+
+  await openTab(member, 'Home');
+  await tap(member, /^See details/);
 
   expect(await see(member, /^Refunded to/)).toBe(
     'Refunded to Visa ending 4242',
