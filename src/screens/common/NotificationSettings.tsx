@@ -97,7 +97,9 @@ export const NotificationSettings = () => {
       </QueryState>
       <ErrorNote error={change.error} />
       <Text variant="caption" color="muted">
-        While Andante is closed, only visit reminders and email can reach you.
+        {role === 'member'
+          ? 'While Andante is closed, only visit reminders and email can reach you.'
+          : 'While Andante is closed, only email can reach you.'}
       </Text>
     </Column>
   );

@@ -74,6 +74,15 @@ describe('with a visit on Saturday at 10', () => {
     await waitFor(() => expect(reminderTimes(phone)).toEqual([]));
   });
 
+  test('switching reminders off on another device removes them here', async () => {
+    await member.patch('/notice-switches', {
+      name: 'visit_reminder',
+      isOn: false,
+    });
+
+    await waitFor(() => expect(reminderTimes(phone)).toEqual([]));
+  });
+
   test('the reminders are erased when the sign-in ends', async () => {
     await clinic.visitor.post(
       '/auth/logout',
