@@ -3,6 +3,7 @@ import { useClient } from '../network/client';
 import { useSocket } from '../network/SocketProvider';
 import { catchUp, receiveMessage, updateThread } from '../network/threadCache';
 import { withReadMark, withRefill } from '../network/threadUpdates';
+import { useUser } from '../shared/hooks/useUser';
 
 /** A burst of events refreshes the inbox once. */
 const GATHER_MS = 400;
@@ -31,15 +32,23 @@ const useLiveThreads = () => {
 };
 
 const useLiveInbox = () => {
+  const { role } = useUser();
   const { queryClient } = useClient();
   const socket = useSocket();
 
   useEffect(() => {
+    if (role !== 'coordinator') {
+      return;
+    }
+
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let lastRefresh = Promise.resolve();
+    // Each waits for the one before, or steady traffic on a slow link would let none finish.
     const refreshSoon = () => {
-      timer ??= setTimeout(() => {
+      timer ??= setTimeout(async () => {
+        await lastRefresh;
         timer = undefined;
-        catchUp(queryClient, ['inbox']);
+        lastRefresh = catchUp(queryClient, ['inbox']);
       }, GATHER_MS);
     };
 
@@ -56,7 +65,7 @@ const useLiveInbox = () => {
       stops.forEach(stop => stop());
       clearTimeout(timer);
     };
-  }, [socket, queryClient]);
+  }, [role, socket, queryClient]);
 };
 
 /** Keeps threads and the inbox current, whichever screen is in front. */

@@ -1,3 +1,5 @@
+import { cancel } from '../../../test/support/booking';
+import { signIn } from '../../../test/support/person';
 import { openTab, see, tap, type } from '../../browser/openPhone';
 import { pickPhoto } from '../../browser/pickPhoto';
 import type { SampleName } from '../../sample/sample';
@@ -48,12 +50,25 @@ const conversation = async (stage: Stage) => {
 };
 
 export const scene = async (stage: Stage) => {
-  const { clinic, shoot } = stage;
+  const { clinic, sample, shoot } = stage;
   await conversation(stage);
 
   const declined = await openChat(stage, 'dee');
   await see(declined, 'Next step');
   await shoot(declined, 'refill-declined');
+
+  const tess = await stage.phoneOf('tess');
+  await tap(tess, /^Ari/);
+  const ari = await openChat(stage, 'ari');
+  await cancel(
+    await signIn(clinic, await sample.user('tess')),
+    sample.visits.ariLater,
+    { waiveReason: 'Unwell' },
+  );
+  await see(ari, 'Visit cancelled');
+  await type(tess, 'Message', 'That’s done');
+  await see(ari, 'Tess is typing');
+  await shoot(ari, 'booking-and-typing');
 
   const failed = await stage.phoneOf('kit');
   await failed.route('**/thread?*', route => route.abort());

@@ -187,6 +187,30 @@ describe('the composer', () => {
     );
   });
 
+  test('a draft survives a restart', async () => {
+    const app = await openChat();
+    await type('Message', 'I wanted to ask');
+    await app.quit();
+
+    await openApp(clinic, { phone: app.phone });
+    await openTab('Chat');
+
+    expect(
+      await screen.findByDisplayValue('I wanted to ask'),
+    ).toBeOnTheScreen();
+  });
+
+  test('"Ask a person" begins the question for the member to finish', async () => {
+    await openChat();
+    await tap('Which visit do I need?');
+
+    await tap(/^Ask a person/);
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      /^Which visit do I need\?/,
+    );
+  });
+
   test('the refill form remembers the pharmacy', async () => {
     await requestRefill(member);
     await openChat();

@@ -106,6 +106,7 @@ export const MessageList = ({
       initialNumToRender={20}
       maintainVisibleContentPosition={KEEP_PLACE}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReached={loadOlder}
       contentContainerStyle={styles.content}
       ListFooterComponent={
