@@ -72,7 +72,7 @@ export const PhoneCallCard = ({ visit }: { visit: Visit }) => {
         <Column fill>
           <Text variant="label">
             {phone
-              ? `Expect a call at ${formatPhone(phone)}`
+              ? `Expect a call at\n${formatPhone(phone)}`
               : 'Prefer to talk by phone?'}
           </Text>
           <Text color="muted">

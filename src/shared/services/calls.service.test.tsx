@@ -28,6 +28,9 @@ const inCall = {
 };
 Object.assign(NativeModules, { WebRTCModule: webRtc, InCallManager: inCall });
 
+// react-native-webrtc logs each step of a connection.
+jest.spyOn(console, 'log').mockImplementation();
+
 const calls = require('./calls.service').createPhoneCalls();
 const openBoth = () =>
   calls.openMedia({ audio: true, video: { facingMode: 'user' } });

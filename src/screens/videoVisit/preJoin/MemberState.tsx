@@ -62,7 +62,7 @@ export const MemberStateRow = ({ visit }: { visit: Visit }) => {
     <>
       <ListRow
         title={`You’re in ${stateNameOf(visit)}`}
-        subtitle="Joining confirms this"
+        subtitle="Joining confirms it"
         leading={<IconTile icon={MapPin} />}
         trailing={
           <Link

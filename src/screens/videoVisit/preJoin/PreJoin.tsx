@@ -74,7 +74,7 @@ export const PreJoin = ({ visit, media, join }: Props) => {
               isOnline ? joinTitle(troubled, isMember) : 'Join when online'
             }
             icon={hasTrouble ? Mic : Video}
-            busy={join.isPending}
+            busy={join.isPending || join.isSuccess}
             disabled={!isOnline || opened?.microphone !== 'ready'}
             onPress={() => stream && join.mutate(stream)}
           />

@@ -60,7 +60,7 @@ export const WaitingRoom = ({ visit }: { visit: Visit }) => {
         <Text variant="reading" color="muted" centered>
           {isLate &&
             `You’ll still get your full ${minutesBetween(visit.start, visit.end)} minutes.\n`}
-          We’ll connect you when you’re both here.
+          The call will connect by itself.
         </Text>
       </Column>
       {isMember ? (

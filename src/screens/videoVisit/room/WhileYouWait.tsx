@@ -30,9 +30,7 @@ export const WhileYouWait = ({ visit, now }: { visit: Visit; now: Date }) => {
       <ListRow
         title={topicsTitle(count)}
         subtitle={
-          count === 0
-            ? 'Add a topic while you wait'
-            : 'Edit your list while you wait'
+          count === 0 ? 'Add a topic while you wait' : 'Edit while you wait'
         }
         leading={<IconTile icon={ListChecks} />}
         onPress={() => navigation.navigate('Topics', { visitId: visit.id })}

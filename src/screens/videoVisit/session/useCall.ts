@@ -1,6 +1,7 @@
 import type { Devices } from '@andante/contract/calls';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useClient } from '../../../network/client';
 import { useSocket } from '../../../network/SocketProvider';
 import { useNewId } from '../../../shared/hooks/useDevice';
@@ -28,6 +29,12 @@ export const useCall = (
   const session = useRef<CallSession>(null);
   const [call, setCall] = useState<CallState | null>(null);
 
+  // As a transition, drawing the room gives way to the steps that connect the call.
+  const show = (latest: CallState) =>
+    startTransition(() =>
+      setCall(shown => (shallowEqual(shown, latest) ? shown : latest)),
+    );
+
   // The visit may have ended or moved without this phone hearing of it.
   const handleRefusal = (refusal: ApiError) => {
     queryClient.invalidateQueries({ queryKey: ['visits'] });
@@ -41,7 +48,7 @@ export const useCall = (
         { calls, socket, stream },
         { seat: { visitId, seatId: newId() }, makesOffers },
         devices,
-        { onChange: setCall, onRefused: handleRefusal },
+        { onChange: show, onRefused: handleRefusal },
       );
       return session.current.join();
     },
