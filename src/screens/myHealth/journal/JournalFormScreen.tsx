@@ -69,7 +69,10 @@ export const JournalFormScreen = ({
   });
 
   return (
-    <Form initialValues={edited ?? NEW_ENTRY} {...handlers}>
+    <Form<Partial<JournalEntry>>
+      initialValues={edited ?? NEW_ENTRY}
+      {...handlers}
+    >
       {({ handleSubmit, submitting, values }) => (
         <Screen
           header={
