@@ -6,6 +6,13 @@ import { state } from './states';
 export const role = z.enum(['member', 'provider', 'coordinator', 'editor']);
 export type Role = z.infer<typeof role>;
 
+export const ROLE_NAMES: Record<Role, string> = {
+  member: 'Member',
+  provider: 'Provider',
+  coordinator: 'Care coordinator',
+  editor: 'Editor',
+};
+
 export const userSchema = z.object({
   id: z.string(),
   role,
@@ -16,6 +23,8 @@ export const userSchema = z.object({
   pronouns: z.string().nullable(),
   state: z.string().nullable(),
   phone: z.string().nullable(),
+  /** Of the phone that a member last used. Reminders and the member's age follow it. */
+  timezone: z.string(),
   consentAt: z.string().nullable(),
   termsVersion: z.string().nullable(),
   hasPassword: z.boolean(),
@@ -62,3 +71,11 @@ export const birthDateProblem = (
   }
   return null;
 };
+
+export const birthDateOn = (today: string) =>
+  day.superRefine((dateOfBirth, context) => {
+    const problem = birthDateProblem(dateOfBirth, today);
+    if (problem) {
+      context.addIssue(problem);
+    }
+  });

@@ -1,7 +1,11 @@
 import { onboardingInput, userSchema } from '@andante/contract/account';
+import { deletionInput, deletionPlanSchema } from '@andante/contract/deletion';
 import type { Api } from '../api';
 import type { Context } from '../context';
+import { pagesRoutes } from '../pages/routes';
+import { deleteAccount } from './deleteAccount';
 import { finishOnboarding } from './finishOnboarding';
+import { planDeletion } from './planDeletion';
 import { readMe } from './readMe';
 
 export const accountRoutes = (api: Api, context: Context) => {
@@ -26,4 +30,27 @@ export const accountRoutes = (api: Api, context: Context) => {
     },
     ({ caller, body }) => finishOnboarding(context, caller, body),
   );
+
+  api.get(
+    '/me/deletion',
+    {
+      config: { allow: ['member'] },
+      schema: {
+        summary: 'What deleting the account would cancel and refund',
+        response: { 200: deletionPlanSchema },
+      },
+    },
+    ({ caller }) => planDeletion(context.db, caller, context.clock.now()),
+  );
+
+  api.delete(
+    '/me',
+    {
+      config: { allow: ['member'] },
+      schema: { summary: 'Delete the account', querystring: deletionInput },
+    },
+    ({ caller, query }) => deleteAccount(context, caller, query),
+  );
+
+  pagesRoutes(api, context);
 };

@@ -11,6 +11,7 @@ export const toUser = (row: Selectable<UsersTable>): User => ({
   pronouns: row.pronouns,
   state: row.state,
   phone: row.phone,
+  timezone: row.timezone,
   consentAt: row.consentAt?.toISOString() ?? null,
   termsVersion: row.termsVersion,
   hasPassword: row.passwordHash !== null,
