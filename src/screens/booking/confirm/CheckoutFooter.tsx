@@ -61,10 +61,10 @@ export const CheckoutFooter = (props: Props) => {
       </>
     );
   }
-  if (!isOnline) {
+  if (!isOnline && stage !== 'paying') {
     return (
       <Note icon={CloudOff} tint="neutral" title="Booking needs a connection">
-        Nothing has been charged. You can carry on when you’re back online.
+        You can carry on when you’re back online.
       </Note>
     );
   }
