@@ -22,6 +22,9 @@ export const KEPT_BY_CLINIC = [
 export const WHY_RECORDS_ARE_KEPT =
   'The law requires the clinic to keep medical and payment records. They no longer show in the app, to you or to staff.';
 
+export const AFTER_DELETION =
+  'Every device is signed out, and any refund is on its way. You’re welcome back at any time.';
+
 export const deletionPlanSchema = z.object({
   /** The visits that deleting cancels. A held one has a payment that is still being confirmed. */
   visits: z.array(visitSchema.extend({ isRefunded: z.boolean() })),

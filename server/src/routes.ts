@@ -12,6 +12,7 @@ import { communityRoutes } from './community/routes';
 import type { Context } from './context';
 import { journalRoutes } from './journal/routes';
 import { noticesRoutes } from './notices/routes';
+import { pagesRoutes } from './pages/routes';
 import { paymentsRoutes } from './payments/routes';
 import { photosRoutes } from './photos/routes';
 import { planRoutes } from './plan/routes';
@@ -65,4 +66,5 @@ export const addRoutes = (api: Api, context: Context): void => {
   chartRoutes(api, context);
   communityRoutes(api, context);
   profileRoutes(api, context);
+  pagesRoutes(api, context);
 };

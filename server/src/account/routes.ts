@@ -2,7 +2,6 @@ import { onboardingInput, userSchema } from '@andante/contract/account';
 import { deletionInput, deletionPlanSchema } from '@andante/contract/deletion';
 import type { Api } from '../api';
 import type { Context } from '../context';
-import { pagesRoutes } from '../pages/routes';
 import { deleteAccount } from './deleteAccount';
 import { finishOnboarding } from './finishOnboarding';
 import { planDeletion } from './planDeletion';
@@ -51,6 +50,4 @@ export const accountRoutes = (api: Api, context: Context) => {
     },
     ({ caller, query }) => deleteAccount(context, caller, query),
   );
-
-  pagesRoutes(api, context);
 };

@@ -6,6 +6,7 @@ import {
   requiredText,
   text,
 } from '@andante/contract/fields';
+import { MAX_BIO_LENGTH } from '@andante/contract/profile';
 import { state } from '@andante/contract/states';
 import { z } from 'zod';
 import {
@@ -58,7 +59,7 @@ const service = section({
 const PROVIDER_SETTINGS = {
   title: requiredText(100, 'Give a title.').optional(),
   'short name': name.optional(),
-  bio: text(1000).optional(),
+  bio: text(MAX_BIO_LENGTH).optional(),
   zone: zoneName.optional(),
   services: listOf(serviceOrCategory).optional(),
   locations: listOf(name).optional(),

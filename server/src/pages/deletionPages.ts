@@ -1,5 +1,6 @@
 import { CODE_LENGTH } from '@andante/contract/auth';
 import {
+  AFTER_DELETION,
   type DeletionPlan,
   ERASED_WITH_ACCOUNT,
   KEPT_BY_CLINIC,
@@ -87,7 +88,7 @@ export const reviewPage = (
 
 export const deletedPage: WebPage = {
   title: 'Your account is deleted',
-  body: markup`<p>Every device is signed out, and any refund is on its way. You’re welcome back at any time.</p>`,
+  body: markup`<p>${AFTER_DELETION}</p>`,
 };
 
 export const withProblem = (

@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useIsCovered } from '../../shared/hooks/useIsCovered';
 import { useToday } from '../../shared/hooks/useNow';
 import { useServices } from '../../shared/services/services';
 import { formatFullDay } from '../../utils/dates';
@@ -29,6 +30,7 @@ export const DateField = ({
   const styles = useFieldStyles();
   const { DayPicker } = useServices().datePicker;
   const today = useToday();
+  const isCovered = useIsCovered();
   const [isOpen, setIsOpen] = useState(false);
   const shown = value ? formatFullDay(value) : 'Choose';
 
@@ -48,7 +50,7 @@ export const DateField = ({
         <Icon icon={Calendar} />
       </Touchable>
       <DayPicker
-        visible={isOpen}
+        visible={isOpen && !isCovered}
         day={value || opensAt || today}
         earliest={earliest}
         latest={latest}

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo } from 'react';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useIsCovered } from '../../shared/hooks/useIsCovered';
 import { fonts } from '../../styles/fonts';
 import { radii } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
@@ -27,6 +28,7 @@ export const SelectField = ({
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCovered = useIsCovered();
   // The dropdown writes into the items that it is given.
   const items = useMemo(
     () => options.map(option => ({ ...option })),
@@ -36,6 +38,8 @@ export const SelectField = ({
   return (
     <Field {...field}>
       <Dropdown
+        // Its open list is a Modal, which a new key closes.
+        key={isCovered ? 'covered' : 'shown'}
         accessibilityLabel={field.label}
         data={items}
         labelField="label"

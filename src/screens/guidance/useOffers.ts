@@ -8,7 +8,7 @@ import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useNow } from '../../shared/hooks/useNow';
 import { formatNearMoment, zoneAbbreviation } from '../../utils/dates';
 import type { BookingFor } from '../common/bookingParams';
-import { useMemberAge } from './useMemberAge';
+import { useMemberAge } from '../../shared/hooks/useMemberAge';
 
 export interface OfferedOpening {
   opening: Opening;

@@ -1,4 +1,4 @@
-import { birthDateProblem, onboardingInput } from '@andante/contract/account';
+import { birthDateOn, onboardingInput } from '@andante/contract/account';
 import { Form } from 'react-final-form';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/fields/FormFields';
@@ -16,14 +16,7 @@ import { ConsentFields } from './ConsentFields';
 
 const formOn = (today: string) =>
   onboardingInput.omit({ zone: true }).extend({
-    dateOfBirth: onboardingInput.shape.dateOfBirth.superRefine(
-      (dateOfBirth, context) => {
-        const problem = birthDateProblem(dateOfBirth, today);
-        if (problem) {
-          context.addIssue(problem);
-        }
-      },
-    ),
+    dateOfBirth: birthDateOn(today),
   });
 
 export const OnboardingScreen = () => {

@@ -16,6 +16,7 @@ import { useRequestCode } from '../../network/signIn';
 import { useAppSelector } from '../../shared/redux/store';
 import { themedStyles } from '../../styles/theme';
 import { formHandlers } from '../../utils/forms';
+import { AccountDeletedSheet } from './AccountDeletedSheet';
 import { EmailField } from './EmailField';
 
 export const WelcomeScreen = () => {
@@ -105,6 +106,7 @@ export const WelcomeScreen = () => {
           )}
         </Form>
       </ScrollView>
+      <AccountDeletedSheet />
     </ScreenFrame>
   );
 };

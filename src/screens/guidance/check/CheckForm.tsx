@@ -14,7 +14,7 @@ import { Button } from '../../../components/Button';
 import { Note } from '../../../components/Note';
 import { Screen } from '../../../components/Screen';
 import { Prompt } from '../Prompt';
-import { useMemberAge } from '../useMemberAge';
+import { useMemberAge } from '../../../shared/hooks/useMemberAge';
 import { Checklist, SignChecklist } from './Checklist';
 import { CheckNotes } from './CheckNotes';
 

@@ -5,6 +5,7 @@ interface SessionState {
   user: User | null;
   /** Whose unsent work is on the phone. It outlives a sign-in that merely expired. */
   ownerId: string | null;
+  wasJustDeleted?: boolean;
 }
 
 const initialState: SessionState = { user: null, ownerId: null };
@@ -25,11 +26,23 @@ const session = createSlice({
     signInExpired: state => {
       state.user = null;
     },
+    accountDeleted: state => {
+      state.wasJustDeleted = true;
+    },
+    deletionSeen: state => {
+      state.wasJustDeleted = false;
+    },
     /** Every reducer forgets everything. */
     phoneErased: () => initialState,
   },
 });
 
-export const { signedIn, userChanged, signInExpired, phoneErased } =
-  session.actions;
+export const {
+  signedIn,
+  userChanged,
+  signInExpired,
+  accountDeleted,
+  deletionSeen,
+  phoneErased,
+} = session.actions;
 export const sessionReducer = session.reducer;

@@ -1,6 +1,6 @@
 import { ageOn } from '@andante/contract/age';
-import { useToday } from '../../shared/hooks/useNow';
-import { useUser } from '../../shared/hooks/useUser';
+import { useToday } from './useNow';
+import { useUser } from './useUser';
 
 /** Null for a coordinator, who doesn't see birth dates. The server still checks a service's lowest age. */
 export const useMemberAge = (): number | null => {

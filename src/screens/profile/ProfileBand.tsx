@@ -1,0 +1,54 @@
+import { ROLE_NAMES } from '@andante/contract/account';
+import { STATE_NAMES } from '@andante/contract/states';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useUser } from '../../shared/hooks/useUser';
+import { GUTTER } from '../../styles/spacing';
+import { themedStyles } from '../../styles/theme';
+
+export const ProfileBand = () => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { role, preferredName, pronouns, state } = useUser();
+  const details = [pronouns, state ? STATE_NAMES[state] : ROLE_NAMES[role]];
+
+  return (
+    <Row
+      gap={14}
+      wrap
+      style={[styles.band, role === 'member' && styles.underHeader]}
+    >
+      <Avatar name={preferredName} size={64} tint="accent" onBand />
+      <Column style={styles.names}>
+        <Text variant="title" color="onBand" numberOfLines={3}>
+          {preferredName}
+        </Text>
+        <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
+      </Column>
+      {role === 'member' && (
+        <Button
+          title="Edit"
+          label="Edit profile"
+          icon={Pencil}
+          variant="soft"
+          compact
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      )}
+    </Row>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  band: {
+    paddingHorizontal: GUTTER + 4,
+    paddingVertical: 20,
+    backgroundColor: colors.band,
+  },
+  underHeader: { paddingTop: 2 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+}));

@@ -1,0 +1,51 @@
+import { bioInput, MAX_BIO_LENGTH } from '@andante/contract/profile';
+import { useNavigation } from '@react-navigation/native';
+import { Form } from 'react-final-form';
+import { FormText } from '../../../components/fields/FormFields';
+import { Header } from '../../../components/Header';
+import { NotLoaded } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { useCatalog } from '../../../network/catalog';
+import { useSaveBio } from '../../../network/profile';
+import { useUser } from '../../../shared/hooks/useUser';
+import { formHandlers } from '../../../utils/forms';
+import { SettingsForm } from '../SettingsForm';
+
+const TITLE = 'Your bio';
+
+export const EditBioScreen = () => {
+  const navigation = useNavigation();
+  const { id } = useUser();
+  const catalog = useCatalog();
+  const save = useSaveBio();
+
+  const handlers = formHandlers(bioInput, async values => {
+    await save.mutateAsync(values);
+    navigation.goBack();
+  });
+
+  if (!catalog.data) {
+    return (
+      <Screen header={<Header title={TITLE} closes />}>
+        <NotLoaded query={catalog} />
+      </Screen>
+    );
+  }
+
+  const bio = catalog.data.providers.find(provider => provider.id === id)?.bio;
+  return (
+    <Form initialValues={{ bio }} keepDirtyOnReinitialize {...handlers}>
+      {() => (
+        <SettingsForm title={TITLE} saveTitle="Save bio">
+          <FormText
+            name="bio"
+            label="About you"
+            hint="Members read this while they choose a provider. Say what a visit with you is like, in plain words."
+            lines={8}
+            limit={MAX_BIO_LENGTH}
+          />
+        </SettingsForm>
+      )}
+    </Form>
+  );
+};

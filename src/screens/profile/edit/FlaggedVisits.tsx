@@ -1,0 +1,78 @@
+import { STATE_NAMES } from '@andante/contract/states';
+import type { Visit } from '@andante/contract/visits';
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { Header } from '../../../components/Header';
+import { IconLine } from '../../../components/IconLine';
+import { Column } from '../../../components/Layout';
+import { Note } from '../../../components/Note';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { countOf } from '../../../utils/words';
+import { useOpenChat } from '../../common/useOpenTab';
+import { VisitLine } from '../VisitLine';
+
+/** Follows a saved profile whose new state some booked providers aren't licensed in. */
+export const FlaggedVisits = ({
+  state,
+  visits,
+}: {
+  state: string;
+  visits: Visit[];
+}) => {
+  const navigation = useNavigation();
+  const openChat = useOpenChat();
+  const stateName = STATE_NAMES[state];
+
+  return (
+    <Screen
+      header={<Header title="Profile saved" closes />}
+      footer={
+        <>
+          <Button
+            title="Message my coordinator"
+            onPress={() =>
+              openChat(
+                `I’m in ${stateName} now. Could you help with what I have booked? `,
+              )
+            }
+          />
+          <Button
+            title="Not now"
+            variant="text"
+            compact
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      <Column gap={4}>
+        <Text variant="title">
+          {countOf(visits.length, 'visit needs', 'visits need')} a look
+        </Text>
+        <Text color="muted">
+          For a virtual visit, your provider must be licensed where you are.
+          What’s below can’t go ahead in {stateName}.
+        </Text>
+      </Column>
+      <ListCard>
+        {visits.map(visit => (
+          <VisitLine
+            key={visit.id}
+            visit={visit}
+            onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
+          />
+        ))}
+      </ListCard>
+      <Note icon={ShieldCheck} title="Nothing has been cancelled">
+        Your coordinator can find another provider or refund you, at no cost.
+      </Note>
+      <IconLine icon={MapPin}>
+        Not in {stateName} on the day? Tell us where you are when you join.
+      </IconLine>
+    </Screen>
+  );
+};
