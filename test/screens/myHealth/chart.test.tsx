@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { memberInCare } from '../../support/chart';
-import { tap, type } from '../../support/openApp';
+import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 import { openChart } from './steps';
 
@@ -95,4 +95,27 @@ test('a caution that a provider sets shows on the plan', async () => {
   await tap('Set caution');
 
   expect(await screen.findByText('Caution from you')).toBeOnTheScreen();
+});
+
+test('a next step added to a summary is an item in the member’s plan', async () => {
+  const { member, provider } = care;
+  const { visit } = await clinic.bookedVisit({
+    member,
+    provider,
+    status: 'completed',
+    startsInHours: -1,
+  });
+  await care.add.goal({ title: 'Easier periods' });
+  await openApp(clinic, { as: provider });
+  await tap(/^Finish the summary for Noa/);
+
+  await tap('Add a next step');
+  await type('What to do', 'Try a heat patch');
+  await tap('Easier periods', 'radio');
+  await tap('Save action item');
+
+  await screen.findByText('Try a heat patch');
+  expect(await care.itemsSeenBy(member)).toMatchObject([
+    { text: 'Try a heat patch', visitId: visit.id },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { memberInCare } from '../../support/chart';
 import { openTab, tap, type } from '../../support/openApp';
 import { readVault } from '../../support/savedPhone';
@@ -6,6 +6,9 @@ import { setUpClinic } from '../../support/setUpClinic';
 import { openMyHealth } from './steps';
 
 const clinic = setUpClinic();
+
+/** Runs the effects of what was just drawn, which may draw it once more. */
+const finishMounting = () => act(() => Promise.resolve());
 
 let care;
 
@@ -53,6 +56,7 @@ describe('the Care Plan', () => {
   });
 
   test('a tick redraws neither its goal nor the other items', async () => {
+    await finishMounting();
     // An element keeps its props object until it is drawn again.
     const drawingOf = text => screen.getByText(text).props;
     const texts = ['Easier periods', 'Keep a pain diary', 'Get a blood test'];

@@ -71,6 +71,17 @@ describe('after a cold start in airplane mode', () => {
     ).toBeDisabled();
   });
 
+  test('a call that is due is off and says why', async () => {
+    await app.putAway();
+    clinic.clock.set(care.visit.start);
+
+    await app.bringBack();
+
+    expect(
+      await screen.findByRole('button', { name: 'Join when online' }),
+    ).toBeDisabled();
+  });
+
   test('nothing that the phone stores holds health text', async () => {
     await openTab('My Health');
     await writeEntry('Argued with Mom.');
