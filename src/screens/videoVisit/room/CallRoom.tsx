@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCountAsInCall } from '../../../shared/hooks/useIsInCall';
-import { useServices } from '../../../shared/services/services';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import type { CallState } from '../session/callSession';
@@ -37,7 +36,6 @@ interface Props {
 export const CallRoom = ({ visit, call, media }: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { calls } = useServices();
   const [wantsTopics, setWantsTopics] = useState<boolean | null>(null);
 
   const isTogether =
@@ -46,7 +44,6 @@ export const CallRoom = ({ visit, call, media }: Props) => {
   const showsTopics = wantsTopics ?? isTogether;
 
   useCountAsInCall();
-  useEffect(() => calls.startCallAudio(), [calls]);
   useReturnWhenTogether(visit.id, isTogether);
 
   return (

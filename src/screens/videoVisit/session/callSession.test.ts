@@ -148,6 +148,12 @@ describe('the side that answers', () => {
   });
 });
 
+test('the screen is kept awake from the waiting room on', async () => {
+  const { calls } = await joined({ makesOffers: false, other: null });
+
+  expect(calls.isKeptAwake).toBe(true);
+});
+
 test('news that arrives late does not undo newer news', async () => {
   const { hear, state } = await joined({ makesOffers: false });
   await hear('call:presence', {

@@ -32,7 +32,7 @@ export const createCallSession = (
   firstDevices: Devices,
   { onChange, onRefused }: Listeners,
 ) => {
-  const { socket } = parts;
+  const { calls, socket } = parts;
   let stage: 'joining' | 'joined' | 'left' = 'joining';
   let devices = firstDevices;
   let other: Presence | null = null;
@@ -115,6 +115,7 @@ export const createCallSession = (
     }),
     () => clearInterval(timer),
     keeper.close,
+    calls.startCallAudio(),
   ];
 
   /** If the server can't be told, it finds the seat silent soon enough. */

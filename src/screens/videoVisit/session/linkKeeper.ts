@@ -33,11 +33,14 @@ export const keepLink = (
     link = null;
   };
 
-  const replaceLink = (toSeatId: string, attempt: number) => {
+  const startAttempt = (toSeatId: string, attempt: number) => {
     closeLink();
     repeats = 0;
     const signal = { ...seat, toSeatId, attempt };
     link = openPeerLink(parts, signal, iceServers, onChange);
+    if (makesOffers) {
+      link.offer();
+    }
     onChange();
     return link;
   };
@@ -58,7 +61,7 @@ export const keepLink = (
       repeats += 1;
       link?.repeatOffer();
     } else {
-      replaceLink(other.seatId, (link?.attempt ?? 0) + 1).offer();
+      startAttempt(other.seatId, (link?.attempt ?? 0) + 1);
     }
   };
 
@@ -69,7 +72,7 @@ export const keepLink = (
       return null;
     }
     if (!makesOffers && attempt > (link?.attempt ?? 0)) {
-      return replaceLink(seatId, attempt);
+      return startAttempt(seatId, attempt);
     }
     return link?.attempt === attempt ? link : null;
   };
@@ -98,8 +101,10 @@ export const keepLink = (
       }
       other = latest;
       iceServers = servers;
-      if (!link) {
-        offerUntilConnected();
+
+      // Both sides open the first link at once, so that it is ready when the offer comes.
+      if (!link && latest?.status === 'here') {
+        startAttempt(latest.seatId, 1);
       }
     },
 

@@ -1,6 +1,6 @@
 import type { Devices } from '@andante/contract/calls';
 import { useMutation } from '@tanstack/react-query';
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useClient } from '../../../network/client';
 import { useSocket } from '../../../network/SocketProvider';
@@ -15,6 +15,29 @@ import {
   createCallSession,
 } from './callSession';
 
+const SHOW_CONNECTING_AFTER_MS = 700;
+
+/** A quick connection skips "Connecting", which would only flash by and take the thread from the work of connecting. */
+const useShownCall = () => {
+  const [call, setCall] = useState<CallState | null>(null);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const show = (latest: CallState) => {
+    const draw = () =>
+      setCall(shown => (shallowEqual(shown, latest) ? shown : latest));
+
+    clearTimeout(timer.current);
+    if (latest.other?.status === 'here' && !latest.isLinked) {
+      timer.current = setTimeout(draw, SHOW_CONNECTING_AFTER_MS);
+    } else {
+      draw();
+    }
+  };
+
+  useEffect(() => () => clearTimeout(timer.current), []);
+  return { call, show };
+};
+
 /** `call` is null until `join` has succeeded. Unmounting leaves the call. */
 export const useCall = (
   visitId: string,
@@ -27,13 +50,7 @@ export const useCall = (
   const newId = useNewId();
   const makesOffers = useUser().role === 'provider';
   const session = useRef<CallSession>(null);
-  const [call, setCall] = useState<CallState | null>(null);
-
-  // As a transition, drawing the room gives way to the steps that connect the call.
-  const show = (latest: CallState) =>
-    startTransition(() =>
-      setCall(shown => (shallowEqual(shown, latest) ? shown : latest)),
-    );
+  const { call, show } = useShownCall();
 
   // The visit may have ended or moved without this phone hearing of it.
   const handleRefusal = (refusal: ApiError) => {
