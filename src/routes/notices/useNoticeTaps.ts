@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReadNotice, useUnreadNotices } from '../../network/notices';
-import { openSubject } from '../../screens/common/openSubject';
+import { openSubject } from '../../screens/common/notices/openSubject';
 import { useIsCovered } from '../../shared/hooks/useIsCovered';
 import { useIsInCall } from '../../shared/hooks/useIsInCall';
 import { useUser } from '../../shared/hooks/useUser';

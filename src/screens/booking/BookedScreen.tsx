@@ -28,8 +28,8 @@ import { themedStyles } from '../../styles/theme';
 import { formatDay, formatTime, zoneAbbreviation } from '../../utils/dates';
 import { formatPrice } from '../../utils/words';
 import { changeTerms, howPaid } from '../common/bookingWords';
-import { RemindersLine } from '../common/RemindersLine';
 import { useOpenTab } from '../common/useOpenTab';
+import { RemindersLine } from './RemindersLine';
 
 const ART_ASPECT = 390 / 210;
 

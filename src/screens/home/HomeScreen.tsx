@@ -7,15 +7,15 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useFeed } from '../../network/community';
 import { BookVisitButton } from '../common/BookVisitButton';
-import { LatestReads } from '../common/LatestReads';
-import { UnreadNotices } from '../common/UnreadNotices';
-import { useMyVisits } from '../common/useMyVisits';
+import { useMyVisits } from '../common/visit/useMyVisits';
 import { BookAgain } from './BookAgain';
 import { ChangedVisitCard } from './ChangedVisitCard';
 import { HomeHero } from './HomeHero';
 import { HomeTiles } from './HomeTiles';
+import { LatestReads } from './LatestReads';
 import { NextVisit } from './NextVisit';
 import { NothingBooked } from './NothingBooked';
+import { UnreadNotices } from './UnreadNotices';
 
 export const HomeScreen = () => {
   const navigation = useNavigation();

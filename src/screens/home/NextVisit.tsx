@@ -12,7 +12,7 @@ import { VisitStatusTag } from '../../components/VisitStatusTag';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useNow } from '../../shared/hooks/useNow';
 import { formatNearMoment, zoneAbbreviation } from '../../utils/dates';
-import { VisitDayActions } from '../common/VisitDayActions';
+import { VisitDayActions } from '../common/visit/VisitDayActions';
 
 export const NextVisit = ({ visit }: { visit: Visit }) => {
   const navigation = useNavigation();

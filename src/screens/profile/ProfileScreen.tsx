@@ -12,8 +12,8 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useUser } from '../../shared/hooks/useUser';
 import { useServices } from '../../shared/services/services';
-import { NotificationSettings } from '../common/NotificationSettings';
 import { Group } from './Group';
+import { NotificationSettings } from './NotificationSettings';
 import { ProfileBand } from './ProfileBand';
 import {
   CareGroup,

@@ -17,7 +17,7 @@ import { Touchable } from '../../components/Touchable';
 import { VisitStatusTag } from '../../components/VisitStatusTag';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { formatDay, formatMoment, formatTimeRange } from '../../utils/dates';
-import { VisitDayActions } from '../common/VisitDayActions';
+import { VisitDayActions } from '../common/visit/VisitDayActions';
 
 interface Props {
   visit: Visit;

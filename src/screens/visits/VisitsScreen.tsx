@@ -18,7 +18,7 @@ import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useToday } from '../../shared/hooks/useNow';
 import { countOf } from '../../utils/words';
 import { BookVisitButton } from '../common/BookVisitButton';
-import { useMyVisits } from '../common/useMyVisits';
+import { useMyVisits } from '../common/visit/useMyVisits';
 import { periodOf } from './periodOf';
 import { VisitCard } from './VisitCard';
 

@@ -5,7 +5,7 @@ import { CategoryArch } from '../../../components/Arches';
 import { Card, Divider } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { TimeAndPlace } from '../../common/TimeAndPlace';
+import { TimeAndPlace } from '../../common/visit/TimeAndPlace';
 import type { Booking } from '../BookingGate';
 import { whoAndWhere } from '../whoAndWhere';
 

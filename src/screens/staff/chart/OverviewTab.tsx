@@ -9,10 +9,10 @@ import { useChart } from '../../../network/chart';
 import { useJournal } from '../../../network/journal';
 import { usePlan } from '../../../network/plan';
 import { useRecords } from '../../../network/records';
-import { Cautions } from '../../common/Cautions';
-import { MemberWords } from '../../common/MemberWords';
+import { Cautions } from './Cautions';
 import type { ChartTabProps } from './chartTab';
 import { ChartVisitCard } from './ChartVisitCard';
+import { MemberWords } from './MemberWords';
 import { JournalPreview, PlanPreview, RecordsPreview } from './OverviewCards';
 
 export const OverviewTab = ({ memberId, header, onOpenTab }: ChartTabProps) => {

@@ -17,7 +17,7 @@ import { NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useCautions } from '../../../network/cautions';
 import { usePlan } from '../../../network/plan';
-import { Cautions } from '../../common/Cautions';
+import { Cautions } from './Cautions';
 import type { ChartTabProps } from './chartTab';
 
 const TeamGoal = ({ memberId, goal }: { memberId: string; goal: Goal }) => {

@@ -6,7 +6,7 @@ import { Link } from '../../../components/Link';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { Said } from '../../common/preparation/OwnWords';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { useVisitDay } from '../../common/visit/useVisitDay';
 
 export const LastSummary = ({ lastVisit }: Pick<Brief, 'lastVisit'>) => {
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import {
   SeekHelpCard,
   TalkedAbout,
 } from '../../common/preparation/SummaryParts';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { useVisitDay } from '../../common/visit/useVisitDay';
 
 interface Props {
   visit: Visit;

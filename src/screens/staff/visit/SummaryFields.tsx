@@ -16,9 +16,9 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatFullDay } from '../../../utils/dates';
-import { NextStepsEditor } from '../../common/NextStepsEditor';
 import { formatWeeks } from '../../common/preparation/SummaryParts';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { useVisitDay } from '../../common/visit/useVisitDay';
+import { NextStepsEditor } from './NextStepsEditor';
 
 const FOLLOW_UP_WEEKS = [null, 1, 2, 4, 6, 12, 26, 52];
 

@@ -29,20 +29,20 @@ import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { GUTTER } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatTime, formatTimeRange } from '../../../utils/dates';
-import { CallAlerts } from '../../common/CallAlerts';
-import { Cautions } from '../../common/Cautions';
-import { JoinButton } from '../../common/JoinButton';
 import {
   ComfortWords,
   ReasonWords,
   StoryWords,
 } from '../../common/preparation/OwnWords';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
-import { RunningLateRow } from '../../common/RunningLateRow';
-import { VisitStatusActions } from '../../common/VisitStatusActions';
+import { CallAlerts } from '../../common/visit/CallAlerts';
+import { JoinButton } from '../../common/visit/JoinButton';
+import { useVisitDay } from '../../common/visit/useVisitDay';
+import { Cautions } from '../chart/Cautions';
 import { BriefTopics } from './BriefTopics';
 import { LastSummary } from './LastSummary';
+import { RunningLateRow } from './RunningLateRow';
 import { useWholeBrief } from './useWholeBrief';
+import { VisitStatusActions } from './VisitStatusActions';
 
 const WhoAndWhen = ({ visit, age }: { visit: Visit; age?: number | null }) => {
   const styles = useStyles();

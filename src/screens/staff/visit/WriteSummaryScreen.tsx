@@ -28,7 +28,7 @@ import { Screen } from '../../../components/Screen';
 import { useSavedDraft } from '../../../network/summaries';
 import { useTopics } from '../../../network/topics';
 import { useVisit } from '../../../network/visits';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
+import { useVisitDay } from '../../common/visit/useVisitDay';
 import { DraftStatus } from './DraftStatus';
 import { progressOf } from './progressOf';
 import { ReviewSheet } from './ReviewSheet';

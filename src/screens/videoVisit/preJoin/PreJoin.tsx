@@ -14,7 +14,7 @@ import { useIsOnline } from '../../../shared/hooks/useDevice';
 import type { Stream } from '../../../shared/services/calls.service';
 import type { Capability } from '../../../shared/services/permissions.service';
 import { useServices } from '../../../shared/services/services';
-import { CallAlerts } from '../../common/CallAlerts';
+import { CallAlerts } from '../../common/visit/CallAlerts';
 import { PhoneCallCard } from '../PhoneCallCard';
 import type { OwnMedia } from '../session/useOwnMedia';
 import { useIsMember } from '../useOtherPerson';

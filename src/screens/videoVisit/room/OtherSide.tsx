@@ -11,7 +11,7 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/services/services';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
-import { CallAlerts } from '../../common/CallAlerts';
+import { CallAlerts } from '../../common/visit/CallAlerts';
 import { PhoneCallCard } from '../PhoneCallCard';
 import type { CallState } from '../session/callSession';
 import { useIsMember, useOtherPerson } from '../useOtherPerson';

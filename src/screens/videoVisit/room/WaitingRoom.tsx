@@ -13,7 +13,7 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { GUTTER } from '../../../styles/spacing';
 import { formatTime } from '../../../utils/dates';
 import { countOf } from '../../../utils/words';
-import { CallAlerts } from '../../common/CallAlerts';
+import { CallAlerts } from '../../common/visit/CallAlerts';
 import { useIsMember, useOtherPerson } from '../useOtherPerson';
 import { WhileYouWait } from './WhileYouWait';
 

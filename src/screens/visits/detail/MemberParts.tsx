@@ -17,11 +17,11 @@ import { useMarkChangeSeen } from '../../../network/visits';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { useIsInView } from '../../../shared/hooks/useIsInView';
 import { useNow } from '../../../shared/hooks/useNow';
-import { ArrivalButton } from '../../common/ArrivalButton';
-import { DelayNote } from '../../common/DelayNote';
-import { HowToPrepare } from '../../common/HowToPrepare';
-import { JoinButton } from '../../common/JoinButton';
-import { VisitPreparation } from '../../common/VisitPreparation';
+import { ArrivalButton } from '../../common/visit/ArrivalButton';
+import { DelayNote } from '../../common/visit/DelayNote';
+import { JoinButton } from '../../common/visit/JoinButton';
+import { HowToPrepare } from '../preparation/HowToPrepare';
+import { VisitPreparation } from '../preparation/VisitPreparation';
 import { EarlierTimeAlert } from './EarlierTimeAlert';
 
 /** Coordinators phone a member about a change until it is seen, so it counts only while they can be looking. */

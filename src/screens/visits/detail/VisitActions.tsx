@@ -18,10 +18,10 @@ import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useUser } from '../../../shared/hooks/useUser';
 import { firstNameOf } from '../../../utils/words';
-import { AskToMoveButton } from '../../common/AskToMoveButton';
 import { changeTerms } from '../../common/bookingWords';
 import { useBookAgain } from '../../common/useBookAgain';
 import { useOpenChat } from '../../common/useOpenTab';
+import { AskToMoveButton } from '../../common/visit/AskToMoveButton';
 import { sameKindAs } from './sameKindAs';
 
 /** The week of new times that is offered first has the visit in its middle. */

@@ -10,7 +10,7 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { GUTTER } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatTime } from '../../../utils/dates';
-import { TimeAndPlace } from '../../common/TimeAndPlace';
+import { TimeAndPlace } from '../../common/visit/TimeAndPlace';
 
 export const VisitBand = ({ visit }: { visit: Visit }) => {
   const styles = useStyles();

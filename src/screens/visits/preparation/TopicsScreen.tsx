@@ -9,8 +9,8 @@ import { Screen } from '../../../components/Screen';
 import { usePreparation } from '../../../network/preparation';
 import { useTopics } from '../../../network/topics';
 import { useVisit } from '../../../network/visits';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
-import { VisitPreparation } from '../../common/VisitPreparation';
+import { useVisitDay } from '../../common/visit/useVisitDay';
+import { VisitPreparation } from './VisitPreparation';
 
 export const TopicsScreen = ({
   route,

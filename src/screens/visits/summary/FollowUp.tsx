@@ -15,8 +15,8 @@ import {
   FollowUpAdvice,
   FollowUpCard,
 } from '../../common/preparation/SummaryParts';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
 import { useStartBooking } from '../../common/useStartBooking';
+import { useVisitDay } from '../../common/visit/useVisitDay';
 
 /** The follow-up that is booked, or else the one that the provider advised. */
 export const FollowUp = ({ visit, summary, bookedFollowUp }: AfterVisit) => {

@@ -26,15 +26,15 @@ import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formatDay, formatMoment } from '../../../utils/dates';
 import { firstNameOf } from '../../../utils/words';
-import { NextSteps } from '../../common/NextSteps';
 import {
   SeekHelpCard,
   TalkedAbout,
 } from '../../common/preparation/SummaryParts';
-import { useVisitDay } from '../../common/preparation/useVisitDay';
 import { useOpenChat } from '../../common/useOpenTab';
+import { useVisitDay } from '../../common/visit/useVisitDay';
 import { FollowUp, FollowUpButton } from './FollowUp';
 import { ForProviders, StepsGiven } from './ForProviders';
+import { NextSteps } from './NextSteps';
 import { NotReady } from './NotReady';
 
 const VisitHeading = ({ visit }: { visit: VisitOutline }) => (

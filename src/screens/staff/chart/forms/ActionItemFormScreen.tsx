@@ -32,7 +32,7 @@ import { useDeviceZone, useNewId } from '../../../../shared/hooks/useDevice';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { formatMoment } from '../../../../utils/dates';
 import { formHandlers } from '../../../../utils/forms';
-import { Cautions } from '../../../common/Cautions';
+import { Cautions } from '../Cautions';
 import { EntryFormFrame } from './EntryFormFrame';
 import { FormChips } from './FormChips';
 import { GoalFields } from './GoalFields';

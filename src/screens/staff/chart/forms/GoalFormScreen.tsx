@@ -8,7 +8,7 @@ import { Form } from 'react-final-form';
 import { ListRow } from '../../../../components/ListRow';
 import { usePlan, useRetractGoal, useSaveGoal } from '../../../../network/plan';
 import { formHandlers } from '../../../../utils/forms';
-import { Cautions } from '../../../common/Cautions';
+import { Cautions } from '../Cautions';
 import { EntryFormFrame } from './EntryFormFrame';
 import { GoalFields } from './GoalFields';
 import { useEditedEntry } from './useEditedEntry';

@@ -6,7 +6,7 @@ import { Note } from '../../../../components/Note';
 import { useCancelDay } from '../../../../network/schedule';
 import { formatDay } from '../../../../utils/dates';
 import { countOf } from '../../../../utils/words';
-import { CancelWithReasonSheet } from '../../../common/CancelWithReasonSheet';
+import { CancelWithReasonSheet } from '../../visit/CancelWithReasonSheet';
 import { VisitRow } from '../VisitRow';
 
 interface Props extends DayQuery {
@@ -25,7 +25,8 @@ export const CancelDaySheet = ({ day, zone, visits, onClose }: Props) => (
     onClose={onClose}
   >
     <Note icon={Undo2}>
-      Each member gets a full refund, a notice and a way to rebook. The day becomes time off.
+      Each member gets a full refund, a notice and a way to rebook. The day
+      becomes time off.
     </Note>
     <ListCard>
       {visits.map(visit => (

@@ -15,7 +15,7 @@ import { useDeviceZone } from '../../../../shared/hooks/useDevice';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { formatDay, formatNearDay } from '../../../../utils/dates';
 import { countOf } from '../../../../utils/words';
-import { UnfinishedSummaries } from '../../../common/UnfinishedSummaries';
+import { UnfinishedSummaries } from '../../visit/UnfinishedSummaries';
 import { DateStepper } from '../DateStepper';
 import { ScheduleHeader } from '../ScheduleHeader';
 import { CancelDaySheet } from './CancelDaySheet';

@@ -20,10 +20,10 @@ import { radii } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
 import { formatTime } from '../../../../utils/dates';
 import { countOf } from '../../../../utils/words';
-import { CallAlerts } from '../../../common/CallAlerts';
-import { JoinButton } from '../../../common/JoinButton';
-import { RunningLateRow } from '../../../common/RunningLateRow';
-import { VisitStatusActions } from '../../../common/VisitStatusActions';
+import { CallAlerts } from '../../../common/visit/CallAlerts';
+import { JoinButton } from '../../../common/visit/JoinButton';
+import { RunningLateRow } from '../../visit/RunningLateRow';
+import { VisitStatusActions } from '../../visit/VisitStatusActions';
 import { useStartTime } from '../VisitRow';
 import { ProgressTag } from './ProgressTag';
 

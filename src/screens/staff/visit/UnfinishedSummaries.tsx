@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { NotLoaded } from '../../components/QueryState';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Tag } from '../../components/Tag';
-import { itemsOf } from '../../network/queryClient';
-import { useUnfinishedSummaries } from '../../network/summaries';
-import { useVisitDay } from './preparation/useVisitDay';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { NotLoaded } from '../../../components/QueryState';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Tag } from '../../../components/Tag';
+import { itemsOf } from '../../../network/queryClient';
+import { useUnfinishedSummaries } from '../../../network/summaries';
+import { useVisitDay } from '../../common/visit/useVisitDay';
 
 /** A provider's summaries still to send, with their heading. Draws nothing when there are none. */
 export const UnfinishedSummaries = () => {

@@ -13,8 +13,8 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useTopics } from '../../../network/topics';
 import { useNow } from '../../../shared/hooks/useNow';
-import { TopicList } from './TopicList';
-import { TopicSheet } from './TopicSheet';
+import { TopicList } from '../../common/preparation/TopicList';
+import { TopicSheet } from '../../common/preparation/TopicSheet';
 
 const Receipt = ({ visit, topics }: { visit: Visit; topics: Topic[] }) => {
   const { shortName } = visit.provider;

@@ -5,15 +5,15 @@ import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { ListCard } from '../../components/Card';
-import { IconTile } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { QueryState } from '../../components/QueryState';
-import { usePreparation } from '../../network/preparation';
-import { useNow } from '../../shared/hooks/useNow';
-import { ComfortCard } from './preparation/ComfortCard';
-import { ReasonWords } from './preparation/OwnWords';
-import { TopicsCard } from './preparation/TopicsCard';
+import { ListCard } from '../../../components/Card';
+import { IconTile } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { QueryState } from '../../../components/QueryState';
+import { usePreparation } from '../../../network/preparation';
+import { useNow } from '../../../shared/hooks/useNow';
+import { ReasonWords } from '../../common/preparation/OwnWords';
+import { ComfortCard } from './ComfortCard';
+import { TopicsCard } from './TopicsCard';
 
 const BeforeTheVisit = ({
   visit,

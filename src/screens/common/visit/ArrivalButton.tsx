@@ -1,11 +1,11 @@
 import { canArrive } from '@andante/contract/punctuality';
 import type { Visit } from '@andante/contract/visits';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
-import { ErrorNote, Note } from '../../components/Note';
-import { useArrive } from '../../network/punctuality';
-import { useNow } from '../../shared/hooks/useNow';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import { ErrorNote, Note } from '../../../components/Note';
+import { useArrive } from '../../../network/punctuality';
+import { useNow } from '../../../shared/hooks/useNow';
 
 /** "I'm here", around the time of an in-person visit. Otherwise it draws nothing. It needs a line of its own. */
 export const ArrivalButton = ({ visit }: { visit: Visit }) => {

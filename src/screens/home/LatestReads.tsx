@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import { useFeed } from '../../network/community';
 import { itemsOf } from '../../network/queryClient';
 import { GUTTER } from '../../styles/spacing';
-import { Cover, TopicName } from './articles/Cover';
-import { useOpenTab } from './useOpenTab';
+import { Cover, TopicName } from '../common/articles/Cover';
+import { useOpenTab } from '../common/useOpenTab';
 
 const SHOWN = 3;
 const CARD_WIDTH = 154;

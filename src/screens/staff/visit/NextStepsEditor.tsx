@@ -1,16 +1,16 @@
 import { type ActionItem, itemsOfPlan } from '@andante/contract/plan';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { TeamItemRow } from '../../components/health/ActionItemLine';
-import { TeamItems } from '../../components/health/TeamItems';
-import { Column } from '../../components/Layout';
-import { QueryState } from '../../components/QueryState';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
-import { usePlan } from '../../network/plan';
-import { Cautions } from './Cautions';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { TeamItemRow } from '../../../components/health/ActionItemLine';
+import { TeamItems } from '../../../components/health/TeamItems';
+import { Column } from '../../../components/Layout';
+import { QueryState } from '../../../components/QueryState';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { usePlan } from '../../../network/plan';
+import { Cautions } from '../chart/Cautions';
 
 interface Props {
   memberId: string;

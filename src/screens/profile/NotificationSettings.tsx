@@ -19,7 +19,7 @@ import { useNoticeSwitches, useSetNoticeSwitch } from '../../network/notices';
 import { useNotificationPermission } from '../../shared/hooks/useNotificationPermission';
 import { useUser } from '../../shared/hooks/useUser';
 import { useServices } from '../../shared/services/services';
-import { NOTICE_KINDS } from './noticeKinds';
+import { NOTICE_KINDS } from '../common/notices/noticeKinds';
 
 const ROWS: Record<SwitchName, RowContent> = {
   ...NOTICE_KINDS,

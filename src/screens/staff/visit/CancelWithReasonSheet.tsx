@@ -2,9 +2,9 @@ import { MAX_REASON_LENGTH } from '@andante/contract/booking';
 import { cancelReason } from '@andante/contract/schedule';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { TextField } from '../../components/fields/TextField';
-import { useDraft } from '../../shared/hooks/useDraft';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { TextField } from '../../../components/fields/TextField';
+import { useDraft } from '../../../shared/hooks/useDraft';
 
 interface Props {
   title: string;

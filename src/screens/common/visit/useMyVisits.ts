@@ -1,7 +1,7 @@
 import { isUpcoming } from '@andante/contract/visitRules';
-import { itemsOf } from '../../network/queryClient';
-import { useVisits } from '../../network/visits';
-import { useNow } from '../../shared/hooks/useNow';
+import { itemsOf } from '../../../network/queryClient';
+import { useVisits } from '../../../network/visits';
+import { useNow } from '../../../shared/hooks/useNow';
 
 const RESORT_SECONDS = 30;
 

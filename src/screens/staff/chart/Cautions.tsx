@@ -1,21 +1,21 @@
 import type { Caution } from '@andante/contract/plan';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
-import { Link } from '../../components/Link';
-import { ErrorNote } from '../../components/Note';
-import { NotLoaded } from '../../components/QueryState';
-import { Text } from '../../components/Text';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Link } from '../../../components/Link';
+import { ErrorNote } from '../../../components/Note';
+import { NotLoaded } from '../../../components/QueryState';
+import { Text } from '../../../components/Text';
 import {
   useAcknowledgeCaution,
   useCautions,
   useLiftCaution,
-} from '../../network/cautions';
-import { useUser } from '../../shared/hooks/useUser';
+} from '../../../network/cautions';
+import { useUser } from '../../../shared/hooks/useUser';
 
 interface Props {
   memberId: string;

@@ -1,12 +1,12 @@
 import { preparationFor } from '@andante/contract/guidance/servicePages';
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
-import { Card, Divider } from '../../components/Card';
-import { Row } from '../../components/Layout';
-import { Link } from '../../components/Link';
-import { Points } from '../../components/Points';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
+import { Card, Divider } from '../../../components/Card';
+import { Row } from '../../../components/Layout';
+import { Link } from '../../../components/Link';
+import { Points } from '../../../components/Points';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
 
 /** The service page's preparation again, narrowed to the mode that was booked. */
 export const HowToPrepare = ({ visit }: { visit: Visit }) => {

@@ -8,11 +8,11 @@ import {
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
-import { Button } from '../../components/Button';
-import { useDeviceZone, useIsOnline } from '../../shared/hooks/useDevice';
-import { useNow } from '../../shared/hooks/useNow';
-import { useUser } from '../../shared/hooks/useUser';
-import { formatDay, formatTime } from '../../utils/dates';
+import { Button } from '../../../components/Button';
+import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
+import { useNow } from '../../../shared/hooks/useNow';
+import { useUser } from '../../../shared/hooks/useUser';
+import { formatDay, formatTime } from '../../../utils/dates';
 
 const closedTitle = (verb: string, visit: Visit, zone: string, now: Date) => {
   const opensAt = joinOpensAt(visit);

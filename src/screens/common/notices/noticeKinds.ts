@@ -6,7 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pill from 'lucide-react-native/icons/pill';
-import type { IconShape } from '../../components/Icon';
+import type { IconShape } from '../../../components/Icon';
 
 export const NOTICE_KINDS: Record<
   NoticeKind,

@@ -4,13 +4,13 @@ import type { Visit } from '@andante/contract/visits';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
-import { IconLine } from '../../components/IconLine';
-import { Column } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { useDeviceZone } from '../../shared/hooks/useDevice';
-import { useToday } from '../../shared/hooks/useNow';
-import type { ColorName } from '../../styles/colors';
-import { formatNearDay, formatTimeRange } from '../../utils/dates';
+import { IconLine } from '../../../components/IconLine';
+import { Column } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { useToday } from '../../../shared/hooks/useNow';
+import type { ColorName } from '../../../styles/colors';
+import { formatNearDay, formatTimeRange } from '../../../utils/dates';
 
 interface Props {
   visit: Pick<Visit, 'start' | 'end' | 'location'>;

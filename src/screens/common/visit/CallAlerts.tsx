@@ -4,12 +4,12 @@ import type { Visit } from '@andante/contract/visits';
 import { useMutation } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
-import { ErrorNote, Note } from '../../components/Note';
-import { usePhoneToCall } from '../../network/calls';
-import { useServices } from '../../shared/services/services';
-import { formatPhone } from '../../utils/words';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import { ErrorNote, Note } from '../../../components/Note';
+import { usePhoneToCall } from '../../../network/calls';
+import { useServices } from '../../../shared/services/services';
+import { formatPhone } from '../../../utils/words';
 
 const PhoneRequest = ({ name, phone }: { name: string; phone: string }) => {
   const { device } = useServices();

@@ -1,10 +1,10 @@
-import { ListCard } from '../../components/Card';
-import { Link } from '../../components/Link';
-import { NotLoaded } from '../../components/QueryState';
-import { SectionHeader } from '../../components/SectionHeader';
-import { useMyGoals } from '../../network/plan';
-import { TickRow } from './TickRow';
-import { useOpenTab } from './useOpenTab';
+import { ListCard } from '../../../components/Card';
+import { Link } from '../../../components/Link';
+import { NotLoaded } from '../../../components/QueryState';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useMyGoals } from '../../../network/plan';
+import { TickRow } from '../../common/TickRow';
+import { useOpenTab } from '../../common/useOpenTab';
 
 /** The member's action items from one visit, under their heading. Draws nothing if there are none. */
 export const NextSteps = ({ visitId }: { visitId: string }) => {

@@ -1,9 +1,9 @@
 import { zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import { Button, type ButtonProps } from '../../components/Button';
-import { useDeviceZone } from '../../shared/hooks/useDevice';
-import { formatMoment } from '../../utils/dates';
-import { useOpenChat } from './useOpenTab';
+import { Button, type ButtonProps } from '../../../components/Button';
+import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { formatMoment } from '../../../utils/dates';
+import { useOpenChat } from '../useOpenTab';
 
 interface Props extends Pick<ButtonProps, 'variant' | 'fill'> {
   visit: Visit;

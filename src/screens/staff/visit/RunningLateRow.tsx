@@ -3,17 +3,17 @@ import { GRACE_MINUTES, zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { IconLine } from '../../components/IconLine';
-import { Column, Row } from '../../components/Layout';
-import { Link } from '../../components/Link';
-import { ErrorNote, Note } from '../../components/Note';
-import { Sheet } from '../../components/Sheet';
-import { useAnnounceDelay } from '../../network/punctuality';
-import { useDeviceZone } from '../../shared/hooks/useDevice';
-import { useNow } from '../../shared/hooks/useNow';
-import { formatTime } from '../../utils/dates';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { IconLine } from '../../../components/IconLine';
+import { Column, Row } from '../../../components/Layout';
+import { Link } from '../../../components/Link';
+import { ErrorNote, Note } from '../../../components/Note';
+import { Sheet } from '../../../components/Sheet';
+import { useAnnounceDelay } from '../../../network/punctuality';
+import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { useNow } from '../../../shared/hooks/useNow';
+import { formatTime } from '../../../utils/dates';
 
 const DELAYS = [5, 10, 15, 20, 30, 45, 60];
 

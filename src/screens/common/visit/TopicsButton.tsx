@@ -1,9 +1,9 @@
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { Button } from '../../components/Button';
-import { useTopicCounts } from '../../network/topics';
-import { countOf } from '../../utils/words';
+import { Button } from '../../../components/Button';
+import { useTopicCounts } from '../../../network/topics';
+import { countOf } from '../../../utils/words';
 
 const titleFor = (count = 0) =>
   count > 0 ? countOf(count, 'topic') : 'Add topics';

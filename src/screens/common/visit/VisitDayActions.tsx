@@ -1,5 +1,5 @@
 import type { Visit } from '@andante/contract/visits';
-import { Row } from '../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { ArrivalButton } from './ArrivalButton';
 import { DelayNote } from './DelayNote';
 import { JoinButton } from './JoinButton';

@@ -3,11 +3,11 @@ import { minutesBetween } from '@andante/contract/time';
 import { isProviderLate, zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import Clock from 'lucide-react-native/icons/clock';
-import { Note } from '../../components/Note';
-import { useDeviceZone } from '../../shared/hooks/useDevice';
-import { useNow } from '../../shared/hooks/useNow';
-import { formatTime } from '../../utils/dates';
-import { countOf } from '../../utils/words';
+import { Note } from '../../../components/Note';
+import { useDeviceZone } from '../../../shared/hooks/useDevice';
+import { useNow } from '../../../shared/hooks/useNow';
+import { formatTime } from '../../../utils/dates';
+import { countOf } from '../../../utils/words';
 
 const FREE_CHANGE = 'You can reschedule or cancel for free.';
 

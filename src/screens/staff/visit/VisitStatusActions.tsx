@@ -9,16 +9,16 @@ import {
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconLine } from '../../components/IconLine';
-import { Column, Row } from '../../components/Layout';
-import { ErrorNote, Note } from '../../components/Note';
-import { useCancelAsProvider, useMarkStatus } from '../../network/schedule';
-import { useDeviceZone, useIsOnline } from '../../shared/hooks/useDevice';
-import { useNow } from '../../shared/hooks/useNow';
-import { formatMoment, formatTime } from '../../utils/dates';
-import { formatPrice } from '../../utils/words';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { IconLine } from '../../../components/IconLine';
+import { Column, Row } from '../../../components/Layout';
+import { ErrorNote, Note } from '../../../components/Note';
+import { useCancelAsProvider, useMarkStatus } from '../../../network/schedule';
+import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
+import { useNow } from '../../../shared/hooks/useNow';
+import { formatMoment, formatTime } from '../../../utils/dates';
+import { formatPrice } from '../../../utils/words';
 import { CancelWithReasonSheet } from './CancelWithReasonSheet';
 
 const STEPS: { status: MarkedStatus; title: string }[] = [
