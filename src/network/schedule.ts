@@ -81,4 +81,6 @@ export const useRemoveTimeOff = () =>
   );
 
 export const useSetRest = () =>
-  useScheduleChange((http, minutes: number) => http.put('/schedule/rest', { minutes }));
+  useScheduleChange((http, minutes: number) =>
+    http.put('/schedule/rest', { minutes }),
+  );

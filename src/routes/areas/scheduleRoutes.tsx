@@ -1,7 +1,13 @@
 import type { Role } from '@andante/contract/account';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type HoursParams, HoursScreen } from '../../screens/staff/schedule/hours/HoursScreen';
-import { type TimeOffParams, TimeOffScreen } from '../../screens/staff/schedule/hours/TimeOffScreen';
+import {
+  type HoursParams,
+  HoursScreen,
+} from '../../screens/staff/schedule/hours/HoursScreen';
+import {
+  type TimeOffParams,
+  TimeOffScreen,
+} from '../../screens/staff/schedule/hours/TimeOffScreen';
 
 export type ScheduleRoutes = { Hours: HoursParams; TimeOff: TimeOffParams };
 

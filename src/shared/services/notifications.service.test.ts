@@ -7,10 +7,17 @@ import notifee, {
 } from '@notifee/react-native';
 import { createPhoneNotifications } from './notifications.service';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 
 const library = jest.mocked(notifee);
-const BANNER = { id: 'one', title: 'Andante', body: 'Hello', target: { visitId: 'visit' } };
+const BANNER = {
+  id: 'one',
+  title: 'Andante',
+  body: 'Hello',
+  target: { visitId: 'visit' },
+};
 const TAPPED = { id: 'one', data: { noticeId: 'notice' } };
 
 const reminderIn = (minutes: number, id = 'one') => ({
@@ -26,7 +33,10 @@ const settingsWith = (alarm: AndroidNotificationSetting) =>
   });
 
 const tapInBackground = () =>
-  library.onBackgroundEvent.mock.calls[0][0]({ type: EventType.PRESS, detail: { notification: TAPPED } });
+  library.onBackgroundEvent.mock.calls[0][0]({
+    type: EventType.PRESS,
+    detail: { notification: TAPPED },
+  });
 
 const tapsReportedBy = async service => {
   const listener = jest.fn();
@@ -59,9 +69,14 @@ test('a blocked channel counts as not allowed', async () => {
 });
 
 test('a reminder whose time has passed is skipped', async () => {
-  await createPhoneNotifications().setReminders([reminderIn(-1, 'past'), reminderIn(60, 'coming')]);
+  await createPhoneNotifications().setReminders([
+    reminderIn(-1, 'past'),
+    reminderIn(60, 'coming'),
+  ]);
 
-  expect(library.createTriggerNotification.mock.calls.map(([{ id }]) => id)).toEqual(['coming']);
+  expect(
+    library.createTriggerNotification.mock.calls.map(([{ id }]) => id),
+  ).toEqual(['coming']);
 });
 
 test('only reminders that are no longer wanted are cancelled', async () => {
@@ -73,14 +88,24 @@ test('only reminders that are no longer wanted are cancelled', async () => {
 });
 
 test.each([
-  ['exact where Android allows it', AndroidNotificationSetting.ENABLED, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
-  ['inexact where it doesn’t', AndroidNotificationSetting.DISABLED, AlarmType.SET_AND_ALLOW_WHILE_IDLE],
+  [
+    'exact where Android allows it',
+    AndroidNotificationSetting.ENABLED,
+    AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE,
+  ],
+  [
+    'inexact where it doesn’t',
+    AndroidNotificationSetting.DISABLED,
+    AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+  ],
 ])('the alarm is %s', async (_name, setting, type) => {
   settingsWith(setting);
 
   await createPhoneNotifications().setReminders([reminderIn(60)]);
 
-  expect(library.createTriggerNotification.mock.calls[0][1]).toMatchObject({ alarmManager: { type } });
+  expect(library.createTriggerNotification.mock.calls[0][1]).toMatchObject({
+    alarmManager: { type },
+  });
 });
 
 test('erasing waits for a rebuild that is under way', async () => {
@@ -89,7 +114,9 @@ test('erasing waits for a rebuild that is under way', async () => {
 
   await service.erase();
 
-  expect(library.cancelAllNotifications.mock.invocationCallOrder[0]).toBeGreaterThan(
+  expect(
+    library.cancelAllNotifications.mock.invocationCallOrder[0],
+  ).toBeGreaterThan(
     library.createTriggerNotification.mock.invocationCallOrder[0],
   );
 });
@@ -114,7 +141,9 @@ test('a tap in the background waits for the app to listen', async () => {
 test('the tap that started the app is reported', async () => {
   library.getInitialNotification.mockResolvedValue({ notification: TAPPED });
 
-  expect(await tapsReportedBy(createPhoneNotifications())).toEqual([TAPPED.data]);
+  expect(await tapsReportedBy(createPhoneNotifications())).toEqual([
+    TAPPED.data,
+  ]);
 });
 
 test('a tap that arrives both ways is reported once', async () => {

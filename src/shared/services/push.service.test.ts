@@ -1,6 +1,11 @@
 import { createPhonePush } from './push.service';
 
-const MESSAGE = { noticeId: 'one', reminderId: null, title: 'Andante', body: 'Hello' };
+const MESSAGE = {
+  noticeId: 'one',
+  reminderId: null,
+  title: 'Andante',
+  body: 'Hello',
+};
 
 const registeredPush = async () => {
   const handlers = new Set();

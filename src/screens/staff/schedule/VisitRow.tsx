@@ -48,7 +48,9 @@ export const VisitRow = ({ visit, showsDay, trailing }: Props) => {
       <Row fill wrap gap={6}>
         <Column style={styles.who}>
           <Text variant="label">{detail ? `${name} · ${detail}` : name}</Text>
-          <IconLine icon={visit.location ? MapPin : Video}>{visit.service.name}</IconLine>
+          <IconLine icon={visit.location ? MapPin : Video}>
+            {visit.service.name}
+          </IconLine>
         </Column>
         {trailing}
       </Row>

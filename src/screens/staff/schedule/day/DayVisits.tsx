@@ -15,7 +15,11 @@ const Section = ({ title, visits }: { title?: string; visits: DayVisit[] }) =>
       {title ? <SectionHeader title={title} /> : null}
       <ListCard>
         {visits.map(visit => (
-          <BriefRow key={visit.id} visit={visit} trailing={<ProgressTag visit={visit} />} />
+          <BriefRow
+            key={visit.id}
+            visit={visit}
+            trailing={<ProgressTag visit={visit} />}
+          />
         ))}
       </ListCard>
     </>
@@ -27,12 +31,20 @@ interface TodayProps {
 }
 
 const Today = ({ visits, inWaitingRoom }: TodayProps) => {
-  const { first, later, earlier } = arrangeDay(visits, inWaitingRoom, useNow(30));
+  const { first, later, earlier } = arrangeDay(
+    visits,
+    inWaitingRoom,
+    useNow(30),
+  );
 
   return (
     <>
       {first && (
-        <FirstVisitCard key={first.id} visit={first} isWaiting={isMemberWaiting(first, inWaitingRoom)} />
+        <FirstVisitCard
+          key={first.id}
+          visit={first}
+          isWaiting={isMemberWaiting(first, inWaitingRoom)}
+        />
       )}
       <Section title="Later" visits={later} />
       <Section title="Earlier" visits={earlier} />
@@ -40,7 +52,11 @@ const Today = ({ visits, inWaitingRoom }: TodayProps) => {
   );
 };
 
-export const DayVisits = ({ visits, inWaitingRoom, isToday }: TodayProps & { isToday: boolean }) => {
+export const DayVisits = ({
+  visits,
+  inWaitingRoom,
+  isToday,
+}: TodayProps & { isToday: boolean }) => {
   const standing = visits.filter(visit => visit.status !== 'cancelled');
   const cancelled = visits.filter(visit => visit.status === 'cancelled');
 
@@ -55,7 +71,11 @@ export const DayVisits = ({ visits, inWaitingRoom, isToday }: TodayProps & { isT
   }
   return (
     <>
-      {isToday ? <Today visits={standing} inWaitingRoom={inWaitingRoom} /> : <Section visits={standing} />}
+      {isToday ? (
+        <Today visits={standing} inWaitingRoom={inWaitingRoom} />
+      ) : (
+        <Section visits={standing} />
+      )}
       <Section title="Cancelled" visits={cancelled} />
     </>
   );

@@ -20,7 +20,10 @@ test('someone in the waiting room comes before a visit left in progress', () => 
 });
 
 test('someone who is at the location comes before someone who is late', () => {
-  const visits = [visitAt('10'), visitAt('11', { mode: 'in_person', arrivedAt: NOW })];
+  const visits = [
+    visitAt('10'),
+    visitAt('11', { mode: 'in_person', arrivedAt: NOW }),
+  ];
 
   expect(arrangeDay(visits, [], NOW).first.id).toBe('11');
 });

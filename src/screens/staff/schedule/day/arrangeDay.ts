@@ -19,7 +19,8 @@ export const arrangeDay = <DayVisit extends Visit>(
     open.at(0);
 
   const others = visits.filter(visit => visit !== first);
-  const isLater = (visit: Visit) => isWaiting(visit) && new Date(visit.start) > now;
+  const isLater = (visit: Visit) =>
+    isWaiting(visit) && new Date(visit.start) > now;
 
   return {
     first,

@@ -21,7 +21,8 @@ export const RemoveHoursSheet = ({ shift, onRemoved, onClose }: Props) => {
 
   const confirm = () =>
     remove.mutate(showsVisits, {
-      onSuccess: outcome => (outcome.isSaved ? onRemoved() : setAffected(outcome.affected)),
+      onSuccess: outcome =>
+        outcome.isSaved ? onRemoved() : setAffected(outcome.affected),
     });
 
   return (

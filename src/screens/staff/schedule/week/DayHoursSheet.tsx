@@ -20,7 +20,14 @@ interface AddProps {
 
 export const AddButtons = ({ onAddHours, onAddTimeOff }: AddProps) => (
   <Row align="stretch">
-    <Button title="Time off" label="Add time off" variant="soft" icon={Moon} fill onPress={onAddTimeOff} />
+    <Button
+      title="Time off"
+      label="Add time off"
+      variant="soft"
+      icon={Moon}
+      fill
+      onPress={onAddTimeOff}
+    />
     <Button title="Add hours" icon={Plus} fill onPress={onAddHours} />
   </Row>
 );
@@ -32,11 +39,21 @@ interface Props extends AddProps {
   onClose(): void;
 }
 
-export const DayHoursSheet = ({ week, day, onOpenShift, onClose, ...add }: Props) => {
+export const DayHoursSheet = ({
+  week,
+  day,
+  onOpenShift,
+  onClose,
+  ...add
+}: Props) => {
   const shifts = week.shifts.filter(shift => shift.day === day);
 
   return (
-    <Sheet title={formatDay(day, 'dddd, MMM D')} onClose={onClose} footer={<AddButtons {...add} />}>
+    <Sheet
+      title={formatDay(day, 'dddd, MMM D')}
+      onClose={onClose}
+      footer={<AddButtons {...add} />}
+    >
       {shifts.length === 0 ? (
         <Text variant="reading" color="muted">
           You have no hours on this day.
@@ -48,9 +65,19 @@ export const DayHoursSheet = ({ week, day, onOpenShift, onClose, ...add }: Props
             return (
               <ListRow
                 key={shift.id}
-                title={formatTimeRange(shift.start, shift.end, location?.timezone ?? week.zone)}
+                title={formatTimeRange(
+                  shift.start,
+                  shift.end,
+                  location?.timezone ?? week.zone,
+                )}
                 subtitle={`${location?.name ?? 'Virtual'} · ${describeDays(shift)}`}
-                leading={location ? <IconTile icon={MapPin} tint="accent" /> : <IconTile icon={Video} />}
+                leading={
+                  location ? (
+                    <IconTile icon={MapPin} tint="accent" />
+                  ) : (
+                    <IconTile icon={Video} />
+                  )
+                }
                 onPress={() => onOpenShift(shift)}
               />
             );

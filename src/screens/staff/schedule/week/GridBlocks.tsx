@@ -20,7 +20,8 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 export const shareOf = (minute: number, axis: Stretch): number =>
   Math.min(1, Math.max(0, (minute - axis.from) / (axis.to - axis.from)));
 
-const widthOf = ({ from, to }: Stretch, axis: Stretch) => shareOf(to, axis) - shareOf(from, axis);
+const widthOf = ({ from, to }: Stretch, axis: Stretch) =>
+  shareOf(to, axis) - shareOf(from, axis);
 
 const positionOf = (stretch: Stretch, axis: Stretch) =>
   ({
@@ -28,7 +29,8 @@ const positionOf = (stretch: Stretch, axis: Stretch) =>
     width: `${widthOf(stretch, axis) * 100}%`,
   }) as const;
 
-const withoutHalfOfDay = (minute: number) => formatWallClock(minute).split(' ')[0];
+const withoutHalfOfDay = (minute: number) =>
+  formatWallClock(minute).split(' ')[0];
 
 interface ShiftProps {
   shift: Shift & Stretch;
@@ -76,12 +78,25 @@ export const ShiftBlock = ({ shift, location, axis, onPress }: ShiftProps) => {
 };
 
 /** Part of a day off, drawn over the hours that it closes. */
-export const TimeOffBlock = ({ stretch, axis }: { stretch: Stretch; axis: Stretch }) => {
+export const TimeOffBlock = ({
+  stretch,
+  axis,
+}: {
+  stretch: Stretch;
+  axis: Stretch;
+}) => {
   const styles = useStyles();
 
   return (
     widthOf(stretch, axis) > 0 && (
-      <View style={[styles.block, styles.iconOnly, styles.timeOff, positionOf(stretch, axis)]}>
+      <View
+        style={[
+          styles.block,
+          styles.iconOnly,
+          styles.timeOff,
+          positionOf(stretch, axis),
+        ]}
+      >
         <Icon icon={Moon} size={14} />
       </View>
     )
@@ -105,5 +120,9 @@ const useStyles = themedStyles(({ colors }) => ({
   virtual: { backgroundColor: colors.primarySoft, borderColor: colors.brand },
   inPerson: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
   oneOff: { borderStyle: 'dashed' },
-  timeOff: { pointerEvents: 'none', backgroundColor: colors.neutral, borderColor: colors.outline },
+  timeOff: {
+    pointerEvents: 'none',
+    backgroundColor: colors.neutral,
+    borderColor: colors.outline,
+  },
 }));

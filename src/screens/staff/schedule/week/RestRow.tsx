@@ -6,9 +6,13 @@ import { ErrorNote } from '../../../../components/Note';
 import { OptionSheet } from '../../../../components/OptionSheet';
 import { useSetRest } from '../../../../network/schedule';
 
-const describeRest = (minutes: number) => (minutes > 0 ? `${minutes} min` : 'None');
+const describeRest = (minutes: number) =>
+  minutes > 0 ? `${minutes} min` : 'None';
 
-const OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map(value => ({ value, title: describeRest(value) }));
+const OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map(value => ({
+  value,
+  title: describeRest(value),
+}));
 
 export const RestRow = ({ minutes }: { minutes: number }) => {
   const setRest = useSetRest();

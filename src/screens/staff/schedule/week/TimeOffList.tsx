@@ -10,7 +10,15 @@ import { useRemoveTimeOff } from '../../../../network/schedule';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { describeTimeOff } from './describe';
 
-const RemoveSheet = ({ timeOff, zone, onClose }: { timeOff: TimeOff; zone: string; onClose(): void }) => {
+const RemoveSheet = ({
+  timeOff,
+  zone,
+  onClose,
+}: {
+  timeOff: TimeOff;
+  zone: string;
+  onClose(): void;
+}) => {
   const remove = useRemoveTimeOff();
   const { title, subtitle } = describeTimeOff(timeOff, zone);
 
@@ -48,7 +56,11 @@ export const TimeOffList = ({ week }: { week: Week }) => {
                   {...words}
                   icon={Moon}
                   trailing={
-                    <Link title="Remove" label={`Remove time off on ${words.title}`} onPress={() => setRemoving(timeOff)} />
+                    <Link
+                      title="Remove"
+                      label={`Remove time off on ${words.title}`}
+                      onPress={() => setRemoving(timeOff)}
+                    />
                   }
                 />
               );
@@ -56,7 +68,13 @@ export const TimeOffList = ({ week }: { week: Week }) => {
           </ListCard>
         </>
       )}
-      {removing && <RemoveSheet timeOff={removing} zone={week.zone} onClose={() => setRemoving(null)} />}
+      {removing && (
+        <RemoveSheet
+          timeOff={removing}
+          zone={week.zone}
+          onClose={() => setRemoving(null)}
+        />
+      )}
     </>
   );
 };

@@ -29,7 +29,11 @@ const Axis = ({ axis, ticks }: { axis: Stretch; ticks: number[] }) => {
           color="muted"
           centered
           allowFontScaling={false}
-          style={[styles.tick, { left: `${shareOf(minute, axis) * 100}%` }, minute === axis.to && styles.lastTick]}
+          style={[
+            styles.tick,
+            { left: `${shareOf(minute, axis) * 100}%` },
+            minute === axis.to && styles.lastTick,
+          ]}
         >
           {formatWallClock(minute)}
         </Text>
@@ -38,7 +42,15 @@ const Axis = ({ axis, ticks }: { axis: Stretch; ticks: number[] }) => {
   );
 };
 
-const DateButton = ({ day, isToday, onPress }: { day: string; isToday: boolean; onPress(): void }) => {
+const DateButton = ({
+  day,
+  isToday,
+  onPress,
+}: {
+  day: string;
+  isToday: boolean;
+  onPress(): void;
+}) => {
   const styles = useStyles();
 
   return (
@@ -47,10 +59,18 @@ const DateButton = ({ day, isToday, onPress }: { day: string; isToday: boolean; 
       onPress={onPress}
       style={[styles.date, isToday && styles.today]}
     >
-      <Text variant="caption" color={isToday ? 'onPrimary' : 'muted'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        color={isToday ? 'onPrimary' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatDay(day, 'ddd')}
       </Text>
-      <Text variant="subhead" color={isToday ? 'onPrimary' : 'ink'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="subhead"
+        color={isToday ? 'onPrimary' : 'ink'}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatDay(day, 'D')}
       </Text>
     </Touchable>
@@ -74,7 +94,11 @@ export const WeekGrid = ({ week, monday, onOpenDay, onOpenShift }: Props) => {
       <Axis axis={axis} ticks={ticks} />
       {days.map(({ day, shifts, timeOff, isOff }) => (
         <Row key={day} gap={DATE_INSET}>
-          <DateButton day={day} isToday={day === today} onPress={() => onOpenDay(day)} />
+          <DateButton
+            day={day}
+            isToday={day === today}
+            onPress={() => onOpenDay(day)}
+          />
           {isOff && <IconLine icon={Moon}>Time off</IconLine>}
           {!isOff && shifts.length === 0 && <Text color="muted">No hours</Text>}
           {!isOff && shifts.length > 0 && (
@@ -101,9 +125,19 @@ export const WeekGrid = ({ week, monday, onOpenDay, onOpenShift }: Props) => {
 
 const useStyles = themedStyles(({ colors }) => ({
   axis: { height: 30, marginLeft: TOUCH_TARGET },
-  tick: { position: 'absolute', top: 8, width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
+  tick: {
+    position: 'absolute',
+    top: 8,
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+  },
   lastTick: { marginLeft: DATE_INSET - TICK_WIDTH },
   date: { marginLeft: -DATE_INSET, marginVertical: 2, alignItems: 'center' },
-  today: { ...arch(TOUCH_TARGET), paddingTop: 7, paddingBottom: 2, backgroundColor: colors.primary },
+  today: {
+    ...arch(TOUCH_TARGET),
+    paddingTop: 7,
+    paddingBottom: 2,
+    backgroundColor: colors.primary,
+  },
   track: { flex: 1, height: 64 },
 }));

@@ -32,11 +32,18 @@ const OutsideHours = ({ visits }: { visits: Visit[] }) =>
     <>
       <Column gap={2}>
         <SectionHeader title="Booked outside your hours" />
-        <Text color="muted">Keep each one, cancel it, or ask a coordinator to move it.</Text>
+        <Text color="muted">
+          Keep each one, cancel it, or ask a coordinator to move it.
+        </Text>
       </Column>
       <ListCard>
         {visits.map(visit => (
-          <BriefRow key={visit.id} visit={visit} showsDay trailing={<Icon icon={ChevronRight} />} />
+          <BriefRow
+            key={visit.id}
+            visit={visit}
+            showsDay
+            trailing={<Icon icon={ChevronRight} />}
+          />
         ))}
       </ListCard>
     </>
@@ -66,13 +73,24 @@ const WeekContent = ({ week, monday }: { week: Week; monday: string }) => {
           Add some so that members can book you.
         </Note>
       )}
-      <WeekGrid week={week} monday={monday} onOpenDay={setOpenDay} onOpenShift={openHours} />
+      <WeekGrid
+        week={week}
+        monday={monday}
+        onOpenDay={setOpenDay}
+        onOpenShift={openHours}
+      />
       <AddButtons {...add} />
       <RestRow minutes={week.restMinutes} />
       <OutsideHours visits={week.outsideHours} />
       <TimeOffList week={week} />
       {openDay && (
-        <DayHoursSheet {...add} week={week} day={openDay} onOpenShift={openHours} onClose={() => setOpenDay(null)} />
+        <DayHoursSheet
+          {...add}
+          week={week}
+          day={openDay}
+          onOpenShift={openHours}
+          onClose={() => setOpenDay(null)}
+        />
       )}
     </>
   );
@@ -88,7 +106,10 @@ export const WeekView = ({ tabs }: { tabs: ReactNode }) => {
     <Screen
       queries={[query]}
       hero={
-        <ScheduleHeader title="Your week" summary={week && countOf(week.bookableMinutes / 60, 'bookable hour')} />
+        <ScheduleHeader
+          title="Your week"
+          summary={week && countOf(week.bookableMinutes / 60, 'bookable hour')}
+        />
       }
     >
       {tabs}
@@ -99,7 +120,9 @@ export const WeekView = ({ tabs }: { tabs: ReactNode }) => {
         day={monday}
         onChange={day => setMonday(mondayOf(day))}
       />
-      <QueryState query={query}>{loaded => <WeekContent week={loaded} monday={monday} />}</QueryState>
+      <QueryState query={query}>
+        {loaded => <WeekContent week={loaded} monday={monday} />}
+      </QueryState>
     </Screen>
   );
 };

@@ -4,13 +4,17 @@ const layOut = (week: object) =>
   layOutWeek({ zone: 'UTC', shifts: [], timeOff: [], ...week }, '2027-01-11');
 
 test('the axis grows to hold an evening shift', () => {
-  const { axis } = layOut({ shifts: [{ start: '2027-01-11T15:00Z', end: '2027-01-11T20:30Z' }] });
+  const { axis } = layOut({
+    shifts: [{ start: '2027-01-11T15:00Z', end: '2027-01-11T20:30Z' }],
+  });
 
   expect(axis).toEqual({ from: 9 * 60, to: 21 * 60 });
 });
 
 test('hours that pass the provider’s midnight show on both days', () => {
-  const { days } = layOut({ shifts: [{ start: '2027-01-11T22:00Z', end: '2027-01-12T01:00Z' }] });
+  const { days } = layOut({
+    shifts: [{ start: '2027-01-11T22:00Z', end: '2027-01-12T01:00Z' }],
+  });
 
   expect(days.slice(0, 2)).toMatchObject([
     { shifts: [{ from: 22 * 60, to: 24 * 60 }] },
@@ -19,7 +23,11 @@ test('hours that pass the provider’s midnight show on both days', () => {
 });
 
 test('only a day that time off covers wholly is off', () => {
-  const { days } = layOut({ timeOff: [{ start: '2027-01-11T12:00Z', end: '2027-01-13T00:00Z' }] });
+  const { days } = layOut({
+    timeOff: [{ start: '2027-01-11T12:00Z', end: '2027-01-13T00:00Z' }],
+  });
 
-  expect(days.filter(day => day.isOff).map(({ day }) => day)).toEqual(['2027-01-12']);
+  expect(days.filter(day => day.isOff).map(({ day }) => day)).toEqual([
+    '2027-01-12',
+  ]);
 });

@@ -33,7 +33,11 @@ const minuteOn = (day: string, time: string, zone: string) => {
   return clock.hours() * 60 + clock.minutes();
 };
 
-const partsOn = <Period extends TimeOff>(day: string, periods: Period[], zone: string) =>
+const partsOn = <Period extends TimeOff>(
+  day: string,
+  periods: Period[],
+  zone: string,
+) =>
   periods
     .map(period => ({
       ...period,
@@ -43,7 +47,10 @@ const partsOn = <Period extends TimeOff>(day: string, periods: Period[], zone: s
     .filter(part => part.from < part.to);
 
 /** The seven rows of the grid, and an axis of whole hours that holds every shift. */
-export const layOutWeek = (week: Pick<Week, 'zone' | 'shifts' | 'timeOff'>, monday: string) => {
+export const layOutWeek = (
+  week: Pick<Week, 'zone' | 'shifts' | 'timeOff'>,
+  monday: string,
+) => {
   const days = Array.from({ length: 7 }, (_, index): GridDay => {
     const day = addDays(monday, index);
     const timeOff = partsOn(day, week.timeOff, week.zone);
@@ -57,8 +64,11 @@ export const layOutWeek = (week: Pick<Week, 'zone' | 'shifts' | 'timeOff'>, mond
   });
 
   const stretches = [USUAL_DAY, ...days.flatMap(day => day.shifts)];
-  const firstHour = Math.floor(Math.min(...stretches.map(({ from }) => from)) / 60);
-  const hours = Math.ceil(Math.max(...stretches.map(({ to }) => to)) / 60) - firstHour;
+  const firstHour = Math.floor(
+    Math.min(...stretches.map(({ from }) => from)) / 60,
+  );
+  const hours =
+    Math.ceil(Math.max(...stretches.map(({ to }) => to)) / 60) - firstHour;
   const step = Math.ceil(hours / MAX_AXIS_STEPS);
 
   return {
