@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { userSchema } from './account';
-import { email, requiredText } from './fields';
+import { email, exactText, requiredText } from './fields';
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
@@ -13,10 +13,10 @@ export const signInCode = z
   .overwrite(typed => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, CODE_MESSAGE);
 
-const password = z
-  .string('Enter a password.')
-  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`)
-  .normalize();
+const password = exactText(
+  MAX_PASSWORD_LENGTH,
+  'Enter a password.',
+).normalize();
 
 export const currentPassword = password.min(1, 'Enter a password.');
 export const newPassword = password.min(

@@ -6,16 +6,27 @@ const LONE_SURROGATE = /\p{Surrogate}/u;
 const isStorable = (value: string) =>
   !value.includes('\0') && !LONE_SURROGATE.test(value);
 
+const UNSTORABLE = 'This has a character that we can’t save.';
+const tooLong = (maxLength: number) =>
+  `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`;
+
+/** Text in which spaces and line ends matter, such as a password. */
+export const exactText = (
+  maxLength: number,
+  whenMissing = 'Enter some text.',
+) =>
+  z
+    .string(whenMissing)
+    .max(maxLength, tooLong(maxLength))
+    .refine(isStorable, UNSTORABLE);
+
 /** Typed text, trimmed and with plain line ends. It may be empty. */
 export const text = (maxLength: number, whenMissing = 'Enter some text.') =>
   z
     .string(whenMissing)
     .overwrite(value => value.replace(/\r\n?/g, '\n').trim())
-    .max(
-      maxLength,
-      `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`,
-    )
-    .refine(isStorable, 'This has a character that we can’t save.');
+    .max(maxLength, tooLong(maxLength))
+    .refine(isStorable, UNSTORABLE);
 
 export const requiredText = (maxLength: number, whenMissing: string) =>
   text(maxLength, whenMissing).min(1, whenMissing);
@@ -37,15 +48,22 @@ export const day = z.iso
   .date('Choose a date.')
   .refine(hasLikelyYear, UNLIKELY_YEAR);
 
+const INSTANT_MESSAGE = 'Give a time in UTC, such as 2027-01-07T14:00:00Z.';
+// ISO 8601 allows any number of decimals, but PostgreSQL doesn't.
+const LONGEST_INSTANT = '2027-01-07T14:00:00.123456789Z';
+
 /** A moment in UTC: 2027-01-07T14:00:00.000Z. */
 export const instant = z.iso
-  .datetime('Give a time in UTC, such as 2027-01-07T14:00:00Z.')
+  .datetime(INSTANT_MESSAGE)
+  .max(LONGEST_INSTANT.length, INSTANT_MESSAGE)
   .refine(hasLikelyYear, UNLIKELY_YEAR);
 
 const ZONES = new Set(moment.tz.names());
 const ZONE_MESSAGE = 'Give a time zone such as America/New_York.';
 
-export const zone = z.string(ZONE_MESSAGE).refine(name => ZONES.has(name), ZONE_MESSAGE);
+export const zone = z
+  .string(ZONE_MESSAGE)
+  .refine(name => ZONES.has(name), ZONE_MESSAGE);
 
 export const email = z
   .string('Enter your email.')

@@ -125,17 +125,3 @@ create table saved_replies (
 );
 
 create index coordinators on users (preferred_name) where role = 'coordinator';
-
--- However a staff account is closed, nobody is left waiting for that person.
-create function release_staff_work() returns trigger language plpgsql as $$
-begin
-  update chat_threads set coordinator_id = null where coordinator_id = new.id;
-  update refill_requests set status = 'new', provider_id = null, updated_at = new.deleted_at
-    where provider_id = new.id and status = 'sent_to_provider';
-  return null;
-end
-$$;
-
-create trigger release_work after update of deleted_at on users
-  for each row when (new.deleted_at is not null and new.role <> 'member')
-  execute function release_staff_work();

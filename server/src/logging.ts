@@ -5,8 +5,10 @@ export interface LogStream {
   write(line: string): void;
 }
 
-const framesOf = (stack = '') =>
+// A stack starts with the message, and a line that it quotes can look like a frame.
+const framesOf = ({ stack = '', message }: Error) =>
   stack
+    .replace(message, '')
     .split('\n')
     .filter(line => line.startsWith('    at '))
     .join('\n');
@@ -26,7 +28,7 @@ export const loggerOptions = (config: Config, stream?: LogStream) => ({
     err: (error: FastifyError) => ({
       type: error.name,
       message: error.code ?? 'no code',
-      stack: framesOf(error.stack),
+      stack: framesOf(error),
     }),
   },
 });

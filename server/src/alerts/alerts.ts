@@ -6,7 +6,9 @@ import {
   freeChangeDeadline,
 } from '@andante/contract/visitRules';
 import { findService } from '../catalog/findService';
+import { listLocations, listProviders } from '../catalog/readCatalog';
 import type { Caller, Context } from '../context';
+import type { Db } from '../database/connect';
 import { transact } from '../database/transact';
 import { conflict, invalidField, notFound } from '../errors';
 import { firstOpening, schedulesOnDays } from '../slots/findSlots';
@@ -37,6 +39,18 @@ export const listAlerts = (
     .orderBy('createdAt')
     .execute();
 
+const checkFilters = async (db: Db, { providerId, locationId }: AlertInput) => {
+  const providers = await listProviders(db);
+  if (providerId && !providers.some(({ id }) => id === providerId)) {
+    throw invalidField('providerId', 'Choose one of the clinic’s providers.');
+  }
+
+  const locations = await listLocations(db);
+  if (locationId && !locations.some(({ id }) => id === locationId)) {
+    throw invalidField('locationId', 'Choose one of the clinic’s locations.');
+  }
+};
+
 /** An alert lapses after its last day, or when the visit that it would move can no longer be moved. */
 export const createAlert = (
   { db, clock }: Context,
@@ -45,6 +59,7 @@ export const createAlert = (
 ): Promise<OpeningAlert> =>
   transact(db, async tx => {
     const now = clock.now();
+    await checkFilters(tx, input);
     await lockMember(tx, caller.id);
 
     const visit = input.movingVisitId

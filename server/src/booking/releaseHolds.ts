@@ -1,5 +1,6 @@
 import { canCoordinate } from '../access';
 import { lookForOpenings } from '../alerts/matchAlerts';
+import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import type { Tx } from '../database/connect';
 import { transact } from '../database/transact';
@@ -35,14 +36,23 @@ export const releaseHold = async (
   caller: Caller,
   holdId: string,
 ): Promise<void> => {
-  await db
+  const now = clock.now();
+  const { memberId } = await db
     .selectFrom('appointments')
-    .select('id')
+    .select('memberId')
     .where('id', '=', holdId)
     .where(canCoordinate(caller, 'memberId'))
     .executeTakeFirstOrThrow(notFound);
 
-  await transact(db, tx => releaseIfUnpaid(tx, holdId, clock.now()));
+  await transact(db, async tx => {
+    await releaseIfUnpaid(tx, holdId, now);
+    await audit(tx, caller, {
+      action: 'write',
+      subject: 'bookings',
+      memberIds: [memberId],
+      at: now,
+    });
+  });
 };
 
 export const releaseLapsedHolds = async ({

@@ -33,7 +33,7 @@ export const listServices = async (db: Db): Promise<Service[]> => {
     .sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 };
 
-const listProviders = (db: Db): Promise<Provider[]> =>
+export const listProviders = (db: Db): Promise<Provider[]> =>
   db
     .selectFrom('providers')
     .innerJoin('users', 'users.id', 'providers.userId')

@@ -3,6 +3,7 @@ import type { Db } from '../database/connect';
 import { applyClinic, applyLocations, applyServices } from './applyCatalog';
 import { applyStaff } from './applyStaff';
 import type { ClinicFile } from './clinicFile';
+import { releaseRefills, releaseThreads } from './releaseWork';
 
 /** Makes the database match the file, all or nothing, and says what changed. A dry run rolls it back. */
 export const applyClinicFile = async (
@@ -20,6 +21,8 @@ export const applyClinicFile = async (
       ...(await applyServices(tx, file)),
       ...(await applyLocations(tx, file, now)),
       ...(await applyStaff(tx, file, now)),
+      ...(await releaseThreads(tx)),
+      ...(await releaseRefills(tx, now)),
     ];
 
     await (dryRun ? tx.rollback() : tx.commit()).execute();

@@ -10,7 +10,10 @@ export const refuseIfBooked = async (
 ): Promise<void> => {
   const visits = await tx
     .selectFrom('appointments')
-    .select('id')
+    .innerJoin('users', 'users.id', 'memberId')
+    .select('appointments.id')
+    // Nobody can finish a visit that was left in progress once its member is deleted.
+    .where('deletedAt', 'is', null)
     .where(column, '=', id)
     .where(eb => eb.or([isUpcomingAt(now), eb('status', '=', 'held')]))
     .execute();

@@ -22,9 +22,9 @@ const selectCautions = (db: Db, caller: Caller, memberId: string) =>
       sql<boolean>`created_by = ${caller.id} or exists (
         select from caution_acknowledgements where caution_id = cautions.id and provider_id = ${caller.id}
       )`.as('isAcknowledged'),
-      // Only its author lifts a caution, until they leave the clinic.
+      // Only its author lifts a caution, until they are no longer a provider here.
       sql<boolean>`created_by = ${caller.id} or exists (
-        select from users where users.id = created_by and deleted_at is not null
+        select from users where users.id = created_by and (deleted_at is not null or role <> 'provider')
       )`.as('canLift'),
     ])
     .where('memberId', '=', memberId)

@@ -27,8 +27,9 @@ export const answer = <Name extends keyof SocketRequests, Input>(
     }
   };
 
-  socket.on<string>(name, async (input: unknown, acknowledge: unknown) => {
-    const outcome = await run(input);
+  socket.on<string>(name, async (...sent: unknown[]) => {
+    const outcome = await run(sent[0]);
+    const acknowledge = sent.at(-1);
     if (typeof acknowledge === 'function') {
       acknowledge(outcome);
     }

@@ -94,3 +94,15 @@ test.each([
 
   expect((await member.get('/alerts')).body).toHaveLength(count);
 });
+
+test.each(['providerId', 'locationId'])(
+  'an alert with an unknown %s is refused',
+  async field => {
+    const { body } = await member.post('/alerts', {
+      ...SEARCH,
+      [field]: member.id,
+    });
+
+    expect(body.fields).toHaveProperty(field);
+  },
+);

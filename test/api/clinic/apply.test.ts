@@ -2,6 +2,7 @@ import { applyClinicFile } from '../../../server/src/clinic/applyClinicFile';
 import { readClinicFile } from '../../../server/src/clinic/readClinicFile';
 import { ALDER_HOUSE, MILLPOND } from '../../builders/catalog';
 import { CLINIC_FILE } from '../../builders/clinicFile';
+import { decide, forward, reply, requestRefill } from '../../support/chat';
 import { nextEvent } from '../../support/person';
 import { setUpClinic } from '../../support/setUpClinic';
 
@@ -109,6 +110,17 @@ test('a provider with a visit to come can’t be removed', async () => {
   await expect(apply()).rejects.toThrow('Sam Reyes can’t be removed yet');
 });
 
+test('a deleted member’s unfinished visit doesn’t keep its provider', async () => {
+  const { member } = await clinic.bookedVisit({
+    provider: await clinic.provider({ preferredName: 'Sam Reyes' }),
+    startsInHours: -48,
+    status: 'in_progress',
+  });
+  await member.delete('/me');
+
+  expect(await apply()).toContain('Remove provider Sam Reyes');
+});
+
 test('a location with a visit to come can’t be removed', async () => {
   await clinic.bookedVisit({ locationId: MILLPOND });
 
@@ -142,4 +154,84 @@ test('a provider who becomes a coordinator leaves the catalog', async () => {
   expect((await catalog()).providers.map(provider => provider.name)).toEqual([
     'Dr. Amara Okafor',
   ]);
+});
+
+describe('a thread that Omar holds', () => {
+  const withOmarAs = (role: string) =>
+    `${CLINIC_FILE}  - { name: Omar, email: omar@clinic.invalid, role: ${role} }`;
+
+  test.each([
+    ['is unassigned when he leaves', CLINIC_FILE, null],
+    ['is unassigned when he becomes an editor', withOmarAs('editor'), null],
+    [
+      'stays his while he coordinates',
+      withOmarAs('coordinator'),
+      { name: 'Omar' },
+    ],
+  ])('%s', async (_outcome, file, coordinator) => {
+    const tess = await clinic.coordinator({ email: 'tess@clinic.invalid' });
+    const omar = await clinic.coordinator({ email: 'omar@clinic.invalid' });
+    await reply(omar, await clinic.member(), 'Hello');
+
+    await apply(file);
+
+    expect((await tess.get('/inbox')).body.items).toMatchObject([
+      { coordinator },
+    ]);
+  });
+});
+
+describe('a refill that was sent to Dr. Okafor', () => {
+  const [WITHOUT_HER] = CLINIC_FILE.split('  - name: Dr. Amara Okafor');
+  let member, okafor, refill;
+
+  beforeEach(async () => {
+    const tess = await clinic.coordinator({ email: 'tess@clinic.invalid' });
+    okafor = await clinic.provider({ email: 'okafor@clinic.invalid' });
+    member = await clinic.member();
+    refill = await requestRefill(member);
+    await forward(tess, refill, okafor);
+  });
+
+  const refillNow = async () => (await member.get('/thread')).body.refills[0];
+
+  test.each([
+    ['leaves', WITHOUT_HER],
+    [
+      'becomes an editor',
+      `${WITHOUT_HER}  - { name: Amara, email: okafor@clinic.invalid, role: editor }`,
+    ],
+    [
+      'stops prescribing',
+      CLINIC_FILE.replace('prescribes: yes', 'prescribes: no'),
+    ],
+    [
+      'is no longer licensed in the member’s state',
+      CLINIC_FILE.replace('licensed in: NY', 'licensed in: NJ'),
+    ],
+  ])('is new again when she %s', async (_change, file) => {
+    await apply(file);
+
+    expect(await refillNow()).toMatchObject({ status: 'new', provider: null });
+  });
+
+  test('is named among the changes when it goes back', async () => {
+    expect(await apply(WITHOUT_HER)).toContain(
+      'Return refills to the coordinators (1)',
+    );
+  });
+
+  test('stays with her while she can decide it', async () => {
+    await apply();
+
+    expect((await refillNow()).status).toBe('sent_to_provider');
+  });
+
+  test('stays decided when she leaves', async () => {
+    await decide(okafor, refill, 'approved');
+
+    await apply(WITHOUT_HER);
+
+    expect((await refillNow()).status).toBe('approved');
+  });
 });

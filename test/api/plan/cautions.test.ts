@@ -82,10 +82,13 @@ test('a colleague can’t lift it', async () => {
   expect(body.message).toBe('Only Leila Haddad can lift this caution.');
 });
 
-test('a colleague can lift it once its author has left the clinic', async () => {
+test.each([
+  ['left the clinic', { deletedAt: new Date('2027-01-07') }],
+  ['taken another role', { role: 'editor' }],
+])('a colleague can lift it once its author has %s', async (_how, change) => {
   await clinic.db
     .updateTable('users')
-    .set({ deletedAt: clinic.clock.now() })
+    .set(change)
     .where('id', '=', counselor.id)
     .execute();
 
