@@ -7,7 +7,9 @@ import type { Context } from '../context';
 import { noticeJobs } from '../notices/jobs';
 import { sweepPayments } from '../payments/sweep';
 import { forgetUnsentPhotos } from '../photos/photos';
+import { closeSignedOutSockets } from '../realtime/closeSignedOutSockets';
 import type { AnyJob } from './queue';
+import { unlockAbandonedJobs } from './unlockAbandonedJobs';
 
 const JOBS: AnyJob[] = [matchAlerts, welcomeStaff, closeSockets, ...noticeJobs];
 
@@ -58,12 +60,29 @@ const repeat = (
   };
 };
 
+/**
+ * graphile-worker doesn't await the query that records a job's end, so a connection that
+ * drops just then would end the process. The job stays locked, and is run again later.
+ */
+const startWorker = async (context: Context) => {
+  const logRejection = (error: unknown) =>
+    context.log.error({ err: error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+  const worker = await run(workerOptions(context));
+
+  return async () => {
+    await worker.stop();
+    process.off('unhandledRejection', logRejection);
+  };
+};
+
 /** Starts the job worker and the chores, as every instance does. Returns the way to stop them. */
 export const startBackgroundWork = async (context: Context) => {
-  const worker = await run(workerOptions(context));
   const stops = [
-    () => worker.stop(),
+    await startWorker(context),
     repeat(context, sweepPayments, 5),
+    repeat(context, closeSignedOutSockets, 5),
+    repeat(context, unlockAbandonedJobs, 15),
     repeat(context, forgetExpired, 600),
     repeat(context, forgetLapsedAlerts, 600),
     repeat(context, forgetUnsentPhotos, 3600),

@@ -5,7 +5,10 @@ import type { Tx } from '../database/connect';
 
 const MAX_ATTEMPTS = 12;
 
-/** Work that follows a commit and is retried until it succeeds. Never money: see payments/sweep.ts. */
+/**
+ * Work that follows a commit and is retried until it succeeds. After a crash it can run
+ * again although it had finished. Never money: see payments/sweep.ts.
+ */
 export interface Job<Payload> {
   name: string;
   payload: z.ZodType<Payload>;

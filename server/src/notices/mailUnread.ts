@@ -1,6 +1,7 @@
 import { addMinutes } from '@andante/contract/time';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db, Tx } from '../database/connect';
+import type { Tx } from '../database/connect';
 import { transact } from '../database/transact';
 import { enqueue, type Job } from '../jobs/queue';
 import { readSwitches } from './switches';
@@ -18,15 +19,12 @@ interface Waiting {
   noticeId: string;
 }
 
-const setMailedAt = (db: Db, noticeIds: string[], mailedAt: Date | null) =>
-  db
-    .updateTable('notices')
-    .set({ mailedAt })
-    .where('id', 'in', noticeIds)
-    .execute();
+/** One mail to a person at a time. It locks no row, so a slow mail server holds up none of their requests. */
+const takeTurn = (tx: Tx, userId: string) =>
+  sql`select pg_advisory_xact_lock(hashtext(${`mail:${userId}`}))`.execute(tx);
 
-/** Claims every unread notice for one mail. Too soon after the last mail, it claims none and tries again later. */
-const claimNotices = async (
+/** One mail covers every unread notice. Too soon after the last mail, this gives none and tries again later. */
+const noticesToMail = async (
   tx: Tx,
   waiting: Waiting,
   now: Date,
@@ -37,8 +35,6 @@ const claimNotices = async (
     .where('userId', '=', waiting.userId)
     .where('mailedAt', 'is', null)
     .where(isUnreadAt(now))
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
   const noticeIds = unmailed.map(notice => notice.id);
   if (!noticeIds.includes(waiting.noticeId)) {
@@ -55,8 +51,6 @@ const claimNotices = async (
     await enqueue(tx, mailUnread, waiting, { runAt });
     return [];
   }
-
-  await setMailedAt(tx, noticeIds, now);
   return noticeIds;
 };
 
@@ -77,16 +71,21 @@ export const mailUnread: Job<Waiting> = {
       return;
     }
 
-    const noticeIds = await transact(db, tx => claimNotices(tx, waiting, now));
-    if (noticeIds.length === 0) {
-      return;
-    }
-    try {
-      await mailer.send({ to: notice.email, ...NEUTRAL_MAIL });
-    } catch (error) {
-      // Gives the claim back for the job's next try.
-      await setMailedAt(db, noticeIds, null);
-      throw error;
-    }
+    const mail = { to: notice.email, ...NEUTRAL_MAIL };
+    // Marked only once it is sent, so that a crash may repeat a mail but never loses one.
+    await transact(db, async tx => {
+      await takeTurn(tx, waiting.userId);
+      const noticeIds = await noticesToMail(tx, waiting, now);
+      if (noticeIds.length === 0) {
+        return;
+      }
+
+      await mailer.send(mail);
+      await tx
+        .updateTable('notices')
+        .set({ mailedAt: now })
+        .where('id', 'in', noticeIds)
+        .execute();
+    });
   },
 };

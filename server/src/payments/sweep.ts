@@ -9,7 +9,7 @@ const BATCH = 50;
 
 /**
  * Repeats each charge and refund whose outcome is unknown, under its first key. It
- * is not a job, because a job whose worker is killed stays locked for four hours.
+ * is not a job, because a job waits longer after each failure and at last gives up.
  */
 export const sweepPayments = async (context: Context): Promise<void> => {
   const { db, clock } = context;

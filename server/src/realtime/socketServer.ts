@@ -37,6 +37,23 @@ const createAdapterPool = (
   return pool;
 };
 
+/** The adapter listens again by itself, but doesn't say when. Its next heartbeat shows it. */
+const onListeningAgain = (pool: Pool, listener: () => void) => {
+  let hasDropped = false;
+
+  pool.on('connect', client => {
+    client.on('error', () => {
+      hasDropped = true;
+    });
+    client.on('notification', () => {
+      if (hasDropped) {
+        hasDropped = false;
+        listener();
+      }
+    });
+  });
+};
+
 /** A Socket.IO server whose events reach the sockets of every instance. */
 export const createSocketServer = (
   httpServer: HttpServer,
@@ -54,6 +71,9 @@ export const createSocketServer = (
       errorHandler: onError,
     }),
   });
+
+  // What other instances sent meanwhile is gone. The empty key has open apps refetch everything.
+  onListeningAgain(pool, () => io.local.emit('changed', { queryKey: [] }));
 
   const close = async () => {
     await io.close();
