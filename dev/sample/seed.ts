@@ -1,5 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import type { Context } from '../../server/src/context';
+import { seedAccessLog } from './accessLog';
 import { seedChart } from './chart';
 import { seedChat } from './chat';
 import { seedClinic } from './clinic';
@@ -30,6 +31,7 @@ export const seedSampleClinic = async (context: Context) => {
   await seedSummaries(sample, visits);
   await seedChat(sample, visits);
   await seedCommunity(sample);
+  await seedAccessLog(sample);
 
   return { ...sample, visits };
 };

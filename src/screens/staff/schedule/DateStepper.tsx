@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCovered } from '../../../shared/hooks/useIsCovered';
 import { useServices } from '../../../shared/services/services';
 import { themedStyles } from '../../../styles/theme';
 
@@ -25,6 +26,7 @@ interface Props {
 export const DateStepper = ({ title, note, step, day, onChange }: Props) => {
   const styles = useStyles();
   const { DayPicker } = useServices().datePicker;
+  const isCovered = useIsCovered();
   const [isPicking, setIsPicking] = useState(false);
 
   return (
@@ -36,7 +38,10 @@ export const DateStepper = ({ title, note, step, day, onChange }: Props) => {
         onPress={() => onChange(addDays(day, -DAYS_IN[step]))}
       />
       <Column fill>
-        <Touchable aria-label={`${title}. Choose a date`} onPress={() => setIsPicking(true)}>
+        <Touchable
+          aria-label={`${title}. Choose a date`}
+          onPress={() => setIsPicking(true)}
+        >
           <Row gap={4} justify="center">
             <Text variant="heading" centered style={styles.title}>
               {title}
@@ -57,7 +62,7 @@ export const DateStepper = ({ title, note, step, day, onChange }: Props) => {
         onPress={() => onChange(addDays(day, DAYS_IN[step]))}
       />
       <DayPicker
-        visible={isPicking}
+        visible={isPicking && !isCovered}
         day={day}
         onCancel={() => setIsPicking(false)}
         onPick={picked => {
