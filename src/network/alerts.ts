@@ -1,6 +1,7 @@
 import type { AlertInput, OpeningAlert } from '@andante/contract/booking';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useClient, useHttp } from './client';
+import { useQuery } from '@tanstack/react-query';
+import { useHttp } from './client';
+import { useChange } from './useChange';
 
 const queryKey = ['alerts'];
 
@@ -13,21 +14,12 @@ export const useAlerts = () => {
   });
 };
 
-export const useStartAlert = () => {
-  const { http, queryClient } = useClient();
+export const useStartAlert = () =>
+  useChange(queryKey, (http, input: AlertInput) =>
+    http.post<OpeningAlert>('/alerts', input),
+  );
 
-  return useMutation({
-    mutationFn: (input: AlertInput) =>
-      http.post<OpeningAlert>('/alerts', input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-  });
-};
-
-export const useStopAlert = () => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (alertId: string) => http.delete(`/alerts/${alertId}`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-  });
-};
+export const useStopAlert = () =>
+  useChange(queryKey, (http, alertId: string) =>
+    http.delete(`/alerts/${alertId}`),
+  );

@@ -10,7 +10,8 @@ import { addMinutes } from '@andante/contract/time';
 import type { Visit } from '@andante/contract/visits';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '../shared/services/services';
-import { useClient, useHttp } from './client';
+import { useHttp } from './client';
+import { useChange } from './useChange';
 import { useVisitChanged } from './visits';
 
 export const useSlots = (search: SlotQuery) => {
@@ -42,14 +43,10 @@ export const useHoldSlot = () => {
   });
 };
 
-export const useReleaseHold = () => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (holdId: string) => http.delete(`/holds/${holdId}`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['slots'] }),
-  });
-};
+export const useReleaseHold = () =>
+  useChange(['slots'], (http, holdId: string) =>
+    http.delete(`/holds/${holdId}`),
+  );
 
 export interface PayRequest extends PayInput {
   holdId: string;

@@ -14,6 +14,7 @@ import type { Page } from '@andante/contract/paging';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useClient, useHttp } from './client';
 import { paging } from './queryClient';
+import { useChange } from './useChange';
 
 export const useFeed = ({ topic, search }: Omit<FeedQuery, 'after'> = {}) => {
   const http = useHttp();
@@ -75,53 +76,30 @@ export const useComments = (articleId: string) => {
   });
 };
 
-const useRefreshArticles = () => {
-  const { queryClient } = useClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['articles'] });
-};
-
 /** `onPosted` runs even if the screen has been left by then. */
 export const usePostComment = (articleId: string, onPosted: () => void) => {
-  const http = useHttp();
-  const refreshArticles = useRefreshArticles();
+  const { http, queryClient } = useClient();
 
   return useMutation({
     mutationFn: (comment: CommentInput) =>
       http.post<Comment>(`/articles/${articleId}/comments`, comment),
     onSuccess: () => {
       onPosted();
-      return refreshArticles();
+      return queryClient.invalidateQueries({ queryKey: ['articles'] });
     },
   });
 };
 
-export const useDeleteComment = (commentId: string) => {
-  const http = useHttp();
+export const useDeleteComment = (commentId: string) =>
+  useChange(['articles'], http => http.delete(`/comments/${commentId}`));
 
-  return useMutation({
-    mutationFn: () => http.delete(`/comments/${commentId}`),
-    onSuccess: useRefreshArticles(),
-  });
-};
+export const useReportComment = (commentId: string) =>
+  useChange(['articles'], (http, reason: ReportReason) =>
+    http.put(`/comments/${commentId}/report`, { reason }),
+  );
 
-export const useReportComment = (commentId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: (reason: ReportReason) =>
-      http.put(`/comments/${commentId}/report`, { reason }),
-    onSuccess: useRefreshArticles(),
-  });
-};
-
-export const useBlockCommenter = (commentId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: () => http.put(`/comments/${commentId}/block`),
-    onSuccess: useRefreshArticles(),
-  });
-};
+export const useBlockCommenter = (commentId: string) =>
+  useChange(['articles'], http => http.put(`/comments/${commentId}/block`));
 
 export const useCommenterBlocks = () => {
   const http = useHttp();
@@ -134,11 +112,5 @@ export const useCommenterBlocks = () => {
   });
 };
 
-export const useUnblock = (blockId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: () => http.delete(`/commenter-blocks/${blockId}`),
-    onSuccess: useRefreshArticles(),
-  });
-};
+export const useUnblock = (blockId: string) =>
+  useChange(['articles'], http => http.delete(`/commenter-blocks/${blockId}`));

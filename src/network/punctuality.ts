@@ -1,21 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import { useClient } from './client';
+import { useChange } from './useChange';
 
-export const useAnnounceDelay = (visitId: string) => {
-  const { http, queryClient } = useClient();
+export const useAnnounceDelay = (visitId: string) =>
+  useChange(['visits'], (http, minutes: number) =>
+    http.put(`/appointments/${visitId}/delay`, { minutes }),
+  );
 
-  return useMutation({
-    mutationFn: (minutes: number) =>
-      http.put(`/appointments/${visitId}/delay`, { minutes }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
-  });
-};
-
-export const useArrive = (visitId: string) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: () => http.post(`/appointments/${visitId}/arrival`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
-  });
-};
+export const useArrive = (visitId: string) =>
+  useChange(['visits'], http => http.post(`/appointments/${visitId}/arrival`));

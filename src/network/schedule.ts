@@ -7,9 +7,9 @@ import type {
   Week,
 } from '@andante/contract/schedule';
 import type { MarkedStatus } from '@andante/contract/visitStatus';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useClient, useHttp } from './client';
-import type { Http } from './http';
+import { useQuery } from '@tanstack/react-query';
+import { useHttp } from './client';
+import { useChange } from './useChange';
 
 // These keys start with 'visits', so that a booking made anywhere refreshes them.
 
@@ -31,56 +31,45 @@ export const useWeek = (from: string) => {
   });
 };
 
-const useScheduleChange = <Input, Result>(
-  send: (http: Http, input: Input) => Promise<Result>,
-) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (input: Input) => send(http, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
-  });
-};
-
 export const useMarkStatus = (visitId: string) =>
-  useScheduleChange((http, status: MarkedStatus) =>
+  useChange(['visits'], (http, status: MarkedStatus) =>
     http.put(`/appointments/${visitId}/status`, { status }),
   );
 
 export const useCancelAsProvider = (visitId: string) =>
-  useScheduleChange((http, reason: string) =>
+  useChange(['visits'], (http, reason: string) =>
     http.post(`/appointments/${visitId}/cancel`, { reason }),
   );
 
 export const useCancelDay = (day: DayQuery) =>
-  useScheduleChange((http, reason: string) =>
+  useChange(['visits'], (http, reason: string) =>
     http.post('/schedule/day/cancel', { ...day, reason }),
   );
 
 /** Adds hours, or with an id replaces them. */
 export const useSaveHours = (hoursId?: string) =>
-  useScheduleChange((http, hours: HoursInput) =>
+  useChange(['visits'], (http, hours: HoursInput) =>
     hoursId
       ? http.put<HoursOutcome>(`/schedule/hours/${hoursId}`, hours)
       : http.post<HoursOutcome>('/schedule/hours', hours),
   );
 
 export const useRemoveHours = (hoursId: string) =>
-  useScheduleChange((http, keepsVisits: boolean) =>
+  useChange(['visits'], (http, keepsVisits: boolean) =>
     http.delete<HoursOutcome>(`/schedule/hours/${hoursId}`, { keepsVisits }),
   );
 
 export const useAddTimeOff = () =>
-  useScheduleChange((http, timeOff: TimeOffInput) =>
+  useChange(['visits'], (http, timeOff: TimeOffInput) =>
     http.post<HoursOutcome>('/schedule/time-off', timeOff),
   );
 
 export const useRemoveTimeOff = () =>
-  useScheduleChange((http, timeOffId: string) =>
+  useChange(['visits'], (http, timeOffId: string) =>
     http.delete(`/schedule/time-off/${timeOffId}`),
   );
 
 export const useSetRest = () =>
-  useScheduleChange((http, minutes: number) =>
+  useChange(['visits'], (http, minutes: number) =>
     http.put('/schedule/rest', { minutes }),
   );

@@ -10,6 +10,7 @@ import {
 import { useClient, useHttp } from './client';
 import { itemsOf, paging } from './queryClient';
 import { savedOnPhone } from './savedCopies';
+import { useChange } from './useChange';
 
 /** The signed-in member's visits, or those of the member that a coordinator names. */
 export const useVisits = (when: VisitListQuery['when'], memberId?: string) => {
@@ -88,12 +89,7 @@ export const useWaiveFee = (visitId: string) => {
   });
 };
 
-export const useMarkChangeSeen = () => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (visitId: string) =>
-      http.post(`/appointments/${visitId}/change-seen`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
-  });
-};
+export const useMarkChangeSeen = () =>
+  useChange(['visits'], (http, visitId: string) =>
+    http.post(`/appointments/${visitId}/change-seen`),
+  );
