@@ -11,18 +11,12 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useUser } from '../shared/hooks/useUser';
 import { useClient, useHttp } from './client';
 import type { Http } from './http';
 import { paging } from './queryClient';
-import { savedOnPhone } from './savedCopies';
 
 /** An entry, at the version that the provider was looking at. */
 export type SeenEntry = Pick<ChartEntry, 'id' | 'version'>;
-
-/** A member's phone keeps their own chart. A provider's keeps nobody's. */
-export const useSavedIfOwn = (memberId: string) =>
-  useUser().id === memberId ? savedOnPhone : {};
 
 /** A provider's change. A refusal refetches too, since it often means that a colleague got there first. */
 export const useChartChange = <Input>(

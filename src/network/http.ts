@@ -4,7 +4,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import { ApiError, hasCode, unreachable } from '../utils/apiError';
 import type { TokenKeeper } from './tokens';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const toApiError = (error: unknown) => {
   const response = axios.isAxiosError(error) ? error.response : undefined;

@@ -6,11 +6,11 @@ import { useUser } from '../shared/hooks/useUser';
 import type { OutboxItem } from '../shared/redux/reducers/outboxReducer';
 import { type RootState, useAppSelector } from '../shared/redux/store';
 import type { JournalWork } from '../shared/redux/work/planWork';
-import { useSavedIfOwn } from './chart';
 import { useClient, useHttp } from './client';
 import { applyJournalWork } from './outbox/applyPlanWork';
 import { useOutbox } from './outbox/useOutbox';
 import { itemsOf, paging } from './queryClient';
+import { useSavedIfMember } from './savedCopies';
 
 /** A member's entries as the server has them. A provider gets the shared ones. */
 export const useJournal = (memberId: string) => {
@@ -23,7 +23,7 @@ export const useJournal = (memberId: string) => {
         after: pageParam,
       }),
     ...paging,
-    ...useSavedIfOwn(memberId),
+    ...useSavedIfMember(),
   });
 };
 
@@ -33,7 +33,7 @@ export const useMoods = (memberId: string) => {
   return useQuery({
     queryKey: ['journal', 'moods', memberId],
     queryFn: () => http.get<MoodPoint[]>(`/charts/${memberId}/moods`),
-    ...useSavedIfOwn(memberId),
+    ...useSavedIfMember(),
   });
 };
 

@@ -12,10 +12,11 @@ import { useUser } from '../shared/hooks/useUser';
 import { type RootState, useAppSelector } from '../shared/redux/store';
 import type { TickWork } from '../shared/redux/work/planWork';
 import { useServices } from '../shared/services/services';
-import { type SeenEntry, useChartChange, useSavedIfOwn } from './chart';
+import { type SeenEntry, useChartChange } from './chart';
 import { useHttp } from './client';
 import { applyTick } from './outbox/applyPlanWork';
 import { useOutbox } from './outbox/useOutbox';
+import { useSavedIfMember } from './savedCopies';
 
 const planKey = (memberId: string) => ['plan', memberId];
 
@@ -29,7 +30,7 @@ export const usePlan = <Part = Plan>(
     queryKey: planKey(memberId),
     queryFn: () => http.get<Plan>(`/charts/${memberId}/plan`),
     select,
-    ...useSavedIfOwn(memberId),
+    ...useSavedIfMember(),
   });
 };
 

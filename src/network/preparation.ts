@@ -6,30 +6,27 @@ import type {
   StoryInput,
 } from '@andante/contract/preparation';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useUser } from '../shared/hooks/useUser';
 import { useClient, useHttp } from './client';
-import { savedOnPhone } from './savedCopies';
+import { useSavedIfMember } from './savedCopies';
 
 export const useMemberWords = (memberId: string) => {
   const http = useHttp();
-  const { role } = useUser();
 
   return useQuery({
     queryKey: ['visits', 'preparation', 'usual', memberId],
     queryFn: () => http.get<MemberWords>(`/members/${memberId}/words`),
-    ...(role === 'member' && savedOnPhone),
+    ...useSavedIfMember(),
   });
 };
 
 export const usePreparation = (visitId: string) => {
   const http = useHttp();
-  const { role } = useUser();
 
   return useQuery({
     queryKey: ['visits', 'preparation', visitId],
     queryFn: () =>
       http.get<Preparation>(`/appointments/${visitId}/preparation`),
-    ...(role === 'member' && savedOnPhone),
+    ...useSavedIfMember(),
   });
 };
 

@@ -1,7 +1,8 @@
 import type { HealthRecord, RecordInput } from '@andante/contract/records';
 import { useQuery } from '@tanstack/react-query';
-import { type SeenEntry, useChartChange, useSavedIfOwn } from './chart';
+import { type SeenEntry, useChartChange } from './chart';
 import { useHttp } from './client';
+import { useSavedIfMember } from './savedCopies';
 
 const recordsKey = (memberId: string) => ['records', memberId];
 
@@ -11,7 +12,7 @@ export const useRecords = (memberId: string) => {
   return useQuery({
     queryKey: recordsKey(memberId),
     queryFn: () => http.get<HealthRecord[]>(`/charts/${memberId}/records`),
-    ...useSavedIfOwn(memberId),
+    ...useSavedIfMember(),
   });
 };
 

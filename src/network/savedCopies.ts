@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { Buffer } from 'buffer';
 import moment from 'moment-timezone';
+import { useIsMember } from '../shared/hooks/useUser';
 import {
   copySaved,
   serverAnswered,
@@ -15,6 +16,9 @@ import type { AppStore } from '../shared/redux/store';
 
 /** Spread into a query's options to keep its answer on the phone, for reading offline. */
 export const savedOnPhone = { meta: { savedOnPhone: true }, gcTime: Infinity };
+
+/** For a query that providers make too. Their phones keep nothing about a member. */
+export const useSavedIfMember = () => (useIsMember() ? savedOnPhone : {});
 
 /** What a member can always read offline. SavedCopiesListener keeps these current. */
 const ESSENTIAL_KEYS = [

@@ -7,10 +7,9 @@ import type {
   UnfinishedSummary,
 } from '@andante/contract/summaries';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useUser } from '../shared/hooks/useUser';
 import { useClient, useHttp } from './client';
 import { paging } from './queryClient';
-import { savedOnPhone } from './savedCopies';
+import { useSavedIfMember } from './savedCopies';
 
 const UNFINISHED_KEY = ['visits', 'unfinishedSummaries'];
 
@@ -27,12 +26,11 @@ export const useBrief = (visitId: string) => {
 
 export const useAfterVisit = (visitId: string) => {
   const http = useHttp();
-  const { role } = useUser();
 
   return useQuery({
     queryKey: ['visits', 'summary', visitId],
     queryFn: () => http.get<AfterVisit>(`/appointments/${visitId}/summary`),
-    ...(role === 'member' && savedOnPhone),
+    ...useSavedIfMember(),
   });
 };
 

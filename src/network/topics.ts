@@ -1,20 +1,18 @@
 import type { Topic, TopicCounts } from '@andante/contract/topics';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useUser } from '../shared/hooks/useUser';
 import { useClient, useHttp } from './client';
-import { savedOnPhone } from './savedCopies';
+import { savedOnPhone, useSavedIfMember } from './savedCopies';
 
 const topicsKey = (visitId: string) => ['visits', 'topics', visitId];
 
 /** A visit's topics in order, kept live for its member and its provider. */
 export const useTopics = (visitId: string) => {
   const http = useHttp();
-  const { role } = useUser();
 
   return useQuery({
     queryKey: topicsKey(visitId),
     queryFn: () => http.get<Topic[]>(`/appointments/${visitId}/topics`),
-    ...(role === 'member' && savedOnPhone),
+    ...useSavedIfMember(),
   });
 };
 

@@ -9,20 +9,15 @@ import {
 } from '../../shared/redux/reducers/outboxReducer';
 import { useAppSelector } from '../../shared/redux/store';
 import type { ChatWork } from '../../shared/redux/work/chatWork';
-import type { PlanWork } from '../../shared/redux/work/planWork';
 import { useServices } from '../../shared/services/services';
 import { ApiError } from '../../utils/apiError';
 import { useClient } from '../client';
 
 const isChat = (item: OutboxItem): item is OutboxItem<ChatWork> =>
   item.work.lane === 'chat';
-const isPlan = (item: OutboxItem): item is OutboxItem<PlanWork> =>
-  item.work.lane === 'plan';
 
 export const useUnsentChatWork = () =>
   useAppSelector(state => state.unsent.outbox.filter(isChat), shallowEqual);
-export const useUnsentPlanWork = () =>
-  useAppSelector(state => state.unsent.outbox.filter(isPlan), shallowEqual);
 
 const notStored = () =>
   new ApiError(0, {

@@ -23,7 +23,7 @@ import { Text } from '../../components/Text';
 import { useVisit } from '../../network/visits';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useNow } from '../../shared/hooks/useNow';
-import { useUser } from '../../shared/hooks/useUser';
+import { useIsMember } from '../../shared/hooks/useUser';
 import { themedStyles } from '../../styles/theme';
 import { formatDay, formatTime, zoneAbbreviation } from '../../utils/dates';
 import { formatPrice } from '../../utils/words';
@@ -149,7 +149,7 @@ export const BookedScreen = ({
 }: StaticScreenProps<BookedParams>) => {
   const navigation = useNavigation();
   const query = useVisit(params.visitId);
-  const isMember = useUser().role === 'member';
+  const isMember = useIsMember();
 
   return (
     <Screen

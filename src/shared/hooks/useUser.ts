@@ -6,3 +6,5 @@ export const UserContext = createContext<User | null>(null);
 
 /** The signed-in user, on any screen behind sign-in. */
 export const useUser = () => useProvided(UserContext);
+
+export const useIsMember = (): boolean => useUser().role === 'member';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ErrorNote, Note } from '../../../components/Note';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { hasCode, isRefusal } from '../../../utils/apiError';
 import { useOpenChat } from '../../common/useOpenTab';
 import type { CheckoutState } from './useCheckout';
@@ -25,7 +25,7 @@ const WayOnWithoutHold = ({
   onChooseTime,
 }: Props) => {
   const openChat = useOpenChat();
-  const isMember = useUser().role === 'member';
+  const isMember = useIsMember();
 
   if (isMember && hasCode(error, 'too_young')) {
     return <Button title="Message your coordinator" onPress={openChat} />;

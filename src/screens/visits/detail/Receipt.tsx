@@ -6,7 +6,7 @@ import { Link } from '../../../components/Link';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { formatFullDay } from '../../../utils/dates';
 import { AmountLine } from '../../common/AmountLine';
 import { howPaid, howRefunded } from '../../common/bookingWords';
@@ -19,7 +19,7 @@ export const Receipt = ({
   isCancelled: boolean;
 }) => {
   const navigation = useNavigation();
-  const isMember = useUser().role === 'member';
+  const isMember = useIsMember();
   const zone = useDeviceZone();
   const { id, amountCents, createdAt, refundedAt } = payment;
   const refund = howRefunded(payment);

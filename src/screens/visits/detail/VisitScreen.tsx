@@ -8,7 +8,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useVisit } from '../../../network/visits';
 import { useNow } from '../../../shared/hooks/useNow';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { CancelSheet } from './CancelSheet';
 import { MemberParts } from './MemberParts';
 import { Receipt } from './Receipt';
@@ -27,7 +27,7 @@ export const VisitScreen = ({
   route,
 }: StaticScreenProps<{ visitId: string }>) => {
   const now = useNow();
-  const isMember = useUser().role === 'member';
+  const isMember = useIsMember();
   const query = useVisit(route.params.visitId);
   const [sheet, setSheet] = useState<'cancel' | 'waive' | null>(null);
   const closeSheet = () => setSheet(null);

@@ -23,7 +23,7 @@ import { useCoordinatorName } from '../../../network/chat';
 import { useReadNotices } from '../../../network/notices';
 import { useAfterVisit } from '../../../network/summaries';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useIsMember, useUser } from '../../../shared/hooks/useUser';
 import { formatDay, formatMoment } from '../../../utils/dates';
 import { firstNameOf } from '../../../utils/words';
 import {
@@ -107,7 +107,7 @@ const SummaryBody = (afterVisit: AfterVisit) => {
   const { visit, topics, summary } = afterVisit;
   const navigation = useNavigation();
   const zone = useDeviceZone();
-  const isMember = useUser().role === 'member';
+  const isMember = useIsMember();
 
   if (!summary) {
     return <NotReady visit={visit} />;
