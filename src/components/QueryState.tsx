@@ -7,9 +7,20 @@ import { Column } from './Layout';
 import { ErrorNote } from './Note';
 import { Text } from './Text';
 
-type Progress = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+export type Progress = Pick<
+  UseQueryResult,
+  'error' | 'isPaused' | 'isFetching'
+> & {
   refetch(): unknown;
 };
+
+/** Several queries as one, for `NotLoaded`. */
+export const allOf = (queries: Progress[]): Progress => ({
+  error: queries.find(query => query.error)?.error ?? null,
+  isPaused: queries.some(query => query.isPaused),
+  isFetching: queries.some(query => query.isFetching),
+  refetch: () => queries.forEach(query => query.refetch()),
+});
 
 const OFFLINE_MESSAGE = 'This will load as soon as you’re back online.';
 

@@ -21,7 +21,7 @@ import { Header } from '../../../components/Header';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
-import { NotLoaded } from '../../../components/QueryState';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { Screen } from '../../../components/Screen';
 import { useMoveVisit, useVisit } from '../../../network/visits';
 import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
@@ -161,8 +161,6 @@ export const MoveReview = ({
   return query.data ? (
     <MoveForm visit={query.data} {...props} />
   ) : (
-    <Screen header={<Header title={TITLE} />}>
-      <NotLoaded query={query} />
-    </Screen>
+    <NotLoadedScreen title={TITLE} query={query} />
   );
 };

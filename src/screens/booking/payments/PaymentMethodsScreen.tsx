@@ -1,6 +1,4 @@
-import { Header } from '../../../components/Header';
-import { NotLoaded } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { useCatalog } from '../../../network/catalog';
 import { ClinicBill } from './ClinicBill';
 import { SavedCards } from './SavedCards';
@@ -9,11 +7,7 @@ export const PaymentMethodsScreen = () => {
   const catalog = useCatalog();
 
   if (!catalog.data) {
-    return (
-      <Screen header={<Header title="Payments" />}>
-        <NotLoaded query={catalog} />
-      </Screen>
-    );
+    return <NotLoadedScreen title="Payments" query={catalog} />;
   }
   return catalog.data.billing === 'card' ? (
     <SavedCards />

@@ -8,7 +8,7 @@ import { Avatar } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { Column, Row } from '../../../components/Layout';
-import { NotLoaded } from '../../../components/QueryState';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { Screen } from '../../../components/Screen';
 import { type Option, UnderlineTabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
@@ -80,11 +80,7 @@ export const ChartScreen = ({
     );
   }
   if (!chart.data && (chart.isError || chart.isPaused)) {
-    return (
-      <Screen header={<Header title={TITLE} />}>
-        <NotLoaded query={chart} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={TITLE} query={chart} />;
   }
 
   return (

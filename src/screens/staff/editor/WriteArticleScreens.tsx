@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Header } from '../../../components/Header';
-import { NotLoaded } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { useEditableArticle } from '../../../network/editor';
 import { ArticleForm } from './ArticleForm';
 
@@ -15,8 +13,6 @@ export const EditArticleScreen = ({
   return article.data ? (
     <ArticleForm saved={article.data} />
   ) : (
-    <Screen header={<Header title="Edit article" />}>
-      <NotLoaded query={article} />
-    </Screen>
+    <NotLoadedScreen title="Edit article" query={article} />
   );
 };

@@ -23,14 +23,14 @@ import { EmptyState } from '../../../components/EmptyState';
 import { LookAbove } from '../../../components/fields/LookAbove';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
-import { NotLoaded } from '../../../components/QueryState';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
+import { allOf } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useSavedDraft } from '../../../network/summaries';
 import { useTopics } from '../../../network/topics';
 import { useVisit } from '../../../network/visits';
 import { useVisitDay } from '../../common/visit/useVisitDay';
 import { DraftStatus } from './DraftStatus';
-import { progressOf } from './progressOf';
 import { ReviewSheet } from './ReviewSheet';
 import { SummaryFields } from './SummaryFields';
 import { useKeptDraft } from './useKeptDraft';
@@ -165,9 +165,7 @@ export const WriteSummaryScreen = ({
   }
   if (!visit.data || !topics.data || !saved.data) {
     return (
-      <Screen header={<Header title={TITLE} />}>
-        <NotLoaded query={progressOf([visit, topics, saved])} />
-      </Screen>
+      <NotLoadedScreen title={TITLE} query={allOf([visit, topics, saved])} />
     );
   }
   return (

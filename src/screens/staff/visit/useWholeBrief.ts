@@ -1,9 +1,9 @@
+import { allOf } from '../../../components/QueryState';
 import { usePreparation } from '../../../network/preparation';
 import { useBrief } from '../../../network/summaries';
 import { useTopics } from '../../../network/topics';
 import { useVisit } from '../../../network/visits';
 import { hasCode } from '../../../utils/apiError';
-import { progressOf } from './progressOf';
 
 /** The brief's parts load side by side and show together, so that a missing allergy is never taken for none. */
 export const useWholeBrief = (visitId: string) => {
@@ -24,6 +24,6 @@ export const useWholeBrief = (visitId: string) => {
         topics: topics.data,
         preparation: preparation.data,
       },
-    progress: progressOf(queries),
+    progress: allOf(queries),
   };
 };

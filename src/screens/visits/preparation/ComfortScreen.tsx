@@ -8,6 +8,8 @@ import type { Visit } from '@andante/contract/visits';
 import { ListCard } from '../../../components/Card';
 import { SwitchRow } from '../../../components/Choices';
 import { useFormField } from '../../../components/fields/FormFields';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
+import { allOf } from '../../../components/QueryState';
 import {
   useMemberWords,
   usePreparation,
@@ -18,7 +20,7 @@ import { useVisit } from '../../../network/visits';
 import { useUser } from '../../../shared/hooks/useUser';
 import { Readers } from '../../common/preparation/Readers';
 import { ComfortFields } from './ComfortFields';
-import { FormNotLoaded, PreparationForm } from './PreparationForm';
+import { PreparationForm } from './PreparationForm';
 
 const WORDS = {
   title: 'Comfort preferences',
@@ -33,7 +35,7 @@ const UsualComfortForm = () => {
   const save = useSaveUsualComfort();
 
   if (!query.data) {
-    return <FormNotLoaded title={WORDS.title} query={query} />;
+    return <NotLoadedScreen title={WORDS.title} closes query={query} />;
   }
   return (
     <PreparationForm
@@ -77,9 +79,10 @@ const VisitComfortForm = ({ visitId }: { visitId: string }) => {
 
   if (!visit.data || !preparation.data) {
     return (
-      <FormNotLoaded
+      <NotLoadedScreen
         title={WORDS.title}
-        query={visit.data ? preparation : visit}
+        closes
+        query={allOf([visit, preparation])}
       />
     );
   }

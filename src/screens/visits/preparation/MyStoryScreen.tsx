@@ -1,9 +1,10 @@
 import { MAX_STORY_LENGTH, storyInput } from '@andante/contract/preparation';
 import { FormText } from '../../../components/fields/FormFields';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { useMemberWords, useSaveStory } from '../../../network/preparation';
 import { useUser } from '../../../shared/hooks/useUser';
 import { Readers } from '../../common/preparation/Readers';
-import { FormNotLoaded, PreparationForm } from './PreparationForm';
+import { PreparationForm } from './PreparationForm';
 
 const TITLE = 'My story';
 
@@ -12,7 +13,7 @@ export const MyStoryScreen = () => {
   const save = useSaveStory();
 
   if (!query.data) {
-    return <FormNotLoaded title={TITLE} query={query} />;
+    return <NotLoadedScreen title={TITLE} closes query={query} />;
   }
   return (
     <PreparationForm

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import type { z } from 'zod';
 import { Button } from '../../../components/Button';
@@ -10,19 +10,9 @@ import {
 import { LookAbove } from '../../../components/fields/LookAbove';
 import { Header } from '../../../components/Header';
 import { Column } from '../../../components/Layout';
-import { NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { formHandlers } from '../../../utils/forms';
-
-export const FormNotLoaded = ({
-  title,
-  query,
-}: { title: string } & ComponentProps<typeof NotLoaded>) => (
-  <Screen header={<Header title={title} closes />}>
-    <NotLoaded query={query} />
-  </Screen>
-);
 
 interface Props<Clean> {
   title: string;

@@ -17,11 +17,13 @@ import { IconTile } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { ListRow } from '../../../components/ListRow';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
+import { allOf } from '../../../components/QueryState';
 import { usePreparation, useSaveAnswers } from '../../../network/preparation';
 import { useVisit } from '../../../network/visits';
 import { useToday } from '../../../shared/hooks/useNow';
 import { Readers } from '../../common/preparation/Readers';
-import { FormNotLoaded, PreparationForm } from './PreparationForm';
+import { PreparationForm } from './PreparationForm';
 
 const TITLE = 'A few questions';
 
@@ -94,7 +96,11 @@ export const VisitQuestionsScreen = ({
 
   if (!visit.data || !preparation.data) {
     return (
-      <FormNotLoaded title={TITLE} query={visit.data ? preparation : visit} />
+      <NotLoadedScreen
+        title={TITLE}
+        closes
+        query={allOf([visit, preparation])}
+      />
     );
   }
 

@@ -16,12 +16,10 @@ import { useState } from 'react';
 import { Form } from 'react-final-form';
 import type { z } from 'zod';
 import { FormText } from '../../../../components/fields/FormFields';
-import { Header } from '../../../../components/Header';
 import { TeamItemRow } from '../../../../components/health/ActionItemLine';
 import { TeamItems } from '../../../../components/health/TeamItems';
 import { Note } from '../../../../components/Note';
-import { NotLoaded } from '../../../../components/QueryState';
-import { Screen } from '../../../../components/Screen';
+import { NotLoadedScreen } from '../../../../components/NotLoadedScreen';
 import {
   usePlan,
   useRetractActionItem,
@@ -151,8 +149,6 @@ export const ActionItemFormScreen = ({
   return plan.data ? (
     <ActionItemForm {...route.params} plan={plan.data} />
   ) : (
-    <Screen header={<Header closes title="Action item" />}>
-      <NotLoaded query={plan} />
-    </Screen>
+    <NotLoadedScreen closes title="Action item" query={plan} />
   );
 };
