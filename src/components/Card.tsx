@@ -34,17 +34,20 @@ export const Card = ({ children, tint, onPress, label, style }: Props) => {
 
 export const Divider = () => <View style={useStyles().divider} />;
 
-/** A card of rows with a line between each. */
+/** Rows with a line between each. */
+export const Divided = ({ children }: { children: ReactNode }) =>
+  Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ));
+
 export const ListCard = ({ children }: { children: ReactNode }) => (
   <Card style={useStyles().list}>
-    {Children.toArray(children)
-      .filter(isValidElement)
-      .map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+    <Divided>{children}</Divided>
   </Card>
 );
 

@@ -19,32 +19,42 @@ export const Points = ({ points }: { points: string[] }) => (
   </Column>
 );
 
+export const NumberMark = ({
+  number,
+  tint = 'primary',
+}: {
+  number: number;
+  tint?: Tint;
+}) => {
+  const { tints } = useTheme();
+
+  return (
+    <View style={[styles.number, { backgroundColor: tints[tint].soft }]}>
+      <Text variant="captionStrong" tint={tint} maxFontSizeMultiplier={1.3}>
+        {number}
+      </Text>
+    </View>
+  );
+};
+
 export const NumberedPoints = ({
   points,
   tint,
 }: {
   points: string[];
   tint: Tint;
-}) => {
-  const { tints } = useTheme();
-
-  return (
-    <Column gap={12}>
-      {points.map((point, index) => (
-        <Row key={point} accessible gap={12} align="flex-start">
-          <View style={[styles.number, { backgroundColor: tints[tint].soft }]}>
-            <Text variant="captionStrong" tint={tint}>
-              {index + 1}
-            </Text>
-          </View>
-          <Text fill style={styles.point}>
-            {point}
-          </Text>
-        </Row>
-      ))}
-    </Column>
-  );
-};
+}) => (
+  <Column gap={12}>
+    {points.map((point, index) => (
+      <Row key={point} accessible gap={12} align="flex-start">
+        <NumberMark number={index + 1} tint={tint} />
+        <Text fill style={styles.point}>
+          {point}
+        </Text>
+      </Row>
+    ))}
+  </Column>
+);
 
 const styles = StyleSheet.create({
   number: {

@@ -1,6 +1,6 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider } from '../Card';
+import { Card, Divided } from '../Card';
 
 interface Props {
   heading: ReactNode;
@@ -9,17 +9,12 @@ interface Props {
 
 /** A heading, then rows with a line between each. */
 export const HeadedCard = ({ heading, children }: Props) => {
-  const rows = Children.toArray(children).filter(isValidElement);
+  const hasRows = Children.toArray(children).some(isValidElement);
 
   return (
-    <Card style={[styles.card, rows.length > 0 && styles.withRows]}>
+    <Card style={[styles.card, hasRows && styles.withRows]}>
       <View style={styles.heading}>{heading}</View>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <Divided>{children}</Divided>
     </Card>
   );
 };

@@ -10,7 +10,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { ListCard } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { IconTile } from '../../components/Icon';
-import { Column } from '../../components/Layout';
+import { Intro } from '../../components/Intro';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -56,12 +56,10 @@ export const GuidelinesScreen = () => {
 
   return (
     <Screen header={<Header title="Community guidelines" />}>
-      <Column gap={4}>
-        <Text variant="title">A safe place to speak</Text>
-        <Text color="muted">
-          Many people arrive worried. Help them feel at home.
-        </Text>
-      </Column>
+      <Intro
+        title="A safe place to speak"
+        message="Many people arrive worried. Help them feel at home."
+      />
       <ListCard>
         {GUIDELINES.map(({ icon, tint, title, text }) => (
           <ListRow

@@ -7,9 +7,8 @@ import { Form } from 'react-final-form';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/fields/FormFields';
 import { Header } from '../../components/Header';
-import { Column } from '../../components/Layout';
+import { Intro } from '../../components/Intro';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useRequestCode } from '../../network/signIn';
 import { formHandlers } from '../../utils/forms';
 import { EmailField } from './EmailField';
@@ -38,13 +37,10 @@ export const ForgotPasswordScreen = ({
             />
           }
         >
-          <Column gap={4}>
-            <Text variant="title">It happens</Text>
-            <Text color="muted">
-              We’ll email you a code, and you can choose a new password. Your
-              other devices will be signed out.
-            </Text>
-          </Column>
+          <Intro
+            title="It happens"
+            message="We’ll email you a code, and you can choose a new password. Your other devices will be signed out."
+          />
           <EmailField onSubmitEditing={() => handleSubmit()} />
           <FormError />
         </Screen>

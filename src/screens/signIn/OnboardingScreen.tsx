@@ -5,9 +5,9 @@ import { FormError } from '../../components/fields/FormFields';
 import { LookAbove } from '../../components/fields/LookAbove';
 import { ProfileFields } from '../../components/fields/ProfileFields';
 import { Header } from '../../components/Header';
+import { Intro } from '../../components/Intro';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useFinishOnboarding, useSignOut } from '../../network/signIn';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useToday } from '../../shared/hooks/useNow';
@@ -47,12 +47,10 @@ export const OnboardingScreen = () => {
           }
         >
           <Column gap={16}>
-            <Column gap={4}>
-              <Text variant="title">Let’s start with you</Text>
-              <Text color="muted">
-                A few details so your care fits from day one.
-              </Text>
-            </Column>
+            <Intro
+              title="Let’s start with you"
+              message="A few details so your care fits from day one."
+            />
             <ProfileFields />
             <ConsentFields />
           </Column>

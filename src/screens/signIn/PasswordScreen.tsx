@@ -8,9 +8,8 @@ import { Form } from 'react-final-form';
 import { Button } from '../../components/Button';
 import { FormError, FormText } from '../../components/fields/FormFields';
 import { Header } from '../../components/Header';
-import { Column } from '../../components/Layout';
+import { Intro } from '../../components/Intro';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useLogIn } from '../../network/signIn';
 import { formHandlers } from '../../utils/forms';
 import { EmailField } from './EmailField';
@@ -35,12 +34,10 @@ export const PasswordScreen = ({
             <Button title="Sign in" busy={submitting} onPress={handleSubmit} />
           }
         >
-          <Column gap={4}>
-            <Text variant="title">Welcome back</Text>
-            <Text color="muted">
-              Use the password that you set in your profile.
-            </Text>
-          </Column>
+          <Intro
+            title="Welcome back"
+            message="Use the password that you set in your profile."
+          />
           <EmailField />
           <FormText
             name="password"

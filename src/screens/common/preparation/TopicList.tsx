@@ -1,16 +1,15 @@
 import type { Topic } from '@andante/contract/topics';
 import type { Visit } from '@andante/contract/visits';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Fragment } from 'react';
-import { Divider } from '../../../components/Card';
+import { Divided } from '../../../components/Card';
 import { CheckboxRow } from '../../../components/Choices';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { ErrorNote } from '../../../components/Note';
+import { NumberMark } from '../../../components/Points';
 import { useTickTopic } from '../../../network/topics';
-import { TopicNumber } from './TopicLine';
 
 interface Props {
   visit: Visit;
@@ -29,7 +28,7 @@ export const TopicList = ({ visit, topics, onEdit }: Props) => {
   const tick = useTickTopic(visit.id);
 
   const renderTickable = (topic: Topic) => (
-    <Row gap={0}>
+    <Row key={topic.id} gap={0}>
       <Column fill>
         <CheckboxRow
           {...contentOf(topic)}
@@ -49,8 +48,9 @@ export const TopicList = ({ visit, topics, onEdit }: Props) => {
 
   const renderNumbered = (topic: Topic, index: number) => (
     <ListRow
+      key={topic.id}
       {...contentOf(topic)}
-      leading={<TopicNumber index={index} />}
+      leading={<NumberMark number={index + 1} />}
       {...(onEdit && {
         label: `Edit ${topic.text}`,
         trailing: <Icon icon={Pencil} />,
@@ -61,14 +61,11 @@ export const TopicList = ({ visit, topics, onEdit }: Props) => {
 
   return (
     <Column>
-      {topics.map((topic, index) => (
-        <Fragment key={topic.id}>
-          {index > 0 && <Divider />}
-          {visit.status === 'in_progress'
-            ? renderTickable(topic)
-            : renderNumbered(topic, index)}
-        </Fragment>
-      ))}
+      <Divided>
+        {topics.map(
+          visit.status === 'in_progress' ? renderTickable : renderNumbered,
+        )}
+      </Divided>
       <ErrorNote error={tick.error} />
     </Column>
   );

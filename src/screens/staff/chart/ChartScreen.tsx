@@ -4,14 +4,12 @@ import { STATE_NAMES } from '@andante/contract/states';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { AllergyTag } from '../../../components/Allergies';
-import { Avatar } from '../../../components/Avatar';
+import { BandIdentity } from '../../../components/BandIdentity';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
-import { Column, Row } from '../../../components/Layout';
 import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { Screen } from '../../../components/Screen';
 import { type Option, UnderlineTabs } from '../../../components/Tabs';
-import { Text } from '../../../components/Text';
 import { useChart } from '../../../network/chart';
 import { useRecords } from '../../../network/records';
 import { hasCode } from '../../../utils/apiError';
@@ -42,21 +40,13 @@ const TAB_SCREENS = {
 
 const Identity = ({ member }: { member: ChartMember }) => {
   const { data: records = [] } = useRecords(member.id);
-  const facts = [member.pronouns, member.age, STATE_NAMES[member.state]];
 
   return (
-    <Row gap={12}>
-      <Avatar name={member.name} size={52} tint="accent" onBand />
-      <Column fill gap={2}>
-        <Row wrap>
-          <Text variant="heading" color="onBand">
-            {member.name}
-          </Text>
-          <AllergyTag allergies={activeAllergies(records)} />
-        </Row>
-        <Text color="onBandMuted">{facts.filter(Boolean).join(' · ')}</Text>
-      </Column>
-    </Row>
+    <BandIdentity
+      name={member.name}
+      facts={[member.pronouns, member.age, STATE_NAMES[member.state]]}
+      tag={<AllergyTag allergies={activeAllergies(records)} />}
+    />
   );
 };
 

@@ -13,7 +13,7 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Video from 'lucide-react-native/icons/video';
 import { Allergies } from '../../../components/Allergies';
-import { Avatar } from '../../../components/Avatar';
+import { BandIdentity } from '../../../components/BandIdentity';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
@@ -23,7 +23,6 @@ import { Note } from '../../../components/Note';
 import { NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { GUTTER } from '../../../styles/spacing';
@@ -52,18 +51,11 @@ const WhoAndWhen = ({ visit, age }: { visit: Visit; age?: number | null }) => {
 
   return (
     <Column gap={8} style={styles.band}>
-      <Row gap={12}>
-        <Avatar name={member.name} tint="accent" size={52} onBand />
-        <Column fill>
-          <Text variant="heading" color="onBand">
-            {member.name}
-          </Text>
-          <Text color="onBandMuted">
-            {[member.pronouns, age].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        <VisitStatusTag status={visit.status} />
-      </Row>
+      <BandIdentity
+        name={member.name}
+        facts={[member.pronouns, age]}
+        tag={<VisitStatusTag status={visit.status} />}
+      />
       <Column gap={4}>
         <IconLine icon={Calendar} color="onBand">
           {nameDay(visit)} · {formatTimeRange(visit.start, visit.end, zone)}

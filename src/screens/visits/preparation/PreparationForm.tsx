@@ -9,9 +9,9 @@ import {
 } from '../../../components/fields/FormFields';
 import { LookAbove } from '../../../components/fields/LookAbove';
 import { Header } from '../../../components/Header';
+import { Intro } from '../../../components/Intro';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { formHandlers } from '../../../utils/forms';
 
 interface Props<Clean> {
@@ -64,10 +64,7 @@ export const PreparationForm = <Clean,>({
           }
         >
           <Column gap={16}>
-            <Column gap={4}>
-              <Text variant="title">{heading}</Text>
-              <Text color="muted">{introduction}</Text>
-            </Column>
+            <Intro title={heading} message={introduction} />
             {children}
           </Column>
           <FormLeaveGuard />

@@ -9,15 +9,14 @@ import {
 } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { Avatar } from '../../../components/Avatar';
+import { BandIdentity } from '../../../components/BandIdentity';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
 import { useCoordinatorName } from '../../../network/chat';
 import { useReadNotices } from '../../../network/notices';
@@ -38,25 +37,13 @@ import { NextSteps } from './NextSteps';
 import { NotReady } from './NotReady';
 
 const VisitHeading = ({ visit }: { visit: VisitOutline }) => (
-  <Row gap={12}>
-    <Avatar
-      name={visit.provider.name}
-      tint={visit.service.category}
-      size={52}
-      onBand
-    />
-    <Column fill>
-      <Row wrap gap={4} justify="space-between">
-        <Text variant="heading" color="onBand">
-          {visit.service.name}
-        </Text>
-        <VisitStatusTag status={visit.status} />
-      </Row>
-      <Text color="onBandMuted">
-        {useVisitDay().nameDay(visit)} · {visit.provider.shortName}
-      </Text>
-    </Column>
-  </Row>
+  <BandIdentity
+    name={visit.provider.name}
+    tint={visit.service.category}
+    title={visit.service.name}
+    facts={[useVisitDay().nameDay(visit), visit.provider.shortName]}
+    tag={<VisitStatusTag status={visit.status} />}
+  />
 );
 
 const MemberActions = (afterVisit: AfterVisit) => {

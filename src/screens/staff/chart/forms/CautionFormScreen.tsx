@@ -13,10 +13,10 @@ import {
   FormText,
 } from '../../../../components/fields/FormFields';
 import { Header } from '../../../../components/Header';
-import { Column, Row } from '../../../../components/Layout';
+import { Intro } from '../../../../components/Intro';
+import { Row } from '../../../../components/Layout';
 import { Note } from '../../../../components/Note';
 import { Screen } from '../../../../components/Screen';
-import { Text } from '../../../../components/Text';
 import { useAddCaution } from '../../../../network/cautions';
 import { useChart } from '../../../../network/chart';
 import { formHandlers } from '../../../../utils/forms';
@@ -62,12 +62,10 @@ export const CautionFormScreen = ({
             </>
           }
         >
-          <Column gap={4}>
-            <Text variant="title">Keep the team in step</Text>
-            <Text color="muted">
-              Each colleague acknowledges a caution before they add to the plan.
-            </Text>
-          </Column>
+          <Intro
+            title="Keep the team in step"
+            message="Each colleague acknowledges a caution before they add to the plan."
+          />
           <FormText
             name="text"
             label="Caution"
