@@ -1,4 +1,5 @@
-import { type Comfort, COMFORT_CHOICES } from '@andante/contract/comfort';
+import { type Comfort } from '@andante/contract/comfort';
+import { COMFORT_CHOICES } from '@andante/contract/guidance/comfortChoices';
 import type { Db } from '../../database/connect';
 
 /** A label and its value. One without a value is left out. */

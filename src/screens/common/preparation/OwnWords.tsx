@@ -1,8 +1,5 @@
-import {
-  type Comfort,
-  COMFORT_CHOICES,
-  hasPreferences,
-} from '@andante/contract/comfort';
+import { type Comfort, hasPreferences } from '@andante/contract/comfort';
+import { COMFORT_CHOICES } from '@andante/contract/guidance/comfortChoices';
 import { questionsFor } from '@andante/contract/guidance/visitQuestions';
 import type { Preparation, Story } from '@andante/contract/preparation';
 import type { ServiceId } from '@andante/contract/services';

@@ -1,10 +1,12 @@
 import {
   choicesFor,
-  COMFORT_CHOICES,
-  type ComfortChoice,
   hasPreferences,
   toggleChoice,
 } from '@andante/contract/comfort';
+import {
+  COMFORT_CHOICES,
+  type ComfortChoice,
+} from '@andante/contract/guidance/comfortChoices';
 import { comfortOf, type Preparation } from '@andante/contract/preparation';
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';

@@ -1,11 +1,13 @@
 import {
-  COMFORT_CHOICES,
-  type ComfortChoice,
-  comfortChoice,
   MAX_BODY_WORDS_LENGTH,
   MAX_STOP_SIGNAL_LENGTH,
   toggleChoice,
 } from '@andante/contract/comfort';
+import {
+  COMFORT_CHOICES,
+  type ComfortChoice,
+  comfortChoice,
+} from '@andante/contract/guidance/comfortChoices';
 import { useField } from 'react-final-form';
 import { shallowEqual } from 'react-redux';
 import { ListCard } from '../../../components/Card';
