@@ -18,6 +18,10 @@ type ChangeTerms = Timing & Pick<Visit, 'arrivedAt' | 'nonRefundable'>;
 export const isWaiting = (visit: Pick<Visit, 'status'>): boolean =>
   WAITING_STATUSES.includes(visit.status);
 
+/** Completed, cancelled or missed. */
+export const hasEnded = (visit: Pick<Visit, 'status'>): boolean =>
+  !isWaiting(visit) && visit.status !== 'in_progress';
+
 export const joinOpensAt = (visit: Pick<Visit, 'start'>): Date =>
   addMinutes(visit.start, -JOIN_EARLY_MINUTES);
 

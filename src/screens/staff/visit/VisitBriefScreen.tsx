@@ -1,7 +1,7 @@
 import { comfortOf } from '@andante/contract/preparation';
 import { MODE_NAMES } from '@andante/contract/services';
 import { canWriteSummary } from '@andante/contract/summaries';
-import { isWaiting, zoneOfVisit } from '@andante/contract/visitRules';
+import { hasEnded, isWaiting, zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import {
   type StaticScreenProps,
@@ -153,9 +153,7 @@ export const VisitBriefScreen = ({
       <ReasonWords serviceId={visit.service.id} preparation={preparation} />
       <StoryWords story={preparation.story} />
       <LastSummary lastVisit={lastVisit} />
-      {(isWaiting(visit) || visit.status === 'in_progress') && (
-        <SectionHeader title="Visit status" />
-      )}
+      {!hasEnded(visit) && <SectionHeader title="Visit status" />}
       <VisitStatusActions visit={visit} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { isWaiting, zoneOfVisit } from '@andante/contract/visitRules';
+import { hasEnded, zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import {
   earliestStart,
@@ -95,12 +95,11 @@ export const VisitStatusActions = ({ visit }: { visit: Visit }) => {
   const canMark = (status: MarkedStatus) => !statusProblem(visit, status, now);
   const steps = STEPS.filter(step => canMark(step.status));
   const hint = comingUp(visit, zoneOfVisit(visit, useDeviceZone()), now);
-  const isOpen = isWaiting(visit) || visit.status === 'in_progress';
   const shape = { compact: true, fill: true, disabled: !isOnline };
 
   return (
     <>
-      {isOpen && (
+      {!hasEnded(visit) && (
         <Column gap={8}>
           <ErrorNote error={mark.error} />
           {steps.length > 0 && (
