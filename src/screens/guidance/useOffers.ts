@@ -9,6 +9,7 @@ import { useNow } from '../../shared/hooks/useNow';
 import { formatNearMoment, zoneAbbreviation } from '../../utils/dates';
 import type { BookingFor } from '../common/bookingParams';
 import { useMemberAge } from '../../shared/hooks/useMemberAge';
+import { whoAndWhere } from '../common/whoAndWhere';
 
 export interface OfferedOpening {
   opening: Opening;
@@ -34,12 +35,7 @@ export const useOffers = (forMember?: BookingFor) => {
   const now = useNow(60);
 
   const describe = (opening: Opening): OfferedOpening => {
-    const location = catalog.data?.locations.find(
-      ({ id }) => id === opening.locationId,
-    );
-    const provider = catalog.data?.providers.find(
-      ({ id }) => id === opening.providerId,
-    );
+    const { provider, location } = whoAndWhere(catalog.data, opening);
     const zone = location?.timezone ?? deviceZone;
     const when = `${formatNearMoment(opening.start, zone, now)} ${zoneAbbreviation(opening.start, zone)}`;
     const whereAndWho = [

@@ -22,6 +22,7 @@ import { formatDay, formatMoment } from '../../utils/dates';
 import { NOTICE_KINDS } from '../common/notices/noticeKinds';
 import { openSubject } from '../common/notices/openSubject';
 import { useMyVisits } from '../common/visit/useMyVisits';
+import { whoAndWhere } from '../common/whoAndWhere';
 
 /** Home has its own places for the next visit, unread messages and open action items. */
 const HEADLINES: Partial<Record<NoticeKind, string>> = {
@@ -36,8 +37,8 @@ const useDetail = (subject: NoticeSubject, visit?: Visit) => {
   const deviceZone = useDeviceZone();
 
   if (subject.kind === 'opening') {
-    const { start, locationId } = subject.opening;
-    const location = catalog?.locations.find(({ id }) => id === locationId);
+    const { start } = subject.opening;
+    const { location } = whoAndWhere(catalog, subject.opening);
     return `${SERVICES[subject.serviceId].name} · ${formatMoment(start, location?.timezone ?? deviceZone)}`;
   }
   return (

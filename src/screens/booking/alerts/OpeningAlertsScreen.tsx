@@ -14,7 +14,7 @@ import { useAlerts, useStopAlert } from '../../../network/alerts';
 import { useCatalog } from '../../../network/catalog';
 import { formatDayRange } from '../../../utils/dates';
 import { BookVisitButton } from '../../common/BookVisitButton';
-import { whoAndWhere } from '../whoAndWhere';
+import { whoAndWhere } from '../../common/whoAndWhere';
 
 const AlertRow = ({
   alert,

@@ -6,8 +6,8 @@ import { Card, Divider } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { TimeAndPlace } from '../../common/visit/TimeAndPlace';
+import { whoAndWhere } from '../../common/whoAndWhere';
 import type { Booking } from '../BookingGate';
-import { whoAndWhere } from '../whoAndWhere';
 
 interface Props {
   booking: Booking;

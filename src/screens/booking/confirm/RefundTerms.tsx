@@ -10,8 +10,8 @@ import { Note } from '../../../components/Note';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatMoment } from '../../../utils/dates';
+import { whoAndWhere } from '../../common/whoAndWhere';
 import type { Booking } from '../BookingGate';
-import { whoAndWhere } from '../whoAndWhere';
 
 export const RefundTerms = ({
   booking,

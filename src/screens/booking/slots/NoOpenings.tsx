@@ -21,9 +21,9 @@ import { useToday } from '../../../shared/hooks/useNow';
 import { formatMoment } from '../../../utils/dates';
 import { firstNameOf } from '../../../utils/words';
 import { useOpenChat } from '../../common/useOpenTab';
+import { whoAndWhere } from '../../common/whoAndWhere';
 import { WatchButton } from '../alerts/WatchButton';
 import type { Booking } from '../BookingGate';
-import { whoAndWhere } from '../whoAndWhere';
 import { type DayRange, providersFor, rangeFrom, WEEK_DAYS } from './filters';
 
 interface Props {
