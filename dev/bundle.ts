@@ -3,6 +3,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const ROOT = path.join(__dirname, '..');
+const PLATFORMS = ['ios', 'android'];
 const MAX_MEGABYTES = 5;
 const HERMES_FOLDERS: Record<string, string> = {
   darwin: 'osx-bin',
@@ -16,27 +17,52 @@ const HERMESC = path.join(
   'hermesc',
 );
 
+interface NativeLibrary {
+  name: string;
+  platforms: Record<string, object | null>;
+}
+
 const isDevelopmentOnly = (source: string) =>
   /^(dev|test|bench|server)[\\/]/.test(path.relative(ROOT, source));
 
-for (const platform of ['ios', 'android']) {
+const reactNative = (...words: string[]) =>
+  execFileSync('npx', ['react-native', ...words], {
+    cwd: ROOT,
+    encoding: 'utf8',
+  });
+
+const checkAutolinking = () => {
+  const libraries: NativeLibrary[] = Object.values(
+    JSON.parse(reactNative('config')).dependencies,
+  );
+
+  for (const { name, platforms } of libraries) {
+    const missing = PLATFORMS.find(platform => !platforms[platform]);
+    if (missing) {
+      throw new Error(`${name} doesn't link on ${missing}`);
+    }
+  }
+  console.log(`autolinking: ${libraries.length} native libraries`);
+};
+
+const checkCodegen = () => {
+  reactNative('codegen', '--platform=all', '--outputPath=build/codegen');
+  console.log('codegen: written to build/codegen');
+};
+
+const checkRelease = (platform: string) => {
   const folder = path.join(ROOT, 'build/bundles', platform);
   const bundle = path.join(folder, 'index.bundle');
   mkdirSync(folder, { recursive: true });
 
-  execFileSync(
-    'npx',
-    [
-      'react-native',
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--entry-file=index.js',
-      `--bundle-output=${bundle}`,
-      `--sourcemap-output=${bundle}.map`,
-      `--assets-dest=${folder}`,
-    ],
-    { cwd: ROOT },
+  reactNative(
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundle}`,
+    `--sourcemap-output=${bundle}.map`,
+    `--assets-dest=${folder}`,
   );
   execFileSync(HERMESC, [
     '-O',
@@ -61,4 +87,8 @@ for (const platform of ['ios', 'android']) {
   if (megabytes > MAX_MEGABYTES) {
     throw new Error(`The ${platform} release is over ${MAX_MEGABYTES} MB`);
   }
-}
+};
+
+checkAutolinking();
+checkCodegen();
+PLATFORMS.forEach(checkRelease);
