@@ -47,6 +47,8 @@ export const ListScreen = <Item extends { id: string }>({
             {renderItem(item, index)}
           </View>
         )}
+        // Android would detach a row that the keyboard pushes out of view, which closes the row's sheet.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={loadMore}

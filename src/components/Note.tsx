@@ -8,6 +8,7 @@ import { messageOf } from '../utils/apiError';
 import { Icon, type IconShape } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   icon: IconShape;
@@ -41,12 +42,20 @@ export const Note = ({ icon, tint = 'primary', title, children }: Props) => {
   );
 };
 
+const Failure = ({ message }: { message: string }) => {
+  useAnnouncement(message);
+
+  return (
+    <Note icon={CircleAlert} tint="danger">
+      {message}
+    </Note>
+  );
+};
+
 /** Why a call failed. Draws nothing without an error. */
 export const ErrorNote = ({ error }: { error: unknown }) =>
   error ? (
-    <Note icon={CircleAlert} tint="danger">
-      {typeof error === 'string' ? error : messageOf(error)}
-    </Note>
+    <Failure message={typeof error === 'string' ? error : messageOf(error)} />
   ) : null;
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import { themedStyles } from '../styles/theme';
 import { formatDay, formatTime } from '../utils/dates';
 import { IconLine } from './IconLine';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import type { Refreshable } from './usePullToRefresh';
 
 const LastUpdated = () => {
@@ -43,10 +44,11 @@ export const OfflineBanner = ({
   const styles = useStyles();
   const isOnline = useIsOnline();
   const failed = queries.filter(query => query.isRefetchError);
+  useAnnouncement(isOnline ? null : 'Offline');
 
   if (!isOnline) {
     return (
-      <View aria-live="polite" style={styles.banner}>
+      <View style={styles.banner}>
         <LastUpdated />
       </View>
     );

@@ -65,6 +65,7 @@ export const UnderlineTabs = <Value extends string>({
       <ScrollView
         horizontal
         role="tablist"
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
       >

@@ -1,15 +1,17 @@
 import type { ComponentProps } from 'react';
-import { ScrollView } from 'react-native';
-import { themedStyles } from '../styles/theme';
+import { ScrollView, StatusBar } from 'react-native';
+import { themedStyles, useTheme } from '../styles/theme';
 import { EmptyState } from './EmptyState';
 import { Text } from './Text';
 
 /** Fills the window when the app itself can't be shown. It needs neither navigation nor the store. */
 export const TroubleScreen = (props: ComponentProps<typeof EmptyState>) => {
   const styles = useStyles();
+  const { isDark } = useTheme();
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <EmptyState {...props} />
       <Text color="muted" centered>
         In an emergency, call 911. In a crisis, call or text 988.

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { fonts } from '../../styles/fonts';
 import { CONTROL_HEIGHT, radii } from '../../styles/spacing';
 import { themedStyles } from '../../styles/theme';
+import { AnnouncedText } from '../AnnouncedText';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
@@ -34,9 +35,9 @@ export const Field = ({
     </Row>
     {children}
     {error ? (
-      <Text role="alert" aria-live="polite" color="danger">
+      <AnnouncedText role="alert" color="danger">
         {error}
-      </Text>
+      </AnnouncedText>
     ) : null}
     {hint && !error ? <Text color="muted">{hint}</Text> : null}
   </Column>

@@ -1,16 +1,24 @@
-import { useField, useFormState } from 'react-final-form';
+import { useEffect } from 'react';
+import { useField, useForm, useFormState } from 'react-final-form';
 import { LeaveGuard } from '../LeaveGuard';
 import { ErrorNote } from '../Note';
 import { DateField, type DateFieldProps } from './DateField';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 
-/**
- * A field of the form around it. Its error shows once submitting has been tried. Mounting
- * resets its value, so for a field that comes and goes, call this in a parent that stays.
- */
+/** A field that registers anew gets its first value back. In a sheet, that would follow each PIN lock. */
+const useStayRegistered = (name: string) => {
+  const form = useForm();
+
+  useEffect(() => {
+    form.registerField(name, () => {}, {});
+  }, [form, name]);
+};
+
+/** A field of the form around it. Its error shows once submitting has been tried. */
 export const useFormField = <Value,>(name: string) => {
   const { input, meta } = useField<Value>(name);
+  useStayRegistered(name);
   const refusal = meta.modifiedSinceLastSubmit ? undefined : meta.submitError;
   const error: string | undefined = meta.submitFailed
     ? (meta.error ?? refusal)

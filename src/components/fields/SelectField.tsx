@@ -1,6 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo } from 'react';
-import { Dropdown } from 'react-native-element-dropdown';
+import { useMemo, useRef } from 'react';
+import { StatusBar } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useCloseWhenInterrupted } from '../../shared/hooks/useCloseWhenInterrupted';
 import { useIsCovered } from '../../shared/hooks/useIsCovered';
 import { fonts } from '../../styles/fonts';
 import { radii } from '../../styles/spacing';
@@ -29,6 +31,8 @@ export const SelectField = ({
   const styles = useStyles();
   const { colors } = useTheme();
   const isCovered = useIsCovered();
+  const dropdown = useRef<IDropdownRef>(null);
+  useCloseWhenInterrupted(() => dropdown.current?.close());
   // The dropdown writes into the items that it is given.
   const items = useMemo(
     () => options.map(option => ({ ...option })),
@@ -40,6 +44,7 @@ export const SelectField = ({
       <Dropdown
         // Its open list is a Modal, which a new key closes.
         key={isCovered ? 'covered' : 'shown'}
+        ref={dropdown}
         accessibilityLabel={field.label}
         data={items}
         labelField="label"
@@ -80,6 +85,8 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: 0,
   },
   list: {
+    // The dropdown adds Android's status bar to a position that, edge to edge, already counts it.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,

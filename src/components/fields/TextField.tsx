@@ -54,6 +54,8 @@ export const TextField = ({
           aria-label={label}
           placeholderTextColor={colors.muted}
           multiline={lines !== undefined}
+          // A box grows with its text. If it could scroll, iOS wouldn't scroll the screen to follow the caret.
+          scrollEnabled={lines === undefined}
           style={[
             styles.input,
             lines !== undefined && [

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
+import { AnnouncedText } from '../../components/AnnouncedText';
 import { useFieldStyles } from '../../components/fields/Field';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
@@ -61,9 +62,9 @@ export const CommentComposer = ({ articleId }: { articleId: string }) => {
     <>
       <ErrorNote error={postComment.error} />
       {postComment.isSuccess && (
-        <Text role="status" aria-live="polite" color="primaryInk">
+        <AnnouncedText color="primaryInk">
           Posted. It’s at the top of the comments.
-        </Text>
+        </AnnouncedText>
       )}
       {text !== '' && (
         <Row gap={12}>

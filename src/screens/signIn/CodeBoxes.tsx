@@ -1,5 +1,6 @@
 import { CODE_LENGTH } from '@andante/contract/auth';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { AnnouncedText } from '../../components/AnnouncedText';
 import { useFieldStyles } from '../../components/fields/Field';
 import { useFormField } from '../../components/fields/FormFields';
 import { Column, Row } from '../../components/Layout';
@@ -49,9 +50,9 @@ export const CodeBoxes = () => {
         />
       </View>
       {error ? (
-        <Text role="alert" color="danger" centered>
+        <AnnouncedText role="alert" color="danger" centered>
           {error}
-        </Text>
+        </AnnouncedText>
       ) : null}
     </Column>
   );

@@ -1,5 +1,6 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import moment from 'moment-timezone';
+import { AppState } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { phoneDatePicker } from './datePicker.service';
 
@@ -38,3 +39,15 @@ test.each(['Pacific/Guam', 'America/Los_Angeles'])(
     expect(onPick).toHaveBeenCalledWith('2014-05-20');
   },
 );
+
+test('it closes when iOS interrupts the app, ahead of any sheet under it', () => {
+  const onCancel = jest.fn();
+  render(
+    <phoneDatePicker.DayPicker visible day="2014-05-20" onCancel={onCancel} />,
+  );
+  const [, report] = AppState.addEventListener.mock.lastCall;
+
+  act(() => report('inactive'));
+
+  expect(onCancel).toHaveBeenCalled();
+});

@@ -1,7 +1,8 @@
 import { DAY_FORMAT } from '@andante/contract/time';
 import moment from 'moment';
-import { type ComponentType, useMemo } from 'react';
+import { type ComponentType, useMemo, useReducer } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { useCloseWhenInterrupted } from '../hooks/useCloseWhenInterrupted';
 
 /** Days are YYYY-MM-DD throughout, since an instant can name another day elsewhere. */
 export interface DayPickerProps {
@@ -30,9 +31,19 @@ const DayPicker = ({
 }: DayPickerProps) => {
   // A new Date on each render would put the wheel back while it is being turned.
   const date = useMemo(() => localTime(day, '12:00'), [day]);
+  // A new key takes the picker away at once. Sliding out would take too long.
+  const [key, renewKey] = useReducer((count: number) => count + 1, 0);
+
+  useCloseWhenInterrupted(() => {
+    if (visible) {
+      onCancel();
+      renewKey();
+    }
+  });
 
   return (
     <DateTimePickerModal
+      key={key}
       mode="date"
       isVisible={visible}
       date={date}

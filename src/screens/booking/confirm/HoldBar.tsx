@@ -3,6 +3,7 @@ import { minutesBetween } from '@andante/contract/time';
 import Timer from 'lucide-react-native/icons/timer';
 import moment from 'moment-timezone';
 import { View } from 'react-native';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
@@ -30,9 +31,9 @@ export const HoldBar = ({ endsAt, onHoldAgain }: Props) => {
     <View style={styles.bar}>
       <Row gap={10} style={styles.words}>
         <Icon icon={Timer} tint="accent" />
-        <Text variant="strong" tint="accent" aria-live="polite" fill>
+        <AnnouncedText variant="strong" tint="accent" fill>
           {isOver ? 'This time is no longer held' : 'We’re holding this time'}
-        </Text>
+        </AnnouncedText>
         {isOver ? (
           onHoldAgain && <Link title="Hold again" onPress={onHoldAgain} />
         ) : (

@@ -29,7 +29,7 @@ export const ChosenTime = ({
 
   return (
     <Row>
-      <Column fill accessible aria-live="polite">
+      <Column fill accessible>
         <Text variant="label">
           {formatDay(dayIn(start, zone))} · {formatTime(start, zone)}
         </Text>

@@ -1,6 +1,7 @@
 import { searchCare } from '@andante/contract/guidance/search/searchCare';
 import { NOT_OFFERED_ADVICE } from '@andante/contract/guidance/servicePages';
 import { SERVICES } from '@andante/contract/services';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { NotLoaded } from '../../../components/QueryState';
@@ -64,11 +65,11 @@ export const SearchResults = ({
       )}
       {offered.length > 0 && (
         <>
-          <Text variant="strong" color="muted" aria-live="polite">
+          <AnnouncedText variant="strong" color="muted">
             {urgent.length > 0
               ? 'For afterward'
               : `${countOf(offered.length, 'visit')} that may fit`}
-          </Text>
+          </AnnouncedText>
           <ServiceList offers={offered} forMember={forMember} />
         </>
       )}

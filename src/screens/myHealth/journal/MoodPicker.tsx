@@ -1,5 +1,6 @@
 import { HIGHEST_MOOD, LOWEST_MOOD } from '@andante/contract/journal';
 import { useNavigation } from '@react-navigation/native';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useFormField } from '../../../components/fields/FormFields';
@@ -16,8 +17,10 @@ const RoughDayHelp = () => {
 
   return (
     <Card tint="accent">
-      <Column gap={2} aria-live="polite">
-        <Text variant="label">That sounds like a hard day</Text>
+      <Column gap={2}>
+        <AnnouncedText variant="label">
+          That sounds like a hard day
+        </AnnouncedText>
         <Text tint="accent">
           You don’t have to get through it alone. There’s someone to talk to,
           day or night.
@@ -71,9 +74,9 @@ export const MoodPicker = () => {
         })}
       </Row>
       {error ? (
-        <Text role="alert" color="danger">
+        <AnnouncedText role="alert" color="danger">
           {error}
-        </Text>
+        </AnnouncedText>
       ) : null}
       {value === LOWEST_MOOD && <RoughDayHelp />}
     </>
