@@ -1,10 +1,14 @@
 import { sql } from 'kysely';
-import { routeOf, TABLE } from './table';
+import { nextEvent } from '../../support/person';
+import { routeOf, rowFor, TABLE } from './table';
 import { detailsKeptFrom } from './table/details';
 import {
   ANYONE,
   COORDINATOR,
+  EDITOR,
   MEMBER,
+  OTHER_MEMBER,
+  OTHER_PROVIDER,
   PROVIDER,
   type Row,
   SIGNED_OUT,
@@ -61,6 +65,38 @@ describe.each(TABLE)('$call', row => {
   }
 });
 
+describe('while the member is cared for, the socket', () => {
+  const CARE = [
+    'EVENT message:send with a refill',
+    'EVENT thread:typing',
+    'EVENT thread:read',
+    'EVENT call:offer',
+    'POST /refills/:refill/decision',
+    'PUT /charts/:member/records/:record',
+    'POST /journal',
+    'POST /appointments/:visit/cancel',
+  ].map(rowFor);
+
+  afterEach(() => world.reset());
+
+  test.each([OTHER_MEMBER, OTHER_PROVIDER, EDITOR])(
+    'tells %s nothing',
+    async who => {
+      const socket = await world.callers[who].connect();
+      const heard: string[] = [];
+      socket.onAny(name => heard.push(name));
+
+      for (const row of CARE) {
+        await world.send(row.allowed[0], row);
+      }
+      world.clinic.context.io.emit('that was all');
+      await nextEvent(socket, 'that was all');
+
+      expect(heard).toEqual(['that was all']);
+    },
+  );
+});
+
 describe('the table', () => {
   const missingFromTable = (calls: string[]) =>
     calls.filter(
@@ -108,14 +144,11 @@ describe('the audit log', () => {
 
   afterEach(() => world.reset());
 
-  describe.each([
-    [PROVIDER, 'provider'],
-    [COORDINATOR, 'coordinator'],
-  ] as const)('for %s', (who, person) => {
+  describe.each([PROVIDER, COORDINATOR])('for %s', who => {
     test.each(auditedFor(who))('$call is recorded as $audit', async row => {
       expect(await entriesLeftBy(who, row)).toContainEqual({
         id: expect.any(String),
-        actorId: world.people[person].id,
+        actorId: world.callers[who].id,
         what: expect.stringContaining(row.audit),
       });
     });

@@ -12,7 +12,7 @@ import {
 import type { TestClinic } from '../../../support/clinic';
 import { DETAILS } from '../table/details';
 import { bodyOf } from './bodyOf';
-import { addPeople, PASSWORD, type People } from './people';
+import { addPeople, callersAmong, PASSWORD, type People } from './people';
 import {
   addBookingUnderWay,
   addComingVisits,
@@ -165,7 +165,7 @@ export const buildWorld = async (clinic: TestClinic) => {
     notice: (await bodyOf(member.get('/notices')))[0].id,
   };
 
-  return { people, things };
+  return { people, callers: callersAmong(people), things };
 };
 
 export type World = Awaited<ReturnType<typeof buildWorld>>;

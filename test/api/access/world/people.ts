@@ -1,6 +1,15 @@
 import { hash } from '@node-rs/argon2';
 import type { TestClinic } from '../../../support/clinic';
 import { DETAILS } from '../table/details';
+import {
+  COORDINATOR,
+  EDITOR,
+  MEMBER,
+  OTHER_MEMBER,
+  OTHER_PROVIDER,
+  PROVIDER,
+  SIGNED_OUT,
+} from '../table/row';
 
 export const PASSWORD = 'a long walk by the river';
 
@@ -32,3 +41,13 @@ export const addPeople = async (clinic: TestClinic) => {
 };
 
 export type People = Awaited<ReturnType<typeof addPeople>>;
+
+export const callersAmong = (people: People) => ({
+  [MEMBER]: people.member,
+  [OTHER_MEMBER]: people.otherMember,
+  [PROVIDER]: people.provider,
+  [OTHER_PROVIDER]: people.otherProvider,
+  [COORDINATOR]: people.coordinator,
+  [EDITOR]: people.editor,
+  [SIGNED_OUT]: undefined,
+});

@@ -3,17 +3,7 @@ import type { Socket } from 'socket.io-client';
 import { callOn } from '../../../support/calls';
 import { apiCaller, connectSocket } from '../../../support/person';
 import type { TestServer } from '../../../support/startServer';
-import {
-  COORDINATOR,
-  EDITOR,
-  MEMBER,
-  OTHER_MEMBER,
-  OTHER_PROVIDER,
-  PROVIDER,
-  type Request,
-  SIGNED_OUT,
-  type Who,
-} from '../table/row';
+import { MEMBER, PROVIDER, type Request, type Who } from '../table/row';
 import type { World } from './buildWorld';
 
 export interface Answer {
@@ -22,21 +12,15 @@ export interface Answer {
 }
 
 /** Makes the table's requests, and gives the answers of routes and socket events in one form. */
-export const createSender = (server: TestServer, { people, things }: World) => {
-  const sessions = {
-    [MEMBER]: people.member.session,
-    [OTHER_MEMBER]: people.otherMember.session,
-    [PROVIDER]: people.provider.session,
-    [OTHER_PROVIDER]: people.otherProvider.session,
-    [COORDINATOR]: people.coordinator.session,
-    [EDITOR]: people.editor.session,
-    [SIGNED_OUT]: undefined,
-  };
+export const createSender = (
+  server: TestServer,
+  { callers, things }: World,
+) => {
   const sockets = new Map<Who, Socket>();
+  let callStarted: Promise<void> | undefined;
 
   const lookUp = (value: unknown) => {
-    const name =
-      typeof value === 'string' && /^:([a-z]{4,})$/i.exec(value)?.[1];
+    const name = typeof value === 'string' && /^:(\w+)$/.exec(value)?.[1];
     if (name && !things[name]) {
       throw new Error(`The world has no ${name}`);
     }
@@ -62,7 +46,7 @@ export const createSender = (server: TestServer, { people, things }: World) => {
   const callRoute = async (who: Who, { call, query = {}, body }: Request) => {
     const [method, pattern] = call.split(' ');
     const path = pattern.split('/').map(lookUp).join('/');
-    const reply = await apiCaller(server, sessions[who]).request({
+    const reply = await apiCaller(server, callers[who]?.session).request({
       method,
       url: `${path}?${stringify(fillIn(query))}`,
       ...payloadOf(body),
@@ -72,7 +56,7 @@ export const createSender = (server: TestServer, { people, things }: World) => {
   };
 
   const socketOf = async (who: Who) => {
-    const token = sessions[who]?.tokens.accessToken ?? '';
+    const token = callers[who]?.session.tokens.accessToken ?? '';
     const socket = sockets.get(who) ?? (await connectSocket(server.url, token));
     sockets.set(who, socket);
     return socket;
@@ -88,7 +72,6 @@ export const createSender = (server: TestServer, { people, things }: World) => {
       ).join();
     }
   };
-  let callStarted: Promise<void> | undefined;
 
   const sendEvent = async (who: Who, { call, body }: Request) => {
     const [, name] = call.split(' ');
