@@ -1,3 +1,7 @@
+import { formatMoney, formatPhone } from '@andante/contract/formats';
+
+export { formatMoney, formatPhone };
+
 /** "1,200" */
 export const formatCount = (count: number): string =>
   count.toLocaleString('en-US');
@@ -6,17 +10,9 @@ export const formatCount = (count: number): string =>
 export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
-/** "$75.00" */
-export const formatMoney = (cents: number): string =>
-  (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
-
 /** "$75", with cents only if there are any. */
 export const formatPrice = (cents: number): string =>
   formatMoney(cents).replace(/\.00$/, '');
-
-/** +15185550142 as "(518) 555-0142". */
-export const formatPhone = (phone: string): string =>
-  phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
 
 /** "Dr. Amara Okafor" gives AO, and "Sam Reyes, NP" gives SR. */
 export const initialsOf = (name: string): string => {
@@ -33,3 +29,9 @@ export const initialsOf = (name: string): string => {
 
 /** "Tess Marlow" gives Tess. */
 export const firstNameOf = (name: string): string => name.split(' ')[0];
+
+/** "records, plan and journal" */
+export const listOf = (names: string[]): string =>
+  names.length > 2
+    ? `${names[0]}, ${listOf(names.slice(1))}`
+    : names.join(' and ');

@@ -6,9 +6,10 @@ import {
   KEPT_BY_CLINIC,
   WHY_RECORDS_ARE_KEPT,
 } from '@andante/contract/deletion';
+import { formatMoney } from '@andante/contract/formats';
 import { type Markup, markup } from './markup';
 import type { WebPage } from './renderPage';
-import { inDollars, inFull } from './wording';
+import { inFull } from './inFull';
 
 const list = (lines: string[]) =>
   markup`<ul>${lines.map(line => markup`<li>${line}</li>`)}</ul>`;
@@ -67,7 +68,7 @@ const cancelledVisit = (
 ) => markup`
   <article>
     <h3>${inFull(visit.start, visit.location?.timezone ?? zone)}</h3>
-    ${inDollars(visit.priceCents)} ${visit.isRefunded ? 'is refunded.' : 'is not refunded, because free changes have ended.'}
+    ${formatMoney(visit.priceCents)} ${visit.isRefunded ? 'will be refunded.' : 'won’t be refunded, because free changes have ended.'}
   </article>`;
 
 export const reviewPage = (
@@ -76,7 +77,7 @@ export const reviewPage = (
 ): WebPage => ({
   title: 'Before you go',
   body: markup`
-    <h2>Visits that are cancelled</h2>
+    <h2>Visits that will be cancelled</h2>
     ${visits.length > 0 ? visits.map(visit => cancelledVisit(visit, zone)) : markup`<p>You have no upcoming visits.</p>`}
     ${openRefills > 0 ? markup`<p>Refill requests that are still open won’t be answered.</p>` : null}
     ${ERASED_AND_KEPT}

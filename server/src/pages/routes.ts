@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Api } from '../api';
@@ -28,7 +29,7 @@ export const pagesRoutes = (api: Api, context: Context) => {
       .executeTakeFirst();
     const contact =
       clinic &&
-      markup`<p>Questions? <a href="tel:${clinic.phone}">Call ${clinic.name} at ${clinic.phone}</a>.</p>`;
+      markup`<p>Questions? <a href="tel:${clinic.phone}">Call ${clinic.name} at ${formatPhone(clinic.phone)}</a>.</p>`;
 
     return reply
       .type('text/html; charset=utf-8')

@@ -15,7 +15,8 @@ const SUBJECT_NAMES: Record<AuditSubject, string> = {
   records: 'records',
   plan: 'care plan',
   journal: 'shared journal',
-  cautions: 'care team notes',
+  // Members aren't told whether their chart has cautions.
+  cautions: 'chart',
   visit_brief: 'visit preparation',
   visit_summary: 'visit summary',
   bookings: 'bookings',
@@ -23,6 +24,10 @@ const SUBJECT_NAMES: Record<AuditSubject, string> = {
   thread: 'messages',
   refills: 'refills',
 };
+
+const namesOf = (subjects: AuditSubject[]) => [
+  ...new Set(subjects.map(subject => SUBJECT_NAMES[subject])),
+];
 
 const subjectsOf = (action: 'read' | 'write') =>
   sql<
@@ -74,8 +79,8 @@ const listByPersonAndDay = async (
     job: row.title ?? ROLE_NAMES[row.role],
     firstAt: row.firstAt.toISOString(),
     lastAt: row.lastAt.toISOString(),
-    opened: row.opened.map(subject => SUBJECT_NAMES[subject]),
-    changed: row.changed.map(subject => SUBJECT_NAMES[subject]),
+    opened: namesOf(row.opened),
+    changed: namesOf(row.changed),
   }));
 };
 

@@ -8,10 +8,11 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useUser } from '../../shared/hooks/useUser';
 import { GUTTER } from '../../styles/spacing';
-import { themedStyles } from '../../styles/theme';
+import { themedStyles, useTheme } from '../../styles/theme';
 
 export const ProfileBand = () => {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const navigation = useNavigation();
   const { role, preferredName, pronouns, state } = useUser();
   const details = [pronouns, state ? STATE_NAMES[state] : ROLE_NAMES[role]];
@@ -24,17 +25,19 @@ export const ProfileBand = () => {
     >
       <Avatar name={preferredName} size={64} tint="accent" onBand />
       <Column style={styles.names}>
-        <Text variant="title" color="onBand" numberOfLines={3}>
+        <Text variant="title" color="onBand" numberOfLines={2}>
           {preferredName}
         </Text>
-        <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
+        <Text color="onBandMuted" numberOfLines={2}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
       </Column>
       {role === 'member' && (
         <Button
           title="Edit"
           label="Edit profile"
           icon={Pencil}
-          variant="soft"
+          variant={isDark ? 'outline' : 'soft'}
           compact
           onPress={() => navigation.navigate('EditProfile')}
         />

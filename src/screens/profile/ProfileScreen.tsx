@@ -44,8 +44,12 @@ export const ProfileScreen = () => {
 
   return (
     <Screen
-      header={isMember && <Header title="Profile & Settings" />}
-      hero={<ProfileBand />}
+      header={
+        <>
+          {isMember && <Header title="Profile & Settings" />}
+          <ProfileBand />
+        </>
+      }
     >
       {isMember ? <MemberAccountGroup /> : <StaffAccountGroup />}
       {(isMember || role === 'provider') && (

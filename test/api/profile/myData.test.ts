@@ -56,6 +56,16 @@ describe('who opened my chart', () => {
     ]);
   });
 
+  test('a caution is not given away', async () => {
+    await care.provider.post(`${care.chart}/cautions`, {
+      text: 'No weight goals',
+    });
+
+    expect((await logOf(care.member)).items).toMatchObject([
+      { changed: ['chart'] },
+    ]);
+  });
+
   test('days are the member’s own', async () => {
     await openRecordsAt('2027-01-08T03:00:00Z');
 

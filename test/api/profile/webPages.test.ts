@@ -68,7 +68,7 @@ describe('the deletion page', () => {
   test('says what won’t be refunded before anything is deleted', async () => {
     const { member } = await clinic.bookedVisit({ startsInHours: 3 });
 
-    expect(await reviewByCode(member)).toContain('is not refunded');
+    expect(await reviewByCode(member)).toContain('won’t be refunded');
   });
 
   test('deletes the account after a code and a confirmation', async () => {

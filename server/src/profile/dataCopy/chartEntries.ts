@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import { RECORD_KINDS } from '@andante/contract/records';
 import { STATE_NAMES } from '@andante/contract/states';
 import { comfortFacts, type ReadEntries } from './entry';
@@ -21,7 +22,7 @@ export const profileEntries: ReadEntries = async (db, memberId) => {
         ['Birth date', member.dateOfBirth],
         ['State', member.state && STATE_NAMES[member.state]],
         ['Email', member.email],
-        ['Phone', member.phone],
+        ['Phone', member.phone && formatPhone(member.phone)],
         ['My history', member.history],
         ['My medicines', member.medicines],
         ['What I’ve tried', member.tried],

@@ -4,7 +4,7 @@ import type { Caller, Context } from '../../context';
 import { countTry, type Limit } from '../../limits';
 import { type Markup, markup } from '../../pages/markup';
 import { renderPage } from '../../pages/renderPage';
-import { inFull } from '../../pages/wording';
+import { inFull } from '../../pages/inFull';
 import {
   alertEntries,
   cardEntries,

@@ -1,8 +1,8 @@
+import { formatMoney } from '@andante/contract/formats';
 import { questionsFor } from '@andante/contract/guidance/visitQuestions';
 import { MODE_NAMES, SERVICES } from '@andante/contract/services';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../database/connect';
-import { inDollars } from '../../pages/wording';
 import { comfortFacts, type Fact, inWords, type ReadEntries } from './entry';
 
 // `visit_notes` holds providers' notes and unsent drafts, and must never be joined here.
@@ -50,7 +50,7 @@ const listVisits = (db: Db, memberId: string) =>
 type VisitRow = Awaited<ReturnType<typeof listVisits>>[number];
 
 const bookingFacts = (visit: VisitRow): Fact[] => {
-  const price = inDollars(visit.priceCents);
+  const price = formatMoney(visit.priceCents);
   const howPaid = visit.cardLast4
     ? `Paid by card ending ${visit.cardLast4}`
     : 'Billed by the clinic';

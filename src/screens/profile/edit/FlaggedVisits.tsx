@@ -54,8 +54,9 @@ export const FlaggedVisits = ({
           {countOf(visits.length, 'visit needs', 'visits need')} a look
         </Text>
         <Text color="muted">
-          For a virtual visit, your provider must be licensed where you are.
-          What’s below can’t go ahead in {stateName}.
+          For a virtual visit, your provider must be licensed where you are.{' '}
+          {visits.length === 1 ? 'This one' : 'These'} can’t go ahead in{' '}
+          {stateName}.
         </Text>
       </Column>
       <ListCard>

@@ -107,7 +107,7 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: GUTTER,
   },
   // Two lines, so that the keys stay put when a problem appears.
-  message: { minHeight: 42 },
+  message: { minHeight: 42, marginBottom: 10 },
   dot: {
     width: 16,
     height: 16,

@@ -11,5 +11,5 @@ export const tryPin = async (
   }
 
   const triesLeft = countOf(lock.settings()?.triesLeft ?? 0, 'try', 'tries');
-  return `That isn’t the PIN. ${triesLeft} left before Andante signs out.`;
+  return `That isn’t the PIN.\n${triesLeft} left before Andante signs out.`;
 };

@@ -15,6 +15,7 @@ import { itemsOf } from '../../../network/queryClient';
 import { useToday } from '../../../shared/hooks/useNow';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formatNearDay, formatTime } from '../../../utils/dates';
+import { listOf } from '../../../utils/words';
 import { Group } from '../Group';
 
 const AccessCard = ({ access }: { access: StaffAccess }) => {
@@ -36,10 +37,10 @@ const AccessCard = ({ access }: { access: StaffAccess }) => {
       </Row>
       <Column gap={4}>
         {opened.length > 0 && (
-          <IconLine icon={Eye}>Opened your {opened.join(', ')}</IconLine>
+          <IconLine icon={Eye}>Opened your {listOf(opened)}</IconLine>
         )}
         {changed.length > 0 && (
-          <IconLine icon={Pencil}>Updated your {changed.join(', ')}</IconLine>
+          <IconLine icon={Pencil}>Updated your {listOf(changed)}</IconLine>
         )}
       </Column>
     </Card>

@@ -41,7 +41,7 @@ export const SecurityScreen = () => {
             title="Always ask for my password"
             subtitle={
               hasPassword
-                ? 'An emailed code alone won’t sign in.'
+                ? 'So that a code sent to your email isn’t enough to sign in.'
                 : 'Set a password first.'
             }
             checked={passwordRequired}
