@@ -1,3 +1,9 @@
+create extension if not exists pg_trgm;
+
+-- Without capitals, accents or apostrophes, so that "zoe" finds Zoë.
+create function plainly(words text) returns text language sql immutable parallel safe
+return lower(regexp_replace(normalize(words, nfd), '[\u0300-\u036f''’]', '', 'g'));
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   role text not null check (role in ('member', 'provider', 'coordinator', 'editor')),
@@ -14,8 +20,13 @@ create table users (
   consent_at timestamptz,
   terms_version text,
   created_at timestamptz not null,
-  deleted_at timestamptz
+  deleted_at timestamptz,
+  -- In byte order, one index both sorts names and finds them by their beginning.
+  plain_name text collate "C" not null generated always as (plainly(preferred_name)) stored,
+  plain_name_and_email text generated always as (plainly(preferred_name || ' ' || email)) stored
 );
+create index members_by_name on users (plain_name, id) where role = 'member';
+create index members_by_any_part on users using gin (plain_name_and_email gin_trgm_ops) where role = 'member';
 
 create table sign_in_codes (
   email text primary key,

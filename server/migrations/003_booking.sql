@@ -23,6 +23,8 @@ create table appointments (
   arrived_at timestamptz,
   non_refundable boolean not null default false,
   change_unseen_since timestamptz,
+  -- A copy of visit_notes.is_sent, so that one index can hold the summaries that are left to write.
+  is_summary_sent boolean not null default false,
   cancelled_at timestamptz,
   cancelled_by uuid references users,
   cancel_reason text,
@@ -39,11 +41,15 @@ create table appointments (
 create unique index provider_start on appointments (provider_id, starts_at)
   where status not in ('cancelled', 'released');
 create index on appointments (member_id, starts_at, id);
-create index on appointments (provider_id, member_id);
+create index on appointments (provider_id, member_id, status);
 create index cancelled_visits on appointments (provider_id, starts_at) where status = 'cancelled';
 create index live_holds on appointments (provider_id, hold_expires_at) where status = 'held';
 create index live_holds_by_member on appointments (member_id) where status = 'held';
-create index unseen_changes on appointments (change_unseen_since) where change_unseen_since is not null;
+create index unseen_changes on appointments (starts_at, id) where change_unseen_since is not null;
+create index arrivals on appointments (provider_id)
+  where arrived_at is not null and status in ('booked', 'checked_in', 'in_progress');
+create index unfinished_summaries on appointments (provider_id, starts_at, id)
+  where status in ('in_progress', 'completed') and not is_summary_sent;
 
 create table payment_methods (
   id uuid primary key default gen_random_uuid(),
@@ -113,3 +119,4 @@ create table opening_alerts (
   created_at timestamptz not null
 );
 create index on opening_alerts (member_id);
+create index on opening_alerts (moving_visit_id) where moving_visit_id is not null;

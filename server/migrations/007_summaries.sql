@@ -7,7 +7,17 @@ create table visit_notes (
   is_sent boolean not null,
   saved_at timestamptz not null
 );
-create index sent_drafts on visit_notes (appointment_id) where is_sent;
+
+create function copy_is_sent() returns trigger language plpgsql as $$
+begin
+  update appointments set is_summary_sent = new.is_sent
+    where id = new.appointment_id and is_summary_sent <> new.is_sent;
+  return null;
+end
+$$;
+
+create trigger copy_is_sent after insert or update of is_sent on visit_notes
+  for each row execute function copy_is_sent();
 
 create table visit_summaries (
   appointment_id uuid primary key references appointments,

@@ -20,7 +20,8 @@ create table articles (
 );
 create index on articles (first_published_at, id) where published;
 create index on articles (topic, first_published_at, id) where published;
-create index on articles (published, updated_at, id);
+create index on articles (updated_at, id);
+create index drafts on articles (updated_at, id) where not published;
 create index on articles using gin (words) where published;
 
 create table likes (

@@ -1,5 +1,5 @@
 import type { Role } from '@andante/contract/account';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface UsersTable {
   id: Generated<string>;
@@ -17,6 +17,8 @@ export interface UsersTable {
   termsVersion: string | null;
   createdAt: Date;
   deletedAt: Date | null;
+  plainName: GeneratedAlways<string>;
+  plainNameAndEmail: GeneratedAlways<string | null>;
 }
 
 export type AuditSubject =

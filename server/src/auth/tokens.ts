@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, subtle, type webcrypto } from 'node:crypto';
 import { addMinutes } from '@andante/contract/time';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Config } from '../config';
@@ -16,10 +16,25 @@ export const keyedHash = (
     .update(`${purpose}:${value}`)
     .digest('base64url');
 
-const signingKey = (config: Config) =>
-  new TextEncoder().encode(config.TOKEN_SECRET);
+const signingKeys = new WeakMap<Config, webcrypto.CryptoKey>();
 
-export const signAccessToken = (
+/** Kept, as importing the key takes longer than checking a token with it. */
+const signingKey = async (config: Config) => {
+  const key =
+    signingKeys.get(config) ??
+    (await subtle.importKey(
+      'raw',
+      Buffer.from(config.TOKEN_SECRET),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    ));
+
+  signingKeys.set(config, key);
+  return key;
+};
+
+export const signAccessToken = async (
   config: Config,
   sessionId: string,
   now: Date,
@@ -27,7 +42,7 @@ export const signAccessToken = (
   new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(addMinutes(now, ACCESS_TOKEN_MINUTES))
-    .sign(signingKey(config));
+    .sign(await signingKey(config));
 
 export const readAccessToken = async (
   config: Config,
@@ -37,7 +52,7 @@ export const readAccessToken = async (
   try {
     const { payload } = await jwtVerify<{ sid: string; exp: number }>(
       token,
-      signingKey(config),
+      await signingKey(config),
       { algorithms: ['HS256'], currentDate: now },
     );
     return { sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };

@@ -23,6 +23,7 @@ export interface AppointmentsTable {
   arrivedAt: Date | null;
   nonRefundable: Generated<boolean>;
   changeUnseenSince: Date | null;
+  isSummarySent: Generated<boolean>;
   cancelledAt: Date | null;
   cancelledBy: string | null;
   cancelReason: string | null;

@@ -7,12 +7,11 @@ import type {
 } from '@andante/contract/chart';
 import { type Page, PAGE_SIZE, toPage } from '@andante/contract/paging';
 import { dayIn } from '@andante/contract/time';
-import { type InferResult, type NotNull, sql } from 'kysely';
+import { type InferResult, type NotNull, sql, type SqlBool } from 'kysely';
 import { canSeeChart, canSeeVisitContent } from '../access';
 import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import type { Db } from '../database/connect';
-import { plainly } from '../database/plainly';
 import { notFound } from '../errors';
 import { isUpcomingAt } from '../visits/readVisits';
 import { selectVisits, toVisit } from '../visits/selectVisits';
@@ -46,18 +45,21 @@ export const listChartMembers = async (
   { search, after }: ChartListQuery,
 ): Promise<Page<ChartMember>> => {
   const now = clock.now();
-  const name = plainly(sql.ref('preferredName'));
 
   const rows = await selectMembers(db, caller)
-    .where(sql`strpos(${name}, ${plainly(sql.val(search))})`, '>', 0)
+    // Always true here. It starts the search from the provider's own members, not the clinic's.
+    .where(
+      sql<SqlBool>`id = any(array(select member_id from appointments where provider_id = ${caller.id}))`,
+    )
+    .where(sql`strpos(plain_name, plainly(${search}))`, '>', 0)
     .$if(after !== undefined, query =>
       query.where(
-        sql`(${name}, id)`,
+        sql`(plain_name, id)`,
         '>',
-        sql`(select ${name}, id from users where id = ${after} and ${canSeeChart(caller, 'users.id')})`,
+        sql`(select plain_name, id from users where id = ${after} and ${canSeeChart(caller, 'users.id')})`,
       ),
     )
-    .orderBy(name)
+    .orderBy('plainName')
     .orderBy('id')
     .limit(PAGE_SIZE + 1)
     .execute();

@@ -1,20 +1,42 @@
-import { BOOK_AHEAD_DAYS, type NextOpenings } from '@andante/contract/booking';
+import type { NextOpenings, Slots } from '@andante/contract/booking';
+import type { Service } from '@andante/contract/catalog';
 import { nearbyLocations } from '@andante/contract/nearbyLocations';
+import type { Mode } from '@andante/contract/services';
 import { memberActedFor } from '../access';
 import { listLocations, listServices } from '../catalog/readCatalog';
 import type { Caller, Context } from '../context';
 import { firstOpening } from './findSlots';
-import { loadCalendars } from './loadCalendars';
+import { type Calendar, loadCalendars } from './loadCalendars';
 import type { Span } from './openStarts';
-import { bookablePeriod, schedulesOf } from './schedulesOf';
-import { DAY_MINUTES } from './wallClock';
+import { schedulesOf, stretchesAhead } from './schedulesOf';
 
-/** Most services open within days, so only the rest are looked for further out. */
-const STRETCHES_IN_DAYS = [
-  [0, 2],
-  [2, 9],
-  [9, BOOK_AHEAD_DAYS],
-];
+interface Offer {
+  service: Service;
+  mode: Mode;
+}
+
+const canGive = (calendar: Calendar, { service, mode }: Offer, state: string) =>
+  calendar.serviceIds.includes(service.id) &&
+  (mode === 'in_person' || calendar.licensedStates.includes(state));
+
+/** A provider's services of one length have the same openings, so those are worked out once. */
+const scheduleFinder = (state: string, period: Span, now: Date) => {
+  const known = new Map<string, Slots['schedules']>();
+
+  return (calendar: Calendar, { service: { durationMin }, mode }: Offer) => {
+    const key = `${calendar.providerId} ${mode} ${durationMin}`;
+    const schedules =
+      known.get(key) ??
+      schedulesOf(
+        calendar,
+        { durationMin, mode, state, periodIn: () => period },
+        now,
+      );
+
+    known.set(key, schedules);
+    return schedules;
+  };
+};
 
 export const findNextOpenings = async (
   { db, clock }: Context,
@@ -23,7 +45,6 @@ export const findNextOpenings = async (
 ): Promise<NextOpenings> => {
   const now = clock.now();
   const memberId = await memberActedFor(db, caller, query.memberId);
-  const [earliest] = bookablePeriod(now);
   const [services, locations, member] = await Promise.all([
     listServices(db),
     listLocations(db),
@@ -43,14 +64,10 @@ export const findNextOpenings = async (
   );
   const found: NextOpenings = [];
 
-  for (const [firstDay, lastDay] of STRETCHES_IN_DAYS) {
+  for (const period of stretchesAhead(now)) {
     if (sought.size === 0) {
       break;
     }
-    const period: Span = [
-      earliest + firstDay * DAY_MINUTES,
-      earliest + lastDay * DAY_MINUTES,
-    ];
     const serviceIds = [...sought].map(({ service }) => service.id);
     const calendars = await loadCalendars(db, {
       memberId,
@@ -58,24 +75,22 @@ export const findNextOpenings = async (
       period,
       now,
     });
+    const findSchedules = scheduleFinder(query.state, period, now);
 
-    for (const item of sought) {
-      const { service, mode } = item;
-      const wish = {
-        durationMin: service.durationMin,
-        mode,
-        state: query.state,
-        periodIn: () => period,
-      };
-      const schedules = calendars
-        .filter(calendar => calendar.serviceIds.includes(service.id))
-        .flatMap(calendar => schedulesOf(calendar, wish, now))
+    for (const offer of sought) {
+      const able = calendars.filter(calendar =>
+        canGive(calendar, offer, query.state),
+      );
+      const schedules = able
+        .flatMap(calendar => findSchedules(calendar, offer))
         .filter(({ locationId }) => !locationId || nearby.includes(locationId));
 
-      const opening = firstOpening(schedules, mode);
+      const opening = firstOpening(schedules, offer.mode);
       if (opening) {
-        found.push({ ...opening, serviceId: service.id });
-        sought.delete(item);
+        found.push({ ...opening, serviceId: offer.service.id });
+      }
+      if (opening || able.length === 0) {
+        sought.delete(offer);
       }
     }
   }

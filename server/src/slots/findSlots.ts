@@ -12,7 +12,7 @@ import type { Caller, Context } from '../context';
 import type { Db } from '../database/connect';
 import { loadCalendars } from './loadCalendars';
 import type { Span } from './openStarts';
-import { bookablePeriod, schedulesOf, type Wish } from './schedulesOf';
+import { schedulesOf, stretchesAhead, type Wish } from './schedulesOf';
 import { DAY_MINUTES, spanOfDays } from './wallClock';
 
 type Search = SlotQuery & { memberId: string };
@@ -98,14 +98,18 @@ export const findSlots = async (
     return { schedules, nextOpening: null };
   }
 
-  const anyTime = bookablePeriod(now);
-  const onAnyDay = await schedulesDuring(
-    db,
-    search,
-    service,
-    anyTime,
-    () => anyTime,
-    now,
-  );
-  return { schedules, nextOpening: firstOpening(onAnyDay, query.mode) };
+  for (const period of stretchesAhead(now)) {
+    const others = await schedulesDuring(
+      db,
+      search,
+      service,
+      period,
+      () => period,
+      now,
+    );
+    if (others.length > 0) {
+      return { schedules, nextOpening: firstOpening(others, query.mode) };
+    }
+  }
+  return { schedules, nextOpening: null };
 };

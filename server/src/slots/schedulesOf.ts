@@ -23,6 +23,22 @@ export const bookablePeriod = (now: Date): Span => [
   Math.floor(toMinutes(now)) + BOOK_AHEAD_DAYS * DAY_MINUTES + 1,
 ];
 
+const STRETCHES_IN_DAYS = [
+  [0, 2],
+  [2, 9],
+  [9, BOOK_AHEAD_DAYS],
+];
+
+/** Where to look for a first opening, in turn. Most are within days, so few searches go further. */
+export const stretchesAhead = (now: Date): Span[] => {
+  const [earliest] = bookablePeriod(now);
+
+  return STRETCHES_IN_DAYS.map(([firstDay, lastDay]) => [
+    earliest + firstDay * DAY_MINUTES,
+    earliest + lastDay * DAY_MINUTES,
+  ]);
+};
+
 const placesOf = (calendar: Calendar, wish: Wish): Place[] => {
   const suits = ({ locationId }: Place) =>
     wish.mode === 'virtual'

@@ -24,9 +24,7 @@ export const listUnfinished = async (
     .where(
       sql<SqlBool>`(status = 'completed' or (status = 'in_progress' and ends_at < ${now}))`,
     )
-    .where(
-      sql<SqlBool>`not exists (select from visit_notes where appointment_id = appointments.id and is_sent)`,
-    )
+    .where('isSummarySent', '=', false)
     .$if(after !== undefined, query =>
       query.where(
         sql`(starts_at, id)`,
