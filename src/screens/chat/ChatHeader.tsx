@@ -20,6 +20,9 @@ import {
   describeReopening,
 } from './chatHours';
 
+// This text never scrolls away, so it grows only so far.
+const PINNED = { maxFontSizeMultiplier: 1.4 };
+
 const EmergencyBanner = () => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -30,8 +33,8 @@ const EmergencyBanner = () => {
       onPress={() => navigation.navigate('HelpNow')}
       style={styles.emergency}
     >
-      <Text color="accentInk" centered>
-        <Text variant="strong" color="accentInk">
+      <Text color="accentInk" centered {...PINNED}>
+        <Text variant="strong" color="accentInk" {...PINNED}>
           Not for emergencies
         </Text>{' '}
         — call local emergency services
@@ -64,18 +67,18 @@ export const ChatHeader = () => {
             role="heading"
             color="onBand"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            {...PINNED}
           >
             {name ?? 'Your care coordinators'}
             {name ? (
-              <Text color="onBandMuted" maxFontSizeMultiplier={1.4}>
+              <Text color="onBandMuted" {...PINNED}>
                 {' '}
-                · Care coordinator
+                ·&nbsp;Care&nbsp;coordinator
               </Text>
             ) : null}
           </Text>
           {hours ? (
-            <Text color="onBandMuted" maxFontSizeMultiplier={1.4}>
+            <Text color="onBandMuted" {...PINNED}>
               {hours}
             </Text>
           ) : null}

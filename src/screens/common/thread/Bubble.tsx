@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import Hyperlink from 'react-native-hyperlink';
-import { useServices } from '../../../shared/services/services';
+import { ErrorNote } from '../../../components/Note';
+import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import type { ColorName } from '../../../styles/colors';
 import { textStyles } from '../../../styles/fonts';
 import { radii } from '../../../styles/spacing';
@@ -26,22 +27,25 @@ const INKS: Record<BubbleLook, ColorName> = {
 const LinkedText = ({ text, color }: { text: string; color: ColorName }) => {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { device } = useServices();
+  const { openUrl, failure } = useOpenUrl();
 
   return (
-    <Hyperlink
-      linkStyle={styles.link}
-      injectViewProps={() => ({ role: 'link' })}
-      onPress={url => device.openUrl(url)}
-    >
-      <NativeText
-        selectable
-        maxFontSizeMultiplier={2}
-        style={[textStyles.reading, { color: colors[color] }]}
+    <>
+      <Hyperlink
+        linkStyle={styles.link}
+        injectViewProps={() => ({ role: 'link' })}
+        onPress={openUrl}
       >
-        {text}
-      </NativeText>
-    </Hyperlink>
+        <NativeText
+          selectable
+          maxFontSizeMultiplier={2}
+          style={[textStyles.reading, { color: colors[color] }]}
+        >
+          {text}
+        </NativeText>
+      </Hyperlink>
+      <ErrorNote error={failure} />
+    </>
   );
 };
 

@@ -8,6 +8,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, ListCard } from '../../../components/Card';
 import { HillHeader } from '../../../components/Header';
@@ -81,7 +82,9 @@ export const InboxScreen = () => {
       )}
 
       <SectionHeader title="Messages">
-        <Text color="muted">Oldest unanswered first</Text>
+        <Text variant="caption" color="muted" fill style={styles.order}>
+          Oldest unanswered first
+        </Text>
       </SectionHeader>
       <Segmented<InboxView> options={VIEWS} value={view} onChange={setView} />
       <QueryState query={threads} compact>
@@ -138,3 +141,5 @@ export const InboxScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ order: { textAlign: 'right' } });

@@ -9,17 +9,18 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { Column, Row } from '../../../components/Layout';
 import { ListScreen } from '../../../components/ListScreen';
+import { ErrorNote } from '../../../components/Note';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useVisitsToPhone } from '../../../network/inbox';
 import { itemsOf } from '../../../network/queryClient';
-import { useServices } from '../../../shared/services/services';
+import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import { formatPhone } from '../../../utils/words';
 import { VisitRow } from './VisitRow';
 
 const CallCard = ({ visit }: { visit: VisitToPhone }) => {
   const navigation = useNavigation();
-  const { device } = useServices();
+  const { openUrl, failure } = useOpenUrl();
   const { id: memberId, name } = visit.member;
 
   return (
@@ -55,11 +56,12 @@ const CallCard = ({ visit }: { visit: VisitToPhone }) => {
               icon={Phone}
               compact
               fill
-              onPress={() => device.openUrl(`tel:${visit.phone}`)}
+              onPress={() => openUrl(`tel:${visit.phone}`)}
             />
           ) : null}
         </Row>
       </Column>
+      <ErrorNote error={failure} />
     </Card>
   );
 };
@@ -72,7 +74,7 @@ export const ToPhoneScreen = () => {
       header={
         <Header
           title="Members to phone"
-          subtitle="Each stays until they open the visit"
+          subtitle="Listed until they open the visit"
         />
       }
       query={visits}

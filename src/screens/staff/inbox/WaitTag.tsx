@@ -11,7 +11,7 @@ const formatWait = (minutes: number) => {
   if (hours >= 24) {
     return countOf(Math.floor(hours / 24), 'day');
   }
-  return hours > 0 ? `${hours} hr` : `${Math.max(1, Math.floor(minutes))} min`;
+  return hours > 0 ? `${hours} h` : `${Math.max(1, Math.floor(minutes))} min`;
 };
 
 /** How long a member has waited. It turns apricot once that is long. */

@@ -6,6 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Button } from '../../../../components/Button';
 import { ListCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
+import { ErrorNote } from '../../../../components/Note';
 import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import { SectionHeader } from '../../../../components/SectionHeader';
@@ -14,7 +15,7 @@ import { useThread } from '../../../../network/chat';
 import { useInboxDetails } from '../../../../network/inbox';
 import { itemsOf } from '../../../../network/queryClient';
 import { useVisits } from '../../../../network/visits';
-import { useServices } from '../../../../shared/services/services';
+import { useOpenUrl } from '../../../../shared/hooks/useOpenUrl';
 import { formatPhone } from '../../../../utils/words';
 import { RefillRow } from '../../refills/RefillRow';
 import { useBookFor } from '../useBookFor';
@@ -22,20 +23,23 @@ import { VisitRow } from '../VisitRow';
 import type { TabProps } from './tabProps';
 
 const Contact = ({ member: { email, phone } }: { member: InboxDetails }) => {
-  const { device } = useServices();
+  const { openUrl, failure } = useOpenUrl();
 
   return (
-    <ListCard>
-      <ListRow icon={Mail} title={email} />
-      {phone && (
-        <ListRow
-          icon={Phone}
-          title={formatPhone(phone)}
-          label={`Call ${formatPhone(phone)}`}
-          onPress={() => device.openUrl(`tel:${phone}`)}
-        />
-      )}
-    </ListCard>
+    <>
+      <ListCard>
+        <ListRow icon={Mail} title={email} />
+        {phone && (
+          <ListRow
+            icon={Phone}
+            title={formatPhone(phone)}
+            label={`Call ${formatPhone(phone)}`}
+            onPress={() => openUrl(`tel:${phone}`)}
+          />
+        )}
+      </ListCard>
+      <ErrorNote error={failure} />
+    </>
   );
 };
 
