@@ -1,7 +1,19 @@
 import { fieldErrors } from '@andante/contract/errors';
-import { FORM_ERROR, type FormApi } from 'final-form';
+import { FORM_ERROR, type FormApi, setIn } from 'final-form';
 import type { z } from 'zod';
 import { ApiError, messageOf } from './apiError';
+
+/** Final Form looks for the error of `answers.first` at that path, not under that key. */
+const nestedByPath = (messages: Record<string, string>) =>
+  Object.entries(messages).reduce<object>(
+    (nested, [path, message]) => setIn(nested, path, message) ?? nested,
+    {},
+  );
+
+export const formErrors = (schema: z.ZodType, values: object) => {
+  const { error } = schema.safeParse(values);
+  return error && nestedByPath(fieldErrors(error));
+};
 
 /**
  * A form's `validate` and `onSubmit`, from the schema that the server checks too.
@@ -11,10 +23,7 @@ export const formHandlers = <Clean>(
   schema: z.ZodType<Clean>,
   save: (values: Clean) => Promise<unknown>,
 ) => ({
-  validate: (values: object) => {
-    const { error } = schema.safeParse(values);
-    return error && fieldErrors(error);
-  },
+  validate: (values: object) => formErrors(schema, values),
 
   onSubmit: async (
     values: object,
@@ -27,7 +36,9 @@ export const formHandlers = <Clean>(
       const isOnThisForm = form
         .getRegisteredFields()
         .some(name => name in fields);
-      return isOnThisForm ? fields : { [FORM_ERROR]: messageOf(error) };
+      return isOnThisForm
+        ? nestedByPath(fields)
+        : { [FORM_ERROR]: messageOf(error) };
     }
   },
 });

@@ -13,7 +13,6 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { setIn } from 'final-form';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 import { Form, FormSpy } from 'react-final-form';
@@ -29,6 +28,7 @@ import { Screen } from '../../../components/Screen';
 import { useSavedDraft } from '../../../network/summaries';
 import { useTopics } from '../../../network/topics';
 import { useVisit } from '../../../network/visits';
+import { formErrors } from '../../../utils/forms';
 import { useVisitDay } from '../../common/visit/useVisitDay';
 import { DraftStatus } from './DraftStatus';
 import { ReviewSheet } from './ReviewSheet';
@@ -42,16 +42,6 @@ interface Props {
   topics: Topic[];
   saved: SavedDraft;
 }
-
-// Each answer's error must be nested as its value is.
-const problemsOf = (draft: Partial<Draft>) =>
-  sendSummaryInput
-    .safeParse(draft)
-    .error?.issues.reduce<object>(
-      (problems, { path, message }) =>
-        setIn(problems, path.join('.'), message) ?? problems,
-      {},
-    );
 
 /** Leaves this screen, so that the stack never holds two forms for one draft. */
 const useGoToBrief = (visitId: string) => {
@@ -73,7 +63,7 @@ const SummaryForm = ({ visit, topics, saved }: Props) => {
   return (
     <Form<Partial<Draft>>
       initialValues={kept.initialValues}
-      validate={values => problemsOf(draftOf(values))}
+      validate={values => formErrors(sendSummaryInput, draftOf(values))}
       onSubmit={values => setReviewed(sendSummaryInput.parse(draftOf(values)))}
     >
       {({ handleSubmit, submitFailed, hasValidationErrors }) => (
