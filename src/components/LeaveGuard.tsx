@@ -3,15 +3,30 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface Props {
+  hasUnsavedWork: boolean;
+  /** Goes back without asking, as when the thing being edited has been deleted. */
+  leavesNow?: boolean;
+  onDiscard?(): void;
+}
+
 /** Asks before the screen is left, by any way back, while it holds unsaved typing. */
-export const LeaveGuard = ({ hasUnsavedWork }: { hasUnsavedWork: boolean }) => {
+export const LeaveGuard = ({ hasUnsavedWork, leavesNow, onDiscard }: Props) => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedWork, ({ data }) => setLeaving(data.action));
+  usePreventRemove(hasUnsavedWork && !leavesNow, ({ data }) =>
+    setLeaving(data.action),
+  );
+
+  useEffect(() => {
+    if (leavesNow) {
+      navigation.goBack();
+    }
+  }, [leavesNow, navigation]);
 
   return (
     leaving && (
@@ -21,7 +36,10 @@ export const LeaveGuard = ({ hasUnsavedWork }: { hasUnsavedWork: boolean }) => {
         keepTitle="Keep editing"
         confirmTitle="Discard changes"
         onClose={() => setLeaving(null)}
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(leaving);
+        }}
       />
     )
   );

@@ -1,5 +1,6 @@
 import { fieldErrors } from '@andante/contract/errors';
 import { FORM_ERROR, type FormApi, setIn } from 'final-form';
+import type { FormProps } from 'react-final-form';
 import type { z } from 'zod';
 import { ApiError, messageOf } from './apiError';
 
@@ -42,3 +43,7 @@ export const formHandlers = <Clean>(
     }
   },
 });
+
+/** What FormScreen and FormSheet pass on to their Form. */
+export type FormSetup = ReturnType<typeof formHandlers> &
+  Pick<FormProps, 'initialValues' | 'keepDirtyOnReinitialize' | 'decorators'>;

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { memberInCare } from '../../support/chart';
-import { openTab, tap, type } from '../../support/openApp';
+import { openApp, openTab, tap, type } from '../../support/openApp';
 import { readVault } from '../../support/savedPhone';
 import { setUpClinic } from '../../support/setUpClinic';
 import { openMyHealth } from './steps';
@@ -84,8 +84,10 @@ test('“Something look wrong?” starts a message to the coordinator', async ()
 });
 
 describe('a new entry', () => {
+  let app;
+
   beforeEach(async () => {
-    await openMyHealth(clinic, care.member);
+    app = await openMyHealth(clinic, care.member);
     await tap('New entry');
   });
 
@@ -103,6 +105,44 @@ describe('a new entry', () => {
     await tap('Close');
 
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('its words survive the app being closed', async () => {
+    await type('What’s on your mind?', 'Half a thought');
+    await waitFor(async () =>
+      expect(await readVault(app.phone, 'unsent')).toContain('Half a thought'),
+    );
+    await app.quit();
+
+    await openApp(clinic, { phone: app.phone });
+    await openTab('My Health');
+    await tap('New entry');
+
+    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+
+  test('discarded words do not come back', async () => {
+    await type('What’s on your mind?', 'Half a thought');
+    await tap('Close');
+    await tap('Discard changes');
+
+    await tap('New entry');
+
+    expect(
+      await screen.findByLabelText('What’s on your mind?'),
+    ).toHaveDisplayValue('');
+  });
+
+  test('saved words do not come back', async () => {
+    await tap('Good, 4 of 5', 'radio');
+    await type('What’s on your mind?', 'A whole thought');
+    await tap('Save entry');
+
+    await tap('New entry');
+
+    expect(
+      await screen.findByLabelText('What’s on your mind?'),
+    ).toHaveDisplayValue('');
   });
 });
 

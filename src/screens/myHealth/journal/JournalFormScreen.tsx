@@ -12,20 +12,14 @@ import {
 } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
-import { Button } from '../../../components/Button';
-import {
-  FormError,
-  FormLeaveGuard,
-  FormText,
-  useFormField,
-} from '../../../components/fields/FormFields';
-import { Header } from '../../../components/Header';
+import { FormText, useFormField } from '../../../components/fields/FormFields';
+import { FormScreen } from '../../../components/fields/FormScreen';
 import { IconLine } from '../../../components/IconLine';
-import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useChangeJournal } from '../../../network/journal';
 import { useDeviceZone, useNewId } from '../../../shared/hooks/useDevice';
+import { useFormDraft } from '../../../shared/hooks/useFormDraft';
+import { useToday } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/services/services';
 import { formatDay } from '../../../utils/dates';
 import { formHandlers } from '../../../utils/forms';
@@ -39,74 +33,94 @@ export type JournalFormParams = { entry?: JournalEntry };
 const entryForm = journalContent.extend(sharingInput.shape);
 const NEW_ENTRY = { sharedWithCareTeam: true };
 
-const NewEntryTerms = () => (
+const EntryFields = ({ isShared }: { isShared: boolean }) => (
   <>
-    <SharingCard {...useFormField<boolean>('sharedWithCareTeam')} />
-    <IconLine icon={Pencil} centered>
-      You can edit or delete it for {JOURNAL_EDIT_HOURS} hours.
-    </IconLine>
+    <Text variant="title">How are you today?</Text>
+    <MoodPicker />
+    <FormText
+      name="text"
+      label="What’s on your mind?"
+      note={isShared ? 'Shared' : 'Not shared'}
+      lines={6}
+      limit={JOURNAL_TEXT_LENGTH}
+    />
   </>
 );
 
-export const JournalFormScreen = ({
-  route,
-}: StaticScreenProps<JournalFormParams>) => {
-  const edited = route.params.entry;
+const NewEntryFields = () => {
+  const sharing = useFormField<boolean>('sharedWithCareTeam');
+
+  return (
+    <>
+      <EntryFields isShared={sharing.value} />
+      <SharingCard {...sharing} />
+      <IconLine icon={Pencil} centered>
+        You can edit or delete it for {JOURNAL_EDIT_HOURS} hours.
+      </IconLine>
+    </>
+  );
+};
+
+const NewEntry = () => {
   const navigation = useNavigation();
   const { clock } = useServices();
+  const today = useToday();
   const change = useChangeJournal();
-  const [newId] = useState(useNewId());
-  const day = dayIn(edited?.createdAt ?? clock.now(), useDeviceZone());
+  const [id] = useState(useNewId());
+  const draft = useFormDraft('journal:new', NEW_ENTRY);
 
   const handlers = formHandlers(entryForm, async content => {
-    const entry = edited ?? { id: newId, createdAt: clock.now().toISOString() };
-
+    const createdAt = clock.now().toISOString();
     await change.mutateAsync({
-      kind: edited ? 'edit' : 'write',
-      entry: { ...entry, ...content },
+      kind: 'write',
+      entry: { ...content, id, createdAt },
     });
+    draft.forget();
     navigation.goBack();
   });
 
   return (
-    <Form<Partial<JournalEntry>>
-      initialValues={edited ?? NEW_ENTRY}
+    <FormScreen
+      title="New entry"
+      subtitle={formatDay(today, 'dddd, MMMM D')}
+      saveTitle="Save entry"
+      draft={draft}
       {...handlers}
     >
-      {({ handleSubmit, submitting, values }) => (
-        <Screen
-          header={
-            <Header
-              closes
-              title={edited ? 'Edit entry' : 'New entry'}
-              subtitle={formatDay(day, 'dddd, MMMM D')}
-            />
-          }
-          footer={
-            <>
-              <FormError />
-              <Button
-                title="Save entry"
-                busy={submitting}
-                onPress={handleSubmit}
-              />
-            </>
-          }
-        >
-          <Text variant="title">How are you today?</Text>
-          <MoodPicker />
-          <FormText
-            name="text"
-            label="What’s on your mind?"
-            note={values?.sharedWithCareTeam ? 'Shared' : 'Not shared'}
-            lines={6}
-            limit={JOURNAL_TEXT_LENGTH}
-          />
-          {!edited && <NewEntryTerms />}
-          <NotWatchedNote />
-          <FormLeaveGuard />
-        </Screen>
-      )}
-    </Form>
+      <NewEntryFields />
+      <NotWatchedNote />
+    </FormScreen>
   );
 };
+
+const EditEntry = ({ entry }: { entry: JournalEntry }) => {
+  const { id, text, mood, createdAt } = entry;
+  const navigation = useNavigation();
+  const day = dayIn(createdAt, useDeviceZone());
+  const change = useChangeJournal();
+  const draft = useFormDraft(`journal:${id}`, { text, mood });
+
+  const handlers = formHandlers(journalContent, async content => {
+    await change.mutateAsync({ kind: 'edit', entry: { ...entry, ...content } });
+    draft.forget();
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      title="Edit entry"
+      subtitle={formatDay(day, 'dddd, MMMM D')}
+      saveTitle="Save entry"
+      draft={draft}
+      {...handlers}
+    >
+      <EntryFields isShared={entry.sharedWithCareTeam} />
+      <NotWatchedNote />
+    </FormScreen>
+  );
+};
+
+export const JournalFormScreen = ({
+  route: { params },
+}: StaticScreenProps<JournalFormParams>) =>
+  params.entry ? <EditEntry entry={params.entry} /> : <NewEntry />;

@@ -1,17 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Form } from 'react-final-form';
 import type { z } from 'zod';
-import { Button } from '../../../components/Button';
-import {
-  FormError,
-  FormLeaveGuard,
-} from '../../../components/fields/FormFields';
-import { LookAbove } from '../../../components/fields/LookAbove';
-import { Header } from '../../../components/Header';
+import { FormScreen } from '../../../components/fields/FormScreen';
 import { Intro } from '../../../components/Intro';
-import { Column } from '../../../components/Layout';
-import { Screen } from '../../../components/Screen';
 import { formHandlers } from '../../../utils/forms';
 
 interface Props<Clean> {
@@ -40,7 +31,9 @@ export const PreparationForm = <Clean,>({
   const navigation = useNavigation();
 
   return (
-    <Form
+    <FormScreen
+      title={title}
+      saveTitle={saveTitle}
       initialValues={saved}
       keepDirtyOnReinitialize
       {...formHandlers(schema, async values => {
@@ -48,28 +41,8 @@ export const PreparationForm = <Clean,>({
         navigation.goBack();
       })}
     >
-      {({ handleSubmit, submitting, submitFailed, hasValidationErrors }) => (
-        <Screen
-          header={<Header title={title} closes />}
-          footer={
-            <>
-              <FormError />
-              {submitFailed && hasValidationErrors && <LookAbove />}
-              <Button
-                title={saveTitle}
-                busy={submitting}
-                onPress={handleSubmit}
-              />
-            </>
-          }
-        >
-          <Column gap={16}>
-            <Intro title={heading} message={introduction} />
-            {children}
-          </Column>
-          <FormLeaveGuard />
-        </Screen>
-      )}
-    </Form>
+      <Intro title={heading} message={introduction} />
+      {children}
+    </FormScreen>
   );
 };

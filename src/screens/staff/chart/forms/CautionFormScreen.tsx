@@ -4,19 +4,13 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { Form } from 'react-final-form';
-import { Button } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
-import {
-  FormError,
-  FormLeaveGuard,
-  FormText,
-} from '../../../../components/fields/FormFields';
-import { Header } from '../../../../components/Header';
+import { useFormField } from '../../../../components/fields/FormFields';
+import { FormScreen } from '../../../../components/fields/FormScreen';
+import { TextField } from '../../../../components/fields/TextField';
 import { Intro } from '../../../../components/Intro';
 import { Row } from '../../../../components/Layout';
 import { Note } from '../../../../components/Note';
-import { Screen } from '../../../../components/Screen';
 import { useAddCaution } from '../../../../network/cautions';
 import { useChart } from '../../../../network/chart';
 import { formHandlers } from '../../../../utils/forms';
@@ -26,6 +20,30 @@ const COMMON_CAUTIONS = [
   'No food or calorie tracking',
   'No new exercise targets',
 ];
+
+const CautionField = () => {
+  const { onChange, ...field } = useFormField<string>('text');
+
+  return (
+    <>
+      <TextField
+        {...field}
+        label="Caution"
+        hint="Say what to avoid. Leave out what was said in a visit."
+        lines={3}
+        limit={CAUTION_LENGTH}
+        onChangeText={onChange}
+      />
+      {!field.value && (
+        <Row wrap>
+          {COMMON_CAUTIONS.map(text => (
+            <Chip key={text} title={text} onPress={() => onChange(text)} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+};
 
 export const CautionFormScreen = ({
   route,
@@ -41,53 +59,18 @@ export const CautionFormScreen = ({
   });
 
   return (
-    <Form<{ text?: string }> {...handlers}>
-      {({ form, values, handleSubmit, submitting }) => (
-        <Screen
-          header={
-            <Header
-              closes
-              title="New caution"
-              subtitle={member && `For ${member.name}`}
-            />
-          }
-          footer={
-            <>
-              <FormError />
-              <Button
-                title="Set caution"
-                busy={submitting}
-                onPress={handleSubmit}
-              />
-            </>
-          }
-        >
-          <Intro
-            title="Keep the team in step"
-            message="Each colleague acknowledges a caution before they add to the plan."
-          />
-          <FormText
-            name="text"
-            label="Caution"
-            hint="Say what to avoid. Leave out what was said in a visit."
-            lines={3}
-            limit={CAUTION_LENGTH}
-          />
-          {!values?.text && (
-            <Row wrap>
-              {COMMON_CAUTIONS.map(text => (
-                <Chip
-                  key={text}
-                  title={text}
-                  onPress={() => form.change('text', text)}
-                />
-              ))}
-            </Row>
-          )}
-          <Note icon={EyeOff}>Cautions don’t appear in the member’s app.</Note>
-          <FormLeaveGuard />
-        </Screen>
-      )}
-    </Form>
+    <FormScreen
+      title="New caution"
+      subtitle={member && `For ${member.name}`}
+      saveTitle="Set caution"
+      {...handlers}
+    >
+      <Intro
+        title="Keep the team in step"
+        message="Each colleague acknowledges a caution before they add to the plan."
+      />
+      <CautionField />
+      <Note icon={EyeOff}>Cautions don’t appear in the member’s app.</Note>
+    </FormScreen>
   );
 };

@@ -1,19 +1,16 @@
 import type { ChartEntry } from '@andante/contract/chart';
-import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import {
-  FormError,
-  FormLeaveGuard,
-} from '../../../../components/fields/FormFields';
+import { FormError } from '../../../../components/fields/FormFields';
 import { Header } from '../../../../components/Header';
 import { IconButton } from '../../../../components/IconButton';
+import { LeaveGuard } from '../../../../components/LeaveGuard';
 import { Note } from '../../../../components/Note';
 import { Screen } from '../../../../components/Screen';
 import { Sheet } from '../../../../components/Sheet';
@@ -97,23 +94,15 @@ export const EntryFormFrame = <Entry extends ChartEntry>({
   deleteMessage,
   children,
 }: Props<Entry>) => {
-  const navigation = useNavigation();
   const member = useChart(memberId).data?.member;
   const form = useForm();
-  const { submitting, submitSucceeded } = useFormState({
-    subscription: { submitting: true, submitSucceeded: true },
+  const { dirty, submitting, submitSucceeded } = useFormState({
+    subscription: { dirty: true, submitting: true, submitSucceeded: true },
   });
   const [isDeleting, setIsDeleting] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
   const isSaving = submitting || submitSucceeded;
   const leave = () => setIsLeaving(true);
-
-  // Leaves only once the guard is off the screen.
-  useEffect(() => {
-    if (isLeaving) {
-      navigation.goBack();
-    }
-  }, [isLeaving, navigation]);
 
   return (
     <Screen
@@ -158,7 +147,10 @@ export const EntryFormFrame = <Entry extends ChartEntry>({
       }
     >
       {children}
-      {!isLeaving && <FormLeaveGuard />}
+      <LeaveGuard
+        hasUnsavedWork={Boolean(dirty) && !submitting}
+        leavesNow={isLeaving}
+      />
       {isDeleting && !isLeaving && (
         <ConfirmSheet
           title={`Delete this ${noun}?`}

@@ -1,8 +1,6 @@
-import type { HoursOutcome } from '@andante/contract/schedule';
 import type { Visit } from '@andante/contract/visits';
-import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState } from 'react';
+import { useForm } from 'react-final-form';
 import { ListCard } from '../../../../components/Card';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { Note } from '../../../../components/Note';
@@ -27,46 +25,25 @@ export const AffectedVisits = ({ visits }: { visits: Visit[] }) => (
   </>
 );
 
-/**
- * Saves a form that changes hours, and leaves. If that would strand visits, they
- * are `affected` instead, and saving again while they are shown keeps them.
- */
-export const useCarefulSave = <Input extends { keepsVisits: boolean }>(
-  send: (input: Input) => Promise<HoursOutcome>,
-) => {
-  const navigation = useNavigation();
-  const [affected, setAffected] = useState<Visit[]>([]);
-  const dismiss = () => setAffected([]);
-
-  const save = async (input: Input) => {
-    const keepsVisits = affected.length > 0;
-    dismiss();
-
-    const outcome = await send({ ...input, keepsVisits });
-    if (outcome.isSaved) {
-      navigation.goBack();
-    } else {
-      setAffected(outcome.affected);
-    }
-  };
-
-  return { save, affected, dismiss };
-};
-
 interface SheetProps {
   visits: Visit[];
-  onConfirm(): void;
   onClose(): void;
 }
 
-export const AffectedSheet = ({ visits, ...actions }: SheetProps) =>
-  visits.length > 0 && (
-    <ConfirmSheet
-      {...actions}
-      title="Before you save"
-      keepTitle="Keep editing"
-      confirmTitle="Save and keep the visits"
-    >
-      <AffectedVisits visits={visits} />
-    </ConfirmSheet>
+export const AffectedSheet = ({ visits, onClose }: SheetProps) => {
+  const form = useForm();
+
+  return (
+    visits.length > 0 && (
+      <ConfirmSheet
+        onConfirm={form.submit}
+        onClose={onClose}
+        title="Before you save"
+        keepTitle="Keep editing"
+        confirmTitle="Save and keep the visits"
+      >
+        <AffectedVisits visits={visits} />
+      </ConfirmSheet>
+    )
   );
+};

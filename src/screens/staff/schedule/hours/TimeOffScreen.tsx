@@ -7,24 +7,18 @@ import { addDays } from '@andante/contract/time';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
-import { Button } from '../../../../components/Button';
 import { DateField } from '../../../../components/fields/DateField';
-import {
-  FormError,
-  FormLeaveGuard,
-  useFormField,
-} from '../../../../components/fields/FormFields';
-import { Header } from '../../../../components/Header';
+import { useFormField } from '../../../../components/fields/FormFields';
+import { FormScreen } from '../../../../components/fields/FormScreen';
 import { Column } from '../../../../components/Layout';
 import { Note } from '../../../../components/Note';
-import { Screen } from '../../../../components/Screen';
 import { type Option, Segmented } from '../../../../components/Tabs';
 import { useAddTimeOff } from '../../../../network/schedule';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { formHandlers } from '../../../../utils/forms';
-import { AffectedSheet, useCarefulSave } from './AffectedVisits';
+import { AffectedSheet } from './AffectedVisits';
 import { TimeFields } from './TimeFields';
+import { useCarefulSave } from './useCarefulSave';
 
 export type TimeOffParams = {
   zone: string;
@@ -100,37 +94,22 @@ export const TimeOffScreen = ({ route }: StaticScreenProps<TimeOffParams>) => {
   );
 
   return (
-    <Form
+    <FormScreen
+      title="Add time off"
+      saveTitle="Save time off"
       initialValues={{ from: day, to: day, ...TIMES.whole }}
       {...formHandlers(timeOffInput, save)}
     >
-      {({ handleSubmit, submitting }) => (
-        <Screen
-          header={<Header title="Add time off" closes />}
-          footer={
-            <>
-              <FormError />
-              <Button
-                title="Save time off"
-                busy={submitting}
-                onPress={handleSubmit}
-              />
-            </>
-          }
-        >
-          <TimeOffFields zone={zone} />
-          <Note icon={Moon}>
-            Nobody can book you during time off. If a visit is already booked,
-            you’ll see it before saving.
-          </Note>
-          <AffectedSheet
-            visits={affected}
-            onConfirm={handleSubmit}
-            onClose={dismiss}
-          />
-          <FormLeaveGuard />
-        </Screen>
-      )}
-    </Form>
+      <TimeOffFields zone={zone} />
+      <Note icon={Moon}>
+        Nobody can book you during time off. If a visit is already booked,
+        you’ll see it before saving.
+      </Note>
+      <AffectedSheet
+        visits={affected}
+
+        onClose={dismiss}
+      />
+    </FormScreen>
   );
 };
