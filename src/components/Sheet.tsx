@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -10,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -19,21 +21,56 @@ export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** Asks first, whichever way the sheet is dismissed. */
+  hasUnsavedWork?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
+
+const DiscardQuestion = ({
+  onKeep,
+  onDiscard,
+}: {
+  onKeep(): void;
+  onDiscard(): void;
+}) => (
+  <>
+    <Text role="alert" variant="label" centered>
+      Close without saving?
+    </Text>
+    <Button title="Keep editing" onPress={onKeep} />
+    <Button title="Discard changes" variant="danger" onPress={onDiscard} />
+  </>
+);
 
 /** A bottom sheet, open while it is mounted. iOS can't swap one for another: change its content instead. */
 export const Sheet = ({
   title,
   subtitle,
   onClose,
+  hasUnsavedWork,
   footer,
   children,
 }: SheetProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  const [isAsking, setIsAsking] = useState(false);
+
+  const dismiss = () => {
+    if (hasUnsavedWork) {
+      Keyboard.dismiss();
+      setIsAsking(true);
+    } else {
+      onClose();
+    }
+  };
+
+  const actions = isAsking ? (
+    <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />
+  ) : (
+    footer
+  );
 
   return (
     <Modal
@@ -42,7 +79,7 @@ export const Sheet = ({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -52,11 +89,11 @@ export const Sheet = ({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={dismiss}
           style={[styles.outside, { minHeight: insets.top + 12 }]}
         />
         <View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={dismiss}
           style={[styles.sheet, { paddingBottom: insets.bottom + 4 }]}
         >
           <View style={styles.handle} />
@@ -69,7 +106,7 @@ export const Sheet = ({
               icon={X}
               label="Close"
               ground="neutral"
-              onPress={onClose}
+              onPress={dismiss}
             />
           </Row>
           <ScrollView
@@ -79,9 +116,9 @@ export const Sheet = ({
           >
             {children}
           </ScrollView>
-          {footer ? (
+          {actions ? (
             <Column gap={8} style={styles.section}>
-              {footer}
+              {actions}
             </Column>
           ) : null}
         </View>

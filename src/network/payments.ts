@@ -1,9 +1,7 @@
 import type { Bill, PaymentMethod } from '@andante/contract/payments';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type {
-  CardDetails,
-  CardsService,
-} from '../shared/services/cards.service';
+import type { CardDetails } from '../shared/services/cards.service';
+import { useServices } from '../shared/services/services';
 import { ApiError } from '../utils/apiError';
 import { useClient, useHttp } from './client';
 
@@ -31,15 +29,23 @@ const useCardChange = <Input>(
   });
 };
 
-export const useAddCard = (processor: CardsService) => {
+export const NO_CARD_PROCESSOR =
+  'This version of Andante can’t save cards. Update the app, or message your coordinator.';
+
+const cardRefused = (message: string) =>
+  new ApiError(402, { code: 'card_refused', message });
+
+export const useAddCard = () => {
   const http = useHttp();
+  const { cards } = useServices();
 
   return useCardChange(async (details: CardDetails) => {
-    const card = await processor
-      .tokenize(details)
-      .catch(({ message }: Error) => {
-        throw new ApiError(402, { code: 'card_refused', message });
-      });
+    if (!cards) {
+      throw cardRefused(NO_CARD_PROCESSOR);
+    }
+    const card = await cards.tokenize(details).catch(({ message }: Error) => {
+      throw cardRefused(message);
+    });
     return http.post('/payment-methods', card);
   });
 };

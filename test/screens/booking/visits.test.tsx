@@ -199,3 +199,25 @@ describe('a coordinator, three hours before a visit', () => {
     expect(await see('Refunded to Visa ending 4242')).toBeOnTheScreen();
   });
 });
+
+describe('closing a half-typed card', () => {
+  beforeEach(async () => {
+    await openApp(clinic, { as: await clinic.member() });
+    await goTo('PaymentMethods');
+    await tap('Add a card');
+    await type('Card number', '5555');
+    await tap('Close');
+  });
+
+  test('can be taken back with the digits still there', async () => {
+    await tap('Keep editing');
+
+    expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5555');
+  });
+
+  test('closes the sheet once it is confirmed', async () => {
+    await tap('Discard changes');
+
+    expect(screen.queryByLabelText('Card number')).toBeNull();
+  });
+});

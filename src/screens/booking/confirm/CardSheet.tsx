@@ -28,34 +28,37 @@ export const CardSheet = ({ cards, canAdd, onClose }: Props) => {
     onClose();
   };
 
-  return (
-    <Sheet title={isAdding ? 'Add a card' : 'Pay with'} onClose={onClose}>
-      {isAdding ? (
-        <AddCardForm onAdded={() => choose(null)} />
-      ) : (
-        <>
-          <Column role="radiogroup">
-            {cards.usable.map(card => (
-              <RadioRow
-                key={card.id}
-                title={cardName(card)}
-                subtitle={describeExpiry(card, today)}
-                leading={<IconTile icon={CreditCard} />}
-                checked={card.id === cards.chosen?.id}
-                onChange={() => choose(card.id)}
-              />
-            ))}
-          </Column>
-          {canAdd && (
-            <Button
-              title="Add a card"
-              icon={Plus}
-              variant="soft"
-              onPress={() => setIsAdding(true)}
+  const savedCards = {
+    title: 'Pay with',
+    children: (
+      <>
+        <Column role="radiogroup">
+          {cards.usable.map(card => (
+            <RadioRow
+              key={card.id}
+              title={cardName(card)}
+              subtitle={describeExpiry(card, today)}
+              leading={<IconTile icon={CreditCard} />}
+              checked={card.id === cards.chosen?.id}
+              onChange={() => choose(card.id)}
             />
-          )}
-        </>
-      )}
-    </Sheet>
+          ))}
+        </Column>
+        {canAdd && (
+          <Button
+            title="Add a card"
+            icon={Plus}
+            variant="soft"
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </>
+    ),
+  };
+
+  return (
+    <AddCardForm onAdded={() => choose(null)}>
+      {form => <Sheet {...(isAdding ? form : savedCards)} onClose={onClose} />}
+    </AddCardForm>
   );
 };

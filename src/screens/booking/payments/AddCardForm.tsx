@@ -1,5 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
 import { Form } from 'react-final-form';
 import { Button } from '../../../components/Button';
 import {
@@ -14,9 +15,9 @@ import {
 import { IconLine } from '../../../components/IconLine';
 import { Column, Row } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
-import { useAddCard } from '../../../network/payments';
+import type { SheetProps } from '../../../components/Sheet';
+import { NO_CARD_PROCESSOR, useAddCard } from '../../../network/payments';
 import { useToday } from '../../../shared/hooks/useNow';
-import type { CardsService } from '../../../shared/services/cards.service';
 import { useServices } from '../../../shared/services/services';
 import { formHandlers } from '../../../utils/forms';
 import { addSlash, cardFormOn, groupDigits } from './cardRules';
@@ -40,16 +41,63 @@ const FormDigits = ({ name, punctuate, ...props }: DigitsProps) => {
   );
 };
 
+const CardFields = () => (
+  <>
+    <FormDigits
+      name="number"
+      label="Card number"
+      icon={CreditCard}
+      autoComplete="cc-number"
+      punctuate={groupDigits}
+    />
+    <Row gap={12} align="flex-start">
+      <Column fill>
+        <FormDigits
+          name="expiry"
+          label="Expiry"
+          placeholder="MM/YY"
+          autoComplete="cc-exp"
+          punctuate={addSlash}
+        />
+      </Column>
+      <Column fill>
+        <FormText
+          name="securityCode"
+          label="Security code"
+          keyboardType="number-pad"
+          autoComplete="cc-csc"
+        />
+      </Column>
+    </Row>
+    <IconLine icon={Lock}>
+      Andante never stores your full card number or security code.
+    </IconLine>
+  </>
+);
+
 interface Props {
   onAdded(): void;
+  /** Draws the sheet, which may show a step of its own first. */
+  children(content: Omit<SheetProps, 'onClose'>): ReactNode;
 }
 
-const CardForm = ({
-  processor,
-  onAdded,
-}: Props & { processor: CardsService }) => {
-  const addCard = useAddCard(processor);
+/** Stands outside its sheet, so that the typing outlasts a PIN lock. The saved card becomes the default. */
+export const AddCardForm = ({ onAdded, children }: Props) => {
+  const { cards } = useServices();
+  const addCard = useAddCard();
   const today = useToday();
+  const title = 'Add a card';
+
+  if (!cards) {
+    return children({
+      title,
+      children: (
+        <Note icon={CreditCard} tint="accent">
+          {NO_CARD_PROCESSOR}
+        </Note>
+      ),
+    });
+  }
 
   return (
     <Form
@@ -57,55 +105,23 @@ const CardForm = ({
         addCard.mutateAsync(card).then(onAdded),
       )}
     >
-      {({ handleSubmit, submitting }) => (
-        <>
-          <FormDigits
-            name="number"
-            label="Card number"
-            icon={CreditCard}
-            autoComplete="cc-number"
-            punctuate={groupDigits}
-          />
-          <Row gap={12} align="flex-start">
-            <Column fill>
-              <FormDigits
-                name="expiry"
-                label="Expiry"
-                placeholder="MM/YY"
-                autoComplete="cc-exp"
-                punctuate={addSlash}
+      {({ handleSubmit, dirty, submitting }) =>
+        children({
+          title,
+          hasUnsavedWork: dirty && !submitting,
+          children: <CardFields />,
+          footer: (
+            <>
+              <FormError />
+              <Button
+                title="Save card"
+                busy={submitting}
+                onPress={handleSubmit}
               />
-            </Column>
-            <Column fill>
-              <FormText
-                name="securityCode"
-                label="Security code"
-                keyboardType="number-pad"
-                autoComplete="cc-csc"
-              />
-            </Column>
-          </Row>
-          <IconLine icon={Lock}>
-            Andante never stores your full card number or security code.
-          </IconLine>
-          <FormError />
-          <Button title="Save card" busy={submitting} onPress={handleSubmit} />
-        </>
-      )}
+            </>
+          ),
+        })
+      }
     </Form>
-  );
-};
-
-/** The saved card becomes the member's default. */
-export const AddCardForm = ({ onAdded }: Props) => {
-  const { cards } = useServices();
-
-  return cards ? (
-    <CardForm processor={cards} onAdded={onAdded} />
-  ) : (
-    <Note icon={CreditCard} tint="accent">
-      This version of Andante can’t save cards. Update the app, or message your
-      coordinator.
-    </Note>
   );
 };

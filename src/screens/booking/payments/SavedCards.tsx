@@ -140,9 +140,9 @@ export const SavedCards = () => {
         }
       </QueryState>
       {isAdding && (
-        <Sheet title="Add a card" onClose={() => setIsAdding(false)}>
-          <AddCardForm onAdded={() => setIsAdding(false)} />
-        </Sheet>
+        <AddCardForm onAdded={() => setIsAdding(false)}>
+          {form => <Sheet {...form} onClose={() => setIsAdding(false)} />}
+        </AddCardForm>
       )}
       {removing && (
         <RemoveCardSheet card={removing} onClose={() => setRemoving(null)} />

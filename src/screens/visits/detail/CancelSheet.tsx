@@ -97,7 +97,7 @@ export const CancelSheet = ({ visit, onClose }: Props) => {
 
   return (
     <Form<{ waiveReason?: string }> {...handlers}>
-      {({ handleSubmit, submitting, values }) => {
+      {({ handleSubmit, dirty, submitting, values }) => {
         const isRefunded = isFree || Boolean(values?.waiveReason?.trim());
         return (
           <ConfirmSheet
@@ -109,6 +109,7 @@ export const CancelSheet = ({ visit, onClose }: Props) => {
                 ? 'Cancel with a full refund'
                 : 'Cancel without a refund'
             }
+            hasUnsavedWork={dirty && !submitting}
             busy={submitting}
             error={cancel.error}
             onConfirm={handleSubmit}

@@ -1,9 +1,7 @@
 import { MAX_REASON_LENGTH, waiveInput } from '@andante/contract/booking';
 import type { Visit } from '@andante/contract/visits';
-import { Form } from 'react-final-form';
-import { Button } from '../../../components/Button';
-import { FormError, FormText } from '../../../components/fields/FormFields';
-import { Sheet } from '../../../components/Sheet';
+import { FormText } from '../../../components/fields/FormFields';
+import { FormSheet } from '../../../components/fields/FormSheet';
 import { useWaiveFee } from '../../../network/visits';
 import { formHandlers } from '../../../utils/forms';
 import { formatPrice } from '../../../utils/words';
@@ -18,36 +16,22 @@ export const WaiveFeeSheet = ({
   const waive = useWaiveFee(visit.id);
 
   return (
-    <Form
+    <FormSheet
+      title="Waive the fee?"
+      subtitle={`${visit.member.name} gets a full refund. This can’t be undone.`}
+      saveTitle={`Refund ${formatPrice(visit.priceCents)}`}
+      onClose={onClose}
       {...formHandlers(waiveInput, input =>
         waive.mutateAsync(input).then(onClose),
       )}
     >
-      {({ handleSubmit, submitting }) => (
-        <Sheet
-          title="Waive the fee?"
-          subtitle={`${visit.member.name} gets a full refund. This can’t be undone.`}
-          onClose={onClose}
-          footer={
-            <>
-              <FormError />
-              <Button
-                title={`Refund ${formatPrice(visit.priceCents)}`}
-                busy={submitting}
-                onPress={handleSubmit}
-              />
-            </>
-          }
-        >
-          <FormText
-            name="reason"
-            label="Reason"
-            hint="Kept on record. The member doesn’t see it."
-            lines={2}
-            limit={MAX_REASON_LENGTH}
-          />
-        </Sheet>
-      )}
-    </Form>
+      <FormText
+        name="reason"
+        label="Reason"
+        hint="Kept on record. The member doesn’t see it."
+        lines={2}
+        limit={MAX_REASON_LENGTH}
+      />
+    </FormSheet>
   );
 };
