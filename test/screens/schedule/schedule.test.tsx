@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ALDER_HOUSE } from '../../builders/catalog';
 import { at, book } from '../../support/booking';
 import { openApp, openTab, pickDate, tap, type } from '../../support/openApp';
+import { readVault } from '../../support/savedPhone';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -13,7 +14,7 @@ const openWithVisitTomorrow = async () => {
     hours: { weekdays: [5], from: 9, to: 12 },
   });
   await clinic.bookedVisit({ provider, startsAt: new Date(at('10:00')) });
-  await openApp(clinic, { as: provider });
+  return openApp(clinic, { as: provider });
 };
 
 const endMorningAt = async hour => {
@@ -81,6 +82,20 @@ describe('Today', () => {
     await tap('Cancel and refund');
 
     expect((await screen.findAllByText('Cancelled'))[0]).toBeOnTheScreen();
+  });
+
+  test('the reason for a cancellation does not stay on the phone', async () => {
+    const { phone } = await openWithVisitTomorrow();
+    const drafts = () => readVault(phone, 'unsent');
+    await tap('Next day');
+    await tap(/Noa/);
+    await tap('Cancel visit');
+    await type('Reason', 'I’m unwell.');
+    await waitFor(async () => expect(await drafts()).toContain('unwell'));
+
+    await tap('Cancel and refund');
+
+    await waitFor(async () => expect(await drafts()).not.toContain('unwell'));
   });
 
   test('a day is not cancelled without a reason', async () => {

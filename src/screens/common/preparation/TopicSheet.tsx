@@ -52,7 +52,7 @@ const useTopicWording = (visit: Visit, topic?: Topic) => {
     );
   };
 
-  return { text, problem, save, change, saveThen };
+  return { text, problem, save, change, saveThen, forget: () => setDraft('') };
 };
 
 interface Props {
@@ -69,6 +69,11 @@ export const TopicSheet = ({ visit, topic, isFirst, onClose }: Props) => {
   const putFirst = usePutTopicFirst(visit.id);
   const [isRemoving, setIsRemoving] = useState(false);
 
+  const finishRemoving = () => {
+    wording.forget();
+    onClose();
+  };
+
   if (topic && isRemoving) {
     return (
       <Sheet
@@ -82,7 +87,9 @@ export const TopicSheet = ({ visit, topic, isFirst, onClose }: Props) => {
               title="Remove topic"
               variant="danger"
               busy={remove.isPending}
-              onPress={() => remove.mutate(topic.id, { onSuccess: onClose })}
+              onPress={() =>
+                remove.mutate(topic.id, { onSuccess: finishRemoving })
+              }
             />
           </>
         }

@@ -1,6 +1,6 @@
 import { MAX_REASON_LENGTH } from '@andante/contract/booking';
 import { cancelReason } from '@andante/contract/schedule';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { TextField } from '../../../components/fields/TextField';
@@ -13,7 +13,7 @@ interface Props {
   confirmTitle: string;
   /** Keeps the typed reason if the sheet is closed. */
   draftKey: string;
-  cancel: UseMutationResult<unknown, Error, string>;
+  onCancel(reason: string): Promise<unknown>;
   onClose(): void;
   children: ReactNode;
 }
@@ -21,7 +21,7 @@ interface Props {
 /** A provider's cancellation, of one visit or a whole day. */
 export const CancelWithReasonSheet = ({
   draftKey,
-  cancel,
+  onCancel,
   children,
   ...sheet
 }: Props) => {
@@ -29,15 +29,19 @@ export const CancelWithReasonSheet = ({
   const [hasTried, setHasTried] = useState(false);
   const reason = cancelReason.safeParse(typed);
 
-  const finish = () => {
-    setTyped('');
-    sheet.onClose();
-  };
+  // A cancelled visit takes this sheet away with it, and `mutate`'s own callbacks would then not run.
+  const cancel = useMutation({
+    mutationFn: (said: string) => onCancel(said),
+    onSuccess: () => {
+      setTyped('');
+      sheet.onClose();
+    },
+  });
 
   const confirm = () => {
     setHasTried(true);
     if (reason.success) {
-      cancel.mutate(reason.data, { onSuccess: finish });
+      cancel.mutate(reason.data);
     }
   };
 

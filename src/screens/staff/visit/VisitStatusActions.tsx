@@ -60,7 +60,7 @@ const CancelSheet = ({ visit, onClose }: SheetProps) => {
       keepTitle="Keep the visit"
       confirmTitle="Cancel and refund"
       draftKey={`cancel-visit:${visit.id}`}
-      cancel={cancel}
+      onCancel={cancel.mutateAsync}
       onClose={onClose}
     >
       <Note icon={Undo2}>

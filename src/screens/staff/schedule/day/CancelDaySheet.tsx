@@ -21,7 +21,7 @@ export const CancelDaySheet = ({ day, zone, visits, onClose }: Props) => (
     keepTitle="Keep the day"
     confirmTitle={`Cancel and refund ${countOf(visits.length, 'visit')}`}
     draftKey={`cancel-day:${day}`}
-    cancel={useCancelDay({ day, zone })}
+    onCancel={useCancelDay({ day, zone }).mutateAsync}
     onClose={onClose}
   >
     <Note icon={Undo2}>
