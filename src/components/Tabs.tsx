@@ -41,6 +41,7 @@ export const Segmented = <Value extends string>({
                 variant="strong"
                 centered
                 color={selected ? 'onThumb' : restingInk}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>
