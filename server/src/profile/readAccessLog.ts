@@ -47,22 +47,28 @@ const findLatestEntry = (db: Db, memberId: string, before: Date) =>
 const listByPersonAndDay = async (
   db: Db,
   memberId: string,
-  { from, until, zone }: { from: Date; until: Date; zone: string },
+  { firstDay, until, zone }: { firstDay: string; until: Date; zone: string },
 ): Promise<StaffAccess[]> => {
+  // Worked out here, since PostgreSQL may not know every zone name that a phone gives.
+  const dayStarts = Array.from({ length: DAYS_PER_PAGE }, (_, index) =>
+    startOfDay(addDays(firstDay, index), zone),
+  );
   const days = db
     .selectFrom('auditLog')
     .select(eb => [
       'actorId',
-      sql<string>`(at at time zone ${zone})::date`.as('day'),
+      sql<number>`width_bucket(at, ${dayStarts}::timestamptz[]) - 1`.as(
+        'dayIndex',
+      ),
       eb.fn.min('at').as('firstAt'),
       eb.fn.max('at').as('lastAt'),
       subjectsOf('read').as('opened'),
       subjectsOf('write').as('changed'),
     ])
     .where('memberId', '=', memberId)
-    .where('at', '>=', from)
+    .where('at', '>=', dayStarts[0])
     .where('at', '<', until)
-    .groupBy(['actorId', 'day']);
+    .groupBy(['actorId', 'dayIndex']);
   const rows = await db
     .selectFrom(days.as('days'))
     .innerJoin('users', 'users.id', 'actorId')
@@ -73,8 +79,8 @@ const listByPersonAndDay = async (
     .execute();
 
   return rows.map(row => ({
-    id: `${row.day} ${row.actorId}`,
-    day: row.day,
+    id: `${row.firstAt.toISOString()} ${row.actorId}`,
+    day: addDays(firstDay, row.dayIndex),
     name: row.preferredName,
     job: row.title ?? ROLE_NAMES[row.role],
     firstAt: row.firstAt.toISOString(),
@@ -104,10 +110,9 @@ export const readAccessLog = async (
   }
 
   const firstDay = addDays(dayIn(latest.at, zone), 1 - DAYS_PER_PAGE);
-  const from = startOfDay(firstDay, zone);
   const [items, earlier] = await Promise.all([
-    listByPersonAndDay(db, caller.id, { from, until, zone }),
-    findLatestEntry(db, caller.id, from),
+    listByPersonAndDay(db, caller.id, { firstDay, until, zone }),
+    findLatestEntry(db, caller.id, startOfDay(firstDay, zone)),
   ]);
   return { items, next: earlier ? firstDay : null };
 };

@@ -66,12 +66,14 @@ describe('who opened my chart', () => {
     ]);
   });
 
-  test('days are the member’s own', async () => {
+  test.each([
+    ['America/New_York', '2027-01-07'],
+    ['Asia/Calcutta', '2027-01-08'],
+  ])('days are the member’s own in %s', async (zone, day) => {
+    await care.member.put('/me/zone', { zone });
     await openRecordsAt('2027-01-08T03:00:00Z');
 
-    expect((await logOf(care.member)).items).toMatchObject([
-      { day: '2027-01-07' },
-    ]);
+    expect((await logOf(care.member)).items).toMatchObject([{ day }]);
   });
 
   test('the next page starts at the last look before a quiet spell', async () => {

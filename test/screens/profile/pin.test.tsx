@@ -34,8 +34,7 @@ const leaveAndReturn = async app => {
   await app.bringBack();
 };
 
-const untilPinIsErased = phone =>
-  waitFor(() => expect(phone.keychain.items.has('pin')).toBe(false));
+const hasPin = phone => phone.keychain.items.has('pin');
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -107,7 +106,7 @@ test('Forgot PIN signs out, which erases the PIN', async () => {
   await tap('Sign out now');
 
   await screen.findByText('Email me a code');
-  await untilPinIsErased(phone);
+  await waitFor(() => expect(hasPin(phone)).toBe(false));
 });
 
 test('the current PIN turns the lock off', async () => {
@@ -117,7 +116,7 @@ test('the current PIN turns the lock off', async () => {
 
   await enter(PIN);
 
-  await untilPinIsErased(phone);
+  await waitFor(() => expect(hasPin(phone)).toBe(false));
 });
 
 test('a new PIN must be entered the same way twice', async () => {

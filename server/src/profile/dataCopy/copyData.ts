@@ -2,7 +2,7 @@ import type { DataCopy } from '@andante/contract/privacy';
 import { readMe } from '../../account/readMe';
 import type { Caller, Context } from '../../context';
 import { countTry, type Limit } from '../../limits';
-import { type Markup, markup } from '../../pages/markup';
+import { markup } from '../../pages/markup';
 import { renderPage } from '../../pages/renderPage';
 import { inFull } from '../../pages/inFull';
 import {
@@ -63,14 +63,14 @@ export const copyData = async (
   await countTry(context, DATA_COPIES, caller.id);
   const { timezone: zone } = await readMe(context, caller);
 
-  const sections: Markup[] = [];
-  for (const [title, readEntries] of Object.entries(SECTIONS)) {
-    const entries = await readEntries(context.db, caller.id);
-    if (entries.length > 0) {
+  const sections = await Promise.all(
+    Object.entries(SECTIONS).map(async ([title, readEntries]) => {
+      const entries = await readEntries(context.db, caller.id);
       const cards = entries.map(entry => renderEntry(entry, zone));
-      sections.push(markup`<h2>${title}</h2>${cards}`);
-    }
-  }
+
+      return cards.length > 0 ? markup`<h2>${title}</h2>${cards}` : null;
+    }),
+  );
 
   const body = markup`
     <p>Copied on ${inFull(context.clock.now(), zone)}. It holds your health details, so keep it somewhere private.</p>

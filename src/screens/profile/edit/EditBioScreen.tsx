@@ -2,9 +2,7 @@ import { bioInput, MAX_BIO_LENGTH } from '@andante/contract/profile';
 import { useNavigation } from '@react-navigation/native';
 import { Form } from 'react-final-form';
 import { FormText } from '../../../components/fields/FormFields';
-import { Header } from '../../../components/Header';
-import { NotLoaded } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { useCatalog } from '../../../network/catalog';
 import { useSaveBio } from '../../../network/profile';
 import { useUser } from '../../../shared/hooks/useUser';
@@ -25,11 +23,7 @@ export const EditBioScreen = () => {
   });
 
   if (!catalog.data) {
-    return (
-      <Screen header={<Header title={TITLE} closes />}>
-        <NotLoaded query={catalog} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={TITLE} closes query={catalog} />;
   }
 
   const bio = catalog.data.providers.find(provider => provider.id === id)?.bio;
