@@ -1,6 +1,7 @@
 import type { ReadInput, ReadMark } from '@andante/contract/chat';
 import { sql } from 'kysely';
 import { memberActedFor } from '../access';
+import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import { afterCommit, transact } from '../database/transact';
 import { markNoticesRead } from '../notices/markRead';
@@ -36,6 +37,13 @@ export const markThreadRead = async (
       return 0;
     }
 
+    // Messages that arrived live were read without a fetch, which would have been audited.
+    await audit(tx, caller, {
+      action: 'read',
+      subject: 'thread',
+      memberIds: [memberId],
+      at: clock.now(),
+    });
     if (side === 'member' && thread[column] >= thread.notifiedSequence) {
       await markNoticesRead(tx, memberId, ['chat_message'], clock.now());
       afterCommit(tx, () => announceNotices(io, memberId));

@@ -104,7 +104,7 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
           icon={MessageSquareText}
           onPress={() => setSheet('replies')}
         />
-        {member?.waitingSince && (
+        {thread.data && member?.waitingSince && (
           <Chip
             title="No reply needed"
             icon={Check}
