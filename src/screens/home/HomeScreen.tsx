@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useFeed } from '../../network/community';
+import { useTopicCounts } from '../../network/topics';
 import { BookVisitButton } from '../common/BookVisitButton';
 import { useMyVisits } from '../common/visit/useMyVisits';
 import { BookAgain } from './BookAgain';
@@ -20,6 +21,8 @@ import { UnreadNotices } from './UnreadNotices';
 export const HomeScreen = () => {
   const navigation = useNavigation();
   const feed = useFeed();
+  // The next visit shows these, and would ask only once it had loaded itself.
+  const topicCounts = useTopicCounts();
   const { upcoming, past } = useMyVisits();
   const next = upcoming.visits.at(0);
   const cancelled = past.visits.filter(({ status }) => status === 'cancelled');
@@ -30,7 +33,7 @@ export const HomeScreen = () => {
 
   return (
     <Screen
-      queries={[upcoming.query, past.query, feed]}
+      queries={[upcoming.query, past.query, topicCounts, feed]}
       hero={
         <HomeHero>
           {changed.map(visit => (
