@@ -53,5 +53,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.band,
   },
   underHeader: { paddingTop: 2 },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  names: { flexGrow: 1, flexBasis: 100 },
 }));
