@@ -16,14 +16,19 @@ import { selectRefills, toRefill } from './selectRefills';
 
 const REFILLS_IN_SUMMARY = 3;
 
+// Grouped first, so that each of the member's providers is looked up once and not for every visit.
 const USUAL_PRESCRIBER = sql<string | null>`(
-  select visit.provider_id from appointments visit
-  join providers prescriber on prescriber.user_id = visit.provider_id
-  join users account on account.id = visit.provider_id and account.deleted_at is null
-  where visit.member_id = refill_requests.member_id
-    and visit.status not in ('held', 'released', 'cancelled')
-    and prescriber.prescribes and users.state = any (prescriber.licensed_states)
-  order by visit.starts_at desc limit 1
+  select seen.provider_id from (
+    select provider_id, max(starts_at) as last_visit from appointments
+    where member_id = refill_requests.member_id and status not in ('held', 'released', 'cancelled')
+    group by provider_id
+  ) seen
+  where (
+    select prescribes and users.state = any (licensed_states) and account.deleted_at is null
+    from providers join users account on account.id = user_id
+    where user_id = seen.provider_id
+  )
+  order by last_visit desc limit 1
 )`;
 
 const selectWithMember = (db: Db, caller: Caller) =>
@@ -98,7 +103,8 @@ export const listUndecidedRefills = async (
 ): Promise<InboxRefill[]> => {
   const rows = await selectWithMember(context.db, caller)
     .where('status', 'in', UNDECIDED_STATUSES)
-    .orderBy(sql`status = 'new'`, 'desc')
+    // New ones first, in the order of an index.
+    .orderBy('status')
     .orderBy('refillRequests.createdAt')
     .limit(REFILLS_IN_SUMMARY)
     .execute();

@@ -11,7 +11,6 @@ import { canCoordinate } from '../../access';
 import { audit } from '../../audit';
 import type { Caller, Context } from '../../context';
 import type { Db } from '../../database/connect';
-import { plainly } from '../../database/plainly';
 import { notFound } from '../../errors';
 
 const PREVIEW = sql<string>`case
@@ -21,8 +20,6 @@ const PREVIEW = sql<string>`case
   when suggestion is not null then 'Suggested visit'
   else 'Booking update'
 end`;
-
-const NAME_AND_EMAIL = sql<string>`preferred_name || ' ' || email`;
 
 const personIn = (column: string) => sql<NamedPerson | null>`(
   select json_build_object('id', person.id, 'name', person.preferred_name)
@@ -86,20 +83,38 @@ const inInboxOrder = (entries: Entries, after?: string) =>
     .orderBy('inboxRank')
     .orderBy('memberId');
 
-const matchingByName = (entries: Entries, search: string, after?: string) =>
-  entries
-    .where(
-      sql<SqlBool>`strpos(${plainly(NAME_AND_EMAIL)}, ${plainly(sql.val(search))}) > 0`,
-    )
+/** Names that begin with the search come first. When they fill the page, as a common one does, nothing else is read. */
+const findMatches = async (
+  entries: Entries,
+  search: string,
+  after?: string,
+) => {
+  const literal = search.replace(/[\\%_]/g, '\\$&');
+  const begins = sql<SqlBool>`plain_name like plainly(${`${literal}%`})`;
+  const contains = sql<SqlBool>`plain_name_and_email like plainly(${`%${literal}%`})`;
+
+  const byName = entries
     .$if(after !== undefined, query =>
       query.where(
-        sql`(preferred_name, id)`,
+        sql`(not ${begins}, plain_name, id)`,
         '>',
-        sql`(select preferred_name, id from users where id = ${after})`,
+        sql`(select not ${begins}, plain_name, id from users where id = ${after})`,
       ),
     )
-    .orderBy('preferredName')
+    .orderBy('plainName')
     .orderBy('id');
+
+  const first = await byName.where(begins).execute();
+  if (first.length > PAGE_SIZE) {
+    return first;
+  }
+
+  const others = await byName
+    .where(contains)
+    .where(eb => eb.not(begins))
+    .execute();
+  return [...first, ...others];
+};
 
 /** Threads with the longest wait first or, for a search, members by name. */
 export const listInbox = async (
@@ -116,11 +131,11 @@ export const listInbox = async (
       }[view],
     ),
   );
-  const ordered = search
-    ? matchingByName(inView, search, after)
-    : inInboxOrder(inView, after);
+  const entries = inView.limit(PAGE_SIZE + 1);
 
-  const rows = await ordered.limit(PAGE_SIZE + 1).execute();
+  const rows = search
+    ? await findMatches(entries, search, after)
+    : await inInboxOrder(entries, after).execute();
   const page = toPage(rows.map(toEntry));
 
   await audit(db, caller, {
