@@ -26,6 +26,8 @@ export const startMailbox = async (
   });
 
   await new Promise<void>(resolve => smtp.listen(port, '127.0.0.1', resolve));
+  // With no listener, a sender that dies in the middle of a mail would end this process too.
+  smtp.on('error', error => console.warn(`A mail broke off: ${error.message}`));
   const address = smtp.server.address();
 
   return {
