@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, optionalPhone } from './fields';
+import { exactText, id, optionalPhone } from './fields';
 import { state } from './states';
 
 /** How often a phone in a call tells the server that it is still there. */
@@ -48,13 +48,13 @@ const signalInput = seatInput.extend({
 export type Signal = z.infer<typeof signalInput>;
 
 export const descriptionSignal = signalInput.extend({
-  sdp: z.string().min(1).max(MAX_DESCRIPTION_LENGTH),
+  sdp: exactText(MAX_DESCRIPTION_LENGTH).min(1),
 });
 export type DescriptionSignal = z.infer<typeof descriptionSignal>;
 
 const candidateSchema = z.object({
-  candidate: z.string().max(1000),
-  sdpMid: z.string().max(64).nullish(),
+  candidate: exactText(1000),
+  sdpMid: exactText(64).nullish(),
   sdpMLineIndex: z.int().min(0).max(64).nullish(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;

@@ -1,5 +1,6 @@
 import type { SeatInput } from '@andante/contract/calls';
 import { afterCommit, transact } from '../database/transact';
+import { notFound } from '../errors';
 import type { Connection } from '../realtime/answer';
 import { lockMemberOfVisit } from '../visits/lockVisit';
 import { announceArrivals, announceSeat, findSeats } from './seats';
@@ -47,15 +48,24 @@ const vacateSeats = async (
 };
 
 /** The visit stays as it is, so that leaving by mistake costs nothing. Safe to repeat. */
-export const leaveCall = (
+export const leaveCall = async (
   connection: Connection,
   { visitId, seatId }: SeatInput,
-) =>
-  vacateSeats(
+) => {
+  const { context, caller } = connection;
+
+  await context.db
+    .selectFrom('appointments')
+    .select('id')
+    .where('id', '=', visitId)
+    .where(eb => eb.or({ memberId: caller.id, providerId: caller.id }))
+    .executeTakeFirstOrThrow(notFound);
+  await vacateSeats(
     connection,
     { appointmentId: visitId, seatId },
     { hasLeft: true },
   );
+};
 
 /** Keeps a closed socket's seat for the same phone to come back to. */
 export const noteDroppedSocket = (connection: Connection) =>
