@@ -76,6 +76,7 @@ const listByPersonAndDay = async (
     .selectAll('days')
     .select(['preferredName', 'role', 'title'])
     .orderBy('lastAt', 'desc')
+    .orderBy('actorId')
     .execute();
 
   return rows.map(row => ({

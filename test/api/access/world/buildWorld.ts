@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addHours } from '@andante/contract/time';
 import { ALDER_HOUSE } from '../../../builders/catalog';
 import { chartWriter, insertJournalEntries } from '../../../builders/chart';
 import { insertArticle, insertComment } from '../../../builders/community';
@@ -36,7 +37,11 @@ const addChart = async (
 
   const [entry] = await insertJournalEntries(context, member.id, [
     { text: DETAILS.sharedEntry.words },
-    { text: DETAILS.privateEntry.words, sharedWithCareTeam: false },
+    {
+      text: DETAILS.privateEntry.words,
+      sharedWithCareTeam: false,
+      createdAt: addHours(context.clock.now(), -1),
+    },
   ]);
   await bodyOf(member.put('/me/story', { history: DETAILS.story.words }));
   await bodyOf(

@@ -27,12 +27,15 @@ export const addPeople = async (clinic: TestClinic) => {
     }),
     otherMember: await clinic.member({ preferredName: 'Wren' }),
     provider: await clinic.provider({ hours: exceptSundays }),
-    otherProvider: await clinic.provider({ hours: exceptSundays }),
+    otherProvider: await clinic.provider({
+      preferredName: 'Sam Reyes',
+      hours: exceptSundays,
+    }),
     coordinator: await clinic.coordinator(),
     editor: await clinic.editor(),
 
     // These two call nothing in the table.
-    counselor: await clinic.provider({ title: 'Counselor' }),
+    counselor: await clinic.provider({ preferredName: 'Leila Haddad' }),
     stranger: await clinic.member({ preferredName: 'Kit' }),
   };
 
