@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
+import { AnnouncedText } from './AnnouncedText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -35,9 +36,9 @@ const DiscardQuestion = ({
   onDiscard(): void;
 }) => (
   <>
-    <Text role="alert" variant="label" centered>
+    <AnnouncedText role="alert" variant="label" centered>
       Close without saving?
-    </Text>
+    </AnnouncedText>
     <Button title="Keep editing" onPress={onKeep} />
     <Button title="Discard changes" variant="danger" onPress={onDiscard} />
   </>

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { type IconShape, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -11,6 +11,9 @@ import type { Tint } from '../../styles/colors';
 import { firstNameOf } from '../../utils/words';
 import { useOpenChat, useOpenTab } from '../common/useOpenTab';
 
+// On a narrow phone, or with large text, each tile takes a line of its own.
+const LEAST_WIDTH = 155;
+
 interface Props {
   icon: IconShape;
   tint: Tint;
@@ -19,17 +22,25 @@ interface Props {
   onPress(): void;
 }
 
-const Tile = ({ icon, tint, title, subtitle, onPress }: Props) => (
-  <Card label={`${title}. ${subtitle}`} onPress={onPress} style={styles.tile}>
-    <Row gap={10}>
-      <IconTile icon={icon} tint={tint} />
-      <Column fill>
-        <Text variant="label">{title}</Text>
-        <Text color="muted">{subtitle}</Text>
-      </Column>
-    </Row>
-  </Card>
-);
+const Tile = ({ icon, tint, title, subtitle, onPress }: Props) => {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Card
+      label={`${title}. ${subtitle}`}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis: LEAST_WIDTH * fontScale }]}
+    >
+      <Row gap={10}>
+        <IconTile icon={icon} tint={tint} />
+        <Column fill>
+          <Text variant="label">{title}</Text>
+          <Text color="muted">{subtitle}</Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+};
 
 const ChatTile = () => {
   const openChat = useOpenChat();
@@ -72,7 +83,6 @@ export const HomeTiles = () => (
   </Row>
 );
 
-// On a narrow phone each tile takes a line of its own.
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 155, padding: 12 },
+  tile: { flexGrow: 1, maxWidth: '100%', padding: 12 },
 });

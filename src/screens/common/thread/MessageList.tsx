@@ -103,6 +103,8 @@ export const MessageList = ({
           <RowContent row={item} zone={zone} />
         </View>
       )}
+      // Android would detach a row that is pushed out of view, which closes the row's open photo.
+      removeClippedSubviews={false}
       initialNumToRender={20}
       maintainVisibleContentPosition={KEEP_PLACE}
       keyboardShouldPersistTaps="handled"

@@ -14,7 +14,7 @@ export const TypingLine = ({ memberId }: { memberId: string }) => {
 
   return (
     typists.length > 0 && (
-      <Row aria-live="polite" wrap style={styles.line}>
+      <Row wrap style={styles.line}>
         {typists.map(({ id, name }) => {
           const isColleague = role === 'coordinator' && id !== memberId;
           return (

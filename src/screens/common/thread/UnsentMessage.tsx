@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
@@ -59,9 +60,9 @@ const Refused = ({ item }: Props) => {
 
   return (
     <Column>
-      <Text role="alert" color="danger" style={styles.status}>
-        Not sent. {item.failure}
-      </Text>
+      <AnnouncedText role="alert" color="danger" style={styles.status}>
+        {`Not sent. ${item.failure}`}
+      </AnnouncedText>
       <Row gap={0} justify="flex-end" wrap>
         <Button
           title="Delete"

@@ -85,8 +85,8 @@ export const RefillRow = ({ refill, inThread }: Props) => {
   const { memberId, memberName: name, pharmacy, status } = refill;
 
   const summary = (
-    <Row>
-      <Column fill>
+    <Row wrap>
+      <Column style={styles.medication}>
         <Text variant="label">{refill.medicationName}</Text>
         <Text color="muted">
           {inThread ? pharmacy : `${name} · ${pharmacy}`}
@@ -134,4 +134,7 @@ export const RefillRow = ({ refill, inThread }: Props) => {
   );
 };
 
-const styles = StyleSheet.create({ row: { paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: 12 },
+  medication: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -76,5 +76,5 @@ export const BriefRow = (props: Props) => {
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingVertical: 10 },
   time: { minWidth: 50 },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  who: { flexGrow: 1, flexBasis: 130 },
 });

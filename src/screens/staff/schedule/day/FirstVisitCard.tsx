@@ -166,7 +166,7 @@ const useStyles = themedStyles(({ colors }) => ({
   waiting: { borderWidth: 2, borderColor: colors.accent, padding: 15 },
   summary: { gap: 12 },
   disclosure: { marginTop: -10, marginBottom: -12 },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  who: { flexGrow: 1, flexBasis: 150 },
   topics: {
     paddingVertical: 10,
     paddingHorizontal: 12,
