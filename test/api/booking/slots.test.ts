@@ -167,6 +167,33 @@ test('a service’s next opening is found weeks ahead', async () => {
   );
 });
 
+test('an empty search gives an opening that is weeks ahead', async () => {
+  const provider = await clinic.provider({ hours: {} });
+  await clinic.db
+    .insertInto('timeOff')
+    .values({
+      providerId: provider.id,
+      startsAt: clinic.clock.now(),
+      endsAt: at('00:00', '2027-03-01'),
+    })
+    .execute();
+
+  expect((await member.get('/slots', SEARCH)).body.nextOpening).toMatchObject({
+    start: at('09:00', '2027-03-01'),
+  });
+});
+
+test('a longer service has no next opening in a gap that fits a shorter one', async () => {
+  await clinic.provider({
+    serviceIds: ['sleep', 'adhd'],
+    hours: { from: 9, to: 9.5 },
+  });
+
+  expect((await member.get('/slots/next', { state: 'NY' })).body).toMatchObject(
+    [{ serviceId: 'sleep' }],
+  );
+});
+
 test('a service’s next opening is not across the country', async () => {
   await clinic.provider({
     serviceIds: ['sleep'],
