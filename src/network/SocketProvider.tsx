@@ -10,6 +10,7 @@ import { useIsOnline } from '../shared/hooks/useDevice';
 import { useServices } from '../shared/services/services';
 import { useProvided } from '../utils/useProvided';
 import { useClient } from './client';
+import { catchUp } from './queryClient';
 import { createSocket, type LiveSocket } from './socket';
 
 const SocketContext = createContext<LiveSocket | null>(null);
@@ -22,15 +23,9 @@ export const SocketProvider = ({ children }: { children: ReactNode }) => {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    // A first fetch that is under way may have missed the change, and invalidating alone would keep it.
-    const refetch = async (filter?: { queryKey: string[] }) => {
-      await queryClient.cancelQueries(filter);
-      await queryClient.invalidateQueries(filter);
-    };
-
     // The server keeps no events for an absent phone.
     const stops = [
-      socket.on('changed', refetch),
+      socket.on('changed', ({ queryKey }) => catchUp(queryClient, queryKey)),
       socket.on('connect', () =>
         queryClient.invalidateQueries({}, { cancelRefetch: false }),
       ),

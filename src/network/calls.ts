@@ -1,16 +1,17 @@
 import type { Arrival, PhoneRequestInput } from '@andante/contract/calls';
 import type { Visit } from '@andante/contract/visits';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useClient, useHttp } from './client';
+import { useQuery } from '@tanstack/react-query';
+import { useHttp } from './client';
+import { useChange } from './useChange';
 
-const ARRIVALS = { queryKey: ['visits', 'arrivals'] };
+const ARRIVALS_KEY = ['visits', 'arrivals'];
 const RECHECK_WAITING_MS = 60_000;
 
 const useArrivals = (): Arrival[] => {
   const http = useHttp();
 
   const { data } = useQuery({
-    ...ARRIVALS,
+    queryKey: ARRIVALS_KEY,
     queryFn: () => http.get<Arrival[]>('/calls/arrivals'),
     // No event tells of a waiting phone that has merely fallen silent.
     refetchInterval: query =>
@@ -32,31 +33,17 @@ export const usePhoneToCall = (visitId: string): string | null =>
   useArrivals().find(arrival => arrival.visitId === visitId)?.phoneToCall ??
   null;
 
-export const useAskForPhoneCall = (visitId: string) => {
-  const { http, queryClient } = useClient();
+export const useAskForPhoneCall = (visitId: string) =>
+  useChange(ARRIVALS_KEY, (http, input: PhoneRequestInput) =>
+    http.put(`/appointments/${visitId}/phone-request`, input),
+  );
 
-  return useMutation({
-    mutationFn: (input: PhoneRequestInput) =>
-      http.put(`/appointments/${visitId}/phone-request`, input),
-    onSuccess: () => queryClient.invalidateQueries(ARRIVALS),
-  });
-};
+export const useWithdrawPhoneRequest = (visitId: string) =>
+  useChange(ARRIVALS_KEY, http =>
+    http.delete(`/appointments/${visitId}/phone-request`),
+  );
 
-export const useWithdrawPhoneRequest = (visitId: string) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: () => http.delete(`/appointments/${visitId}/phone-request`),
-    onSuccess: () => queryClient.invalidateQueries(ARRIVALS),
-  });
-};
-
-export const useCorrectMemberState = (visitId: string) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (input: { state: string }) =>
-      http.put<Visit>(`/appointments/${visitId}/member-state`, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
-  });
-};
+export const useCorrectMemberState = (visitId: string) =>
+  useChange(['visits'], (http, input: { state: string }) =>
+    http.put<Visit>(`/appointments/${visitId}/member-state`, input),
+  );

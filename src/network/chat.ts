@@ -10,7 +10,7 @@ import { useNewId } from '../shared/hooks/useDevice';
 import { useUser } from '../shared/hooks/useUser';
 import { postReadMark } from './chatRequests';
 import { useClient, useHttp } from './client';
-import { savedOnPhone } from './savedCopies';
+import { useSavedIfMember } from './savedCopies';
 import { useSocket } from './SocketProvider';
 import { receiveMessage, threadKey, updateThread } from './threadCache';
 import { withFetched, withReadMark } from './threadUpdates';
@@ -20,7 +20,6 @@ const READ_MARK_RETRIES = 3;
 
 const useThreadOptions = (memberId: string) => {
   const { http, queryClient } = useClient();
-  const isOwn = useUser().id === memberId;
   const queryKey = threadKey(memberId);
 
   return {
@@ -30,7 +29,7 @@ const useThreadOptions = (memberId: string) => {
       return withFetched(queryClient.getQueryData<Thread>(queryKey), fetched);
     },
     ...usePolling(),
-    ...(isOwn ? savedOnPhone : {}),
+    ...useSavedIfMember(),
   };
 };
 

@@ -12,15 +12,11 @@ import type {
   VisitToPhone,
 } from '@andante/contract/inbox';
 import type { Page } from '@andante/contract/paging';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useClient, useHttp } from './client';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useHttp } from './client';
 import { paging } from './queryClient';
+import { useChange } from './useChange';
 import { usePolling } from './usePolling';
-
-const useRefresh = (subject: 'inbox' | 'savedReplies') => {
-  const { queryClient } = useClient();
-  return () => queryClient.invalidateQueries({ queryKey: [subject] });
-};
 
 export const useInbox = (view: InboxView, search = '') => {
   const http = useHttp();
@@ -74,25 +70,15 @@ export const useCoordinators = () => {
   });
 };
 
-export const useAssignThread = (memberId: string) => {
-  const http = useHttp();
+export const useAssignThread = (memberId: string) =>
+  useChange(['inbox'], (http, input: AssignInput) =>
+    http.put(`/inbox/${memberId}/coordinator`, input),
+  );
 
-  return useMutation({
-    mutationFn: (input: AssignInput) =>
-      http.put(`/inbox/${memberId}/coordinator`, input),
-    onSuccess: useRefresh('inbox'),
-  });
-};
-
-export const useMarkNoReplyNeeded = (memberId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: (answersUpTo: number) =>
-      http.post(`/inbox/${memberId}/no-reply`, { answersUpTo }),
-    onSuccess: useRefresh('inbox'),
-  });
-};
+export const useMarkNoReplyNeeded = (memberId: string) =>
+  useChange(['inbox'], (http, answersUpTo: number) =>
+    http.post(`/inbox/${memberId}/no-reply`, { answersUpTo }),
+  );
 
 export const useThreadNotes = (memberId: string) => {
   const http = useHttp();
@@ -107,15 +93,10 @@ export const useThreadNotes = (memberId: string) => {
   });
 };
 
-export const useAddThreadNote = (memberId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: (note: ThreadNoteInput) =>
-      http.post(`/inbox/${memberId}/notes`, note),
-    onSuccess: useRefresh('inbox'),
-  });
-};
+export const useAddThreadNote = (memberId: string) =>
+  useChange(['inbox'], (http, note: ThreadNoteInput) =>
+    http.post(`/inbox/${memberId}/notes`, note),
+  );
 
 export const useSavedReplies = () => {
   const http = useHttp();
@@ -126,21 +107,10 @@ export const useSavedReplies = () => {
   });
 };
 
-export const useSaveReply = (replyId: string) => {
-  const http = useHttp();
+export const useSaveReply = (replyId: string) =>
+  useChange(['savedReplies'], (http, reply: SavedReplyInput) =>
+    http.put<SavedReply>(`/saved-replies/${replyId}`, reply),
+  );
 
-  return useMutation({
-    mutationFn: (reply: SavedReplyInput) =>
-      http.put<SavedReply>(`/saved-replies/${replyId}`, reply),
-    onSuccess: useRefresh('savedReplies'),
-  });
-};
-
-export const useDeleteSavedReply = (replyId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: () => http.delete(`/saved-replies/${replyId}`),
-    onSuccess: useRefresh('savedReplies'),
-  });
-};
+export const useDeleteSavedReply = (replyId: string) =>
+  useChange(['savedReplies'], http => http.delete(`/saved-replies/${replyId}`));

@@ -7,6 +7,7 @@ import type {
 } from '@andante/contract/profile';
 import { useMutation } from '@tanstack/react-query';
 import { useClient, useHttp } from './client';
+import { useChange } from './useChange';
 
 /** Shows a saved user at once. An older answer that is still on its way is dropped. */
 const useShowUser = () => {
@@ -41,14 +42,8 @@ export const useSaveZone = () => {
   });
 };
 
-export const useSaveBio = () => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (input: BioInput) => http.put('/me/bio', input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['catalog'] }),
-  });
-};
+export const useSaveBio = () =>
+  useChange(['catalog'], (http, input: BioInput) => http.put('/me/bio', input));
 
 export const useChangePassword = () => {
   const { http, queryClient } = useClient();

@@ -33,3 +33,9 @@ export const paging = {
 export const itemsOf = <Item>(
   data: InfiniteData<Page<Item>> | undefined,
 ): Item[] => data?.pages.flatMap(page => page.items) ?? [];
+
+/** Fetches afresh, since an answer that is on its way may be from before the change. */
+export const catchUp = async (queryClient: QueryClient, queryKey: string[]) => {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+};

@@ -11,6 +11,7 @@ import { useClient, useHttp } from './client';
 import { paging } from './queryClient';
 import { updateThread } from './threadCache';
 import { withRefill } from './threadUpdates';
+import { useChange } from './useChange';
 import { usePolling } from './usePolling';
 
 /** Every member's, for coordinators. */
@@ -66,12 +67,7 @@ export const useRefillsToDecideCount = (): number | undefined => {
   }).data?.count;
 };
 
-export const useDecideRefill = (refillId: string) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (decision: DecisionInput) =>
-      http.post<Refill>(`/refills/${refillId}/decision`, decision),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['refills'] }),
-  });
-};
+export const useDecideRefill = (refillId: string) =>
+  useChange(['refills'], (http, decision: DecisionInput) =>
+    http.post<Refill>(`/refills/${refillId}/decision`, decision),
+  );

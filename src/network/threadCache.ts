@@ -4,6 +4,7 @@ import {
   type Thread,
 } from '@andante/contract/chat';
 import type { QueryClient } from '@tanstack/react-query';
+import { catchUp } from './queryClient';
 import { leavesGap, withMessage } from './threadUpdates';
 
 export const threadKey = (memberId: string) => ['thread', memberId];
@@ -23,12 +24,6 @@ export const updateThread = (
   // One event doesn't make the rest of a stale copy fresh.
   const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
   queryClient.setQueryData(queryKey, update(state.data), { updatedAt });
-};
-
-/** Fetches afresh, since an answer that is on its way may be from before the change. */
-export const catchUp = async (queryClient: QueryClient, queryKey: string[]) => {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
 };
 
 export const receiveMessage = (queryClient: QueryClient, message: Message) => {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useClient } from '../network/client';
+import { catchUp } from '../network/queryClient';
 import { useSocket } from '../network/SocketProvider';
-import { catchUp, receiveMessage, updateThread } from '../network/threadCache';
+import { receiveMessage, updateThread } from '../network/threadCache';
 import { withReadMark, withRefill } from '../network/threadUpdates';
 import { useUser } from '../shared/hooks/useUser';
 

@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
+import { useIsMember } from '../../shared/hooks/useUser';
 import type { ApiError } from '../../utils/apiError';
 import { formatMoment } from '../../utils/dates';
-import { useIsMember } from './useOtherPerson';
 import { VisitHeader } from './VisitHeader';
 
 const whyClosed = (visit: Visit, zone: string, now: Date) => {

@@ -2,9 +2,7 @@ import { canJoin, isWaiting } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { Header } from '../../components/Header';
-import { NotLoaded } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { NotLoadedScreen } from '../../components/NotLoadedScreen';
 import { useVisit } from '../../network/visits';
 import { useIsInCall } from '../../shared/hooks/useIsInCall';
 import { useNow } from '../../shared/hooks/useNow';
@@ -64,8 +62,6 @@ export const VideoVisitScreen = ({
   return visit.data ? (
     <VideoVisit key={visit.data.id} visit={visit.data} />
   ) : (
-    <Screen header={<Header title="Video visit" />}>
-      <NotLoaded query={visit} />
-    </Screen>
+    <NotLoadedScreen title="Video visit" query={visit} />
   );
 };

@@ -1,7 +1,5 @@
 import type { Visit } from '@andante/contract/visits';
-import { useUser } from '../../shared/hooks/useUser';
-
-export const useIsMember = () => useUser().role === 'member';
+import { useIsMember } from '../../shared/hooks/useUser';
 
 /** Whoever is at the other end of the call. */
 export const useOtherPerson = ({ member, provider }: Visit) =>

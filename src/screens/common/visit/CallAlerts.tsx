@@ -1,21 +1,17 @@
 import { STATE_NAMES } from '@andante/contract/states';
-import { isWaiting } from '@andante/contract/visitRules';
+import { hasEnded } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import { useMutation } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { ErrorNote, Note } from '../../../components/Note';
 import { usePhoneToCall } from '../../../network/calls';
-import { useServices } from '../../../shared/services/services';
+import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import { formatPhone } from '../../../utils/words';
 
 const PhoneRequest = ({ name, phone }: { name: string; phone: string }) => {
-  const { device } = useServices();
-  const dial = useMutation({
-    mutationFn: () => device.openUrl(`tel:${phone}`),
-  });
+  const { openUrl, failure } = useOpenUrl();
 
   return (
     <Column gap={8}>
@@ -28,10 +24,10 @@ const PhoneRequest = ({ name, phone }: { name: string; phone: string }) => {
         title={`Call ${formatPhone(phone)}`}
         variant="outline"
         compact
-        onPress={dial.mutate}
+        onPress={() => openUrl(`tel:${phone}`)}
       />
       <ErrorNote
-        error={dial.error && 'This device can’t dial. Call from a phone.'}
+        error={failure && 'This device can’t dial. Call from a phone.'}
       />
     </Column>
   );
@@ -40,11 +36,10 @@ const PhoneRequest = ({ name, phone }: { name: string; phone: string }) => {
 /** What a provider must know before a call. Draws nothing when all is well. */
 export const CallAlerts = ({ visit }: { visit: Visit }) => {
   const phone = usePhoneToCall(visit.id);
-  const isOpen = isWaiting(visit) || visit.status === 'in_progress';
 
   return (
     <>
-      {isOpen && visit.licenceMismatch && visit.memberState && (
+      {!hasEnded(visit) && visit.licenceMismatch && visit.memberState && (
         <Note
           icon={MapPin}
           tint="danger"

@@ -7,10 +7,9 @@ import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { IconLine } from '../../../components/IconLine';
-import { Column } from '../../../components/Layout';
+import { Intro } from '../../../components/Intro';
 import { Note } from '../../../components/Note';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { countOf } from '../../../utils/words';
 import { useOpenChat } from '../../common/useOpenTab';
 import { VisitLine } from '../VisitLine';
@@ -49,16 +48,10 @@ export const FlaggedVisits = ({
         </>
       }
     >
-      <Column gap={4}>
-        <Text variant="title">
-          {countOf(visits.length, 'visit needs', 'visits need')} a look
-        </Text>
-        <Text color="muted">
-          For a virtual visit, your provider must be licensed where you are.{' '}
-          {visits.length === 1 ? 'This one' : 'These'} can’t go ahead in{' '}
-          {stateName}.
-        </Text>
-      </Column>
+      <Intro
+        title={`${countOf(visits.length, 'visit needs', 'visits need')} a look`}
+        message={`For a virtual visit, your provider must be licensed where you are.${' '} ${visits.length === 1 ? 'This one' : 'These'} can’t go ahead in${' '} ${stateName}.`}
+      />
       <ListCard>
         {visits.map(visit => (
           <VisitLine

@@ -4,9 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
-import { Column } from '../../../components/Layout';
+import { Intro } from '../../../components/Intro';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { useOpenChat } from '../../common/useOpenTab';
 import { FactsCard } from './FactsCard';
 
@@ -35,13 +34,10 @@ export const ConfidentialityScreen = () => {
 
   return (
     <Screen header={<Header title="If you’re under 18" />}>
-      <Column gap={4}>
-        <Text variant="title">What stays private</Text>
-        <Text color="muted">
-          A lot does, but we can’t promise that everything will. It’s always
-          okay to ask first.
-        </Text>
-      </Column>
+      <Intro
+        title="What stays private"
+        message="A lot does, but we can’t promise that everything will. It’s always okay to ask first."
+      />
       <FactsCard title="You can count on" icon={Lock} facts={IN_THE_APP} />
       <FactsCard
         title="Others may find out"

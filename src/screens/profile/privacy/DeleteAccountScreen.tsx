@@ -13,7 +13,7 @@ import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Header } from '../../../components/Header';
-import { Column } from '../../../components/Layout';
+import { Intro } from '../../../components/Intro';
 import { Note } from '../../../components/Note';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -83,12 +83,10 @@ export const DeleteAccountScreen = () => {
       <QueryState query={query}>
         {plan => (
           <>
-            <Column gap={4}>
-              <Text variant="title">Before you go</Text>
-              <Text color="muted">
-                Here’s what deleting does. Nothing changes until you confirm.
-              </Text>
-            </Column>
+            <Intro
+              title="Before you go"
+              message="Here’s what deleting does. Nothing changes until you confirm."
+            />
             <CancelledVisits plan={plan} />
             {plan.openRefills > 0 && (
               <Note icon={Pill} tint="accent">

@@ -13,8 +13,8 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useMarkStatus } from '../../../network/schedule';
 import { useTopics } from '../../../network/topics';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { countOf } from '../../../utils/words';
-import { useIsMember } from '../useOtherPerson';
 
 interface EndProps {
   visit: Visit;

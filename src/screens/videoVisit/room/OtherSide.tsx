@@ -8,13 +8,14 @@ import { Column } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../shared/hooks/useNow';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { useServices } from '../../../shared/services/services';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { CallAlerts } from '../../common/visit/CallAlerts';
 import { PhoneCallCard } from '../PhoneCallCard';
 import type { CallState } from '../session/callSession';
-import { useIsMember, useOtherPerson } from '../useOtherPerson';
+import { useOtherPerson } from '../useOtherPerson';
 import { describeOtherSide } from './describeOtherSide';
 
 const OFFER_PHONE_AFTER_MS = 20_000;

@@ -12,9 +12,9 @@ import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTickTopic, useTopics } from '../../../network/topics';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { TOUCH_TARGET } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
-import { useIsMember } from '../useOtherPerson';
 import { AddTopicRow } from './AddTopicRow';
 
 const PEEK_HEIGHT = 2 * TOUCH_TARGET;

@@ -10,11 +10,12 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
+import { useIsMember } from '../../../shared/hooks/useUser';
 import { GUTTER } from '../../../styles/spacing';
 import { formatTime } from '../../../utils/dates';
 import { countOf } from '../../../utils/words';
 import { CallAlerts } from '../../common/visit/CallAlerts';
-import { useIsMember, useOtherPerson } from '../useOtherPerson';
+import { useOtherPerson } from '../useOtherPerson';
 import { WhileYouWait } from './WhileYouWait';
 
 const ART_SHARE_OF_SCREEN = 0.23;
