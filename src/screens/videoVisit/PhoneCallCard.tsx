@@ -2,14 +2,13 @@ import { phoneRequestInput } from '@andante/contract/calls';
 import type { Visit } from '@andante/contract/visits';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormError, FormText } from '../../components/fields/FormFields';
+import { FormText } from '../../components/fields/FormFields';
+import { FormSheet } from '../../components/fields/FormSheet';
 import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { ErrorNote } from '../../components/Note';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import {
   useAskForPhoneCall,
@@ -26,35 +25,23 @@ const PhoneSheet = ({ visit, onClose }: { visit: Visit; onClose(): void }) => {
   const ask = useAskForPhoneCall(visit.id);
 
   return (
-    <Form
+    <FormSheet
+      title="Talk by phone"
+      subtitle="Choose a phone that you can answer in private."
+      saveTitle="Call me at this number"
+      onClose={onClose}
       initialValues={{ phone: formatPhone(phone ?? '') }}
       {...formHandlers(phoneRequestInput, input =>
         ask.mutateAsync(input).then(onClose),
       )}
     >
-      {({ handleSubmit, submitting }) => (
-        <Sheet
-          title="Talk by phone"
-          subtitle="Choose a phone that you can answer in private."
-          onClose={onClose}
-          footer={
-            <Button
-              title="Call me at this number"
-              busy={submitting}
-              onPress={handleSubmit}
-            />
-          }
-        >
-          <FormText
-            name="phone"
-            label="Phone number"
-            inputMode="tel"
-            autoComplete="tel"
-          />
-          <FormError />
-        </Sheet>
-      )}
-    </Form>
+      <FormText
+        name="phone"
+        label="Phone number"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </FormSheet>
   );
 };
 

@@ -1,13 +1,12 @@
 import { bioInput, MAX_BIO_LENGTH } from '@andante/contract/profile';
 import { useNavigation } from '@react-navigation/native';
-import { Form } from 'react-final-form';
 import { FormText } from '../../../components/fields/FormFields';
+import { FormScreen } from '../../../components/fields/FormScreen';
 import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
 import { useCatalog } from '../../../network/catalog';
 import { useSaveBio } from '../../../network/profile';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formHandlers } from '../../../utils/forms';
-import { SettingsForm } from '../SettingsForm';
 
 const TITLE = 'Your bio';
 
@@ -28,18 +27,20 @@ export const EditBioScreen = () => {
 
   const bio = catalog.data.providers.find(provider => provider.id === id)?.bio;
   return (
-    <Form initialValues={{ bio }} keepDirtyOnReinitialize {...handlers}>
-      {() => (
-        <SettingsForm title={TITLE} saveTitle="Save bio">
-          <FormText
-            name="bio"
-            label="About you"
-            hint="Members read this while they choose a provider. Say what a visit with you is like, in plain words."
-            lines={8}
-            limit={MAX_BIO_LENGTH}
-          />
-        </SettingsForm>
-      )}
-    </Form>
+    <FormScreen
+      title={TITLE}
+      saveTitle="Save bio"
+      initialValues={{ bio }}
+      keepDirtyOnReinitialize
+      {...handlers}
+    >
+      <FormText
+        name="bio"
+        label="About you"
+        hint="Members read this while they choose a provider. Say what a visit with you is like, in plain words."
+        lines={8}
+        limit={MAX_BIO_LENGTH}
+      />
+    </FormScreen>
   );
 };

@@ -6,7 +6,7 @@ import {
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
+import { FormScreen } from '../../../components/fields/FormScreen';
 import { ProfileFields } from '../../../components/fields/ProfileFields';
 import { useSaveProfile } from '../../../network/profile';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
@@ -14,7 +14,6 @@ import { useToday } from '../../../shared/hooks/useNow';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formHandlers } from '../../../utils/forms';
 import { formatPhone } from '../../../utils/words';
-import { SettingsForm } from '../SettingsForm';
 import { FlaggedVisits } from './FlaggedVisits';
 
 const formOn = (today: string) =>
@@ -58,12 +57,13 @@ export const EditProfileScreen = () => {
     return <FlaggedVisits {...flagged} />;
   }
   return (
-    <Form initialValues={initialValues} {...handlers}>
-      {() => (
-        <SettingsForm title="Edit profile" saveTitle="Save profile">
-          <ProfileFields />
-        </SettingsForm>
-      )}
-    </Form>
+    <FormScreen
+      title="Edit profile"
+      saveTitle="Save profile"
+      initialValues={initialValues}
+      {...handlers}
+    >
+      <ProfileFields />
+    </FormScreen>
   );
 };

@@ -3,12 +3,12 @@ import { passwordInput } from '@andante/contract/profile';
 import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
 import { emptyAllClearArt } from '../../../assets/art/scenes';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/Choices';
 import { EmptyState } from '../../../components/EmptyState';
 import { FormText } from '../../../components/fields/FormFields';
+import { FormScreen } from '../../../components/fields/FormScreen';
 import { Header } from '../../../components/Header';
 import { Column } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
@@ -16,7 +16,6 @@ import { Screen } from '../../../components/Screen';
 import { useChangePassword } from '../../../network/profile';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formHandlers } from '../../../utils/forms';
-import { SettingsForm } from '../SettingsForm';
 import { CurrentPasswordField } from './CurrentPasswordField';
 
 const PasswordSaved = () => (
@@ -41,34 +40,29 @@ export const ChangePasswordScreen = () => {
     return <PasswordSaved />;
   }
   return (
-    <Form {...formHandlers(passwordInput, change.mutateAsync)}>
-      {() => (
-        <SettingsForm
-          title={hasPassword ? 'Change password' : 'Set a password'}
-          saveTitle="Save password"
-        >
-          {hasPassword && <CurrentPasswordField />}
-          <Column>
-            <FormText
-              name="newPassword"
-              label="New password"
-              hint={`At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`}
-              secureTextEntry={!isShown}
-              autoComplete="new-password"
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-            <CheckboxRow
-              title="Show it as I type"
-              checked={isShown}
-              onChange={setIsShown}
-            />
-          </Column>
-          <Note icon={Smartphone}>
-            Saving signs you out on every other device.
-          </Note>
-        </SettingsForm>
-      )}
-    </Form>
+    <FormScreen
+      title={hasPassword ? 'Change password' : 'Set a password'}
+      saveTitle="Save password"
+      {...formHandlers(passwordInput, change.mutateAsync)}
+    >
+      {hasPassword && <CurrentPasswordField />}
+      <Column>
+        <FormText
+          name="newPassword"
+          label="New password"
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`}
+          secureTextEntry={!isShown}
+          autoComplete="new-password"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <CheckboxRow
+          title="Show it as I type"
+          checked={isShown}
+          onChange={setIsShown}
+        />
+      </Column>
+      <Note icon={Smartphone}>Saving signs you out on every other device.</Note>
+    </FormScreen>
   );
 };

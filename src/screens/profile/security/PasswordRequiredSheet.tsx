@@ -1,8 +1,5 @@
 import { passwordRequiredInput } from '@andante/contract/profile';
-import { Form } from 'react-final-form';
-import { Button } from '../../../components/Button';
-import { FormError } from '../../../components/fields/FormFields';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/fields/FormSheet';
 import { Text } from '../../../components/Text';
 import { useSetPasswordRequired } from '../../../network/profile';
 import { useUser } from '../../../shared/hooks/useUser';
@@ -35,22 +32,9 @@ export const PasswordRequiredSheet = ({ onClose }: { onClose(): void }) => {
   });
 
   return (
-    <Form {...handlers}>
-      {({ handleSubmit, submitting }) => (
-        <Sheet
-          title={title}
-          onClose={onClose}
-          footer={
-            <>
-              <FormError />
-              <Button title={action} busy={submitting} onPress={handleSubmit} />
-            </>
-          }
-        >
-          <Text variant="reading">{message}</Text>
-          <CurrentPasswordField />
-        </Sheet>
-      )}
-    </Form>
+    <FormSheet title={title} saveTitle={action} onClose={onClose} {...handlers}>
+      <Text variant="reading">{message}</Text>
+      <CurrentPasswordField />
+    </FormSheet>
   );
 };

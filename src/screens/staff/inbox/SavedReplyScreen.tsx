@@ -4,17 +4,11 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Form } from 'react-final-form';
+import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import {
-  FormError,
-  FormLeaveGuard,
-  FormText,
-} from '../../../components/fields/FormFields';
-import { Header } from '../../../components/Header';
-import { Screen } from '../../../components/Screen';
+import { FormText } from '../../../components/fields/FormFields';
+import { FormScreen } from '../../../components/fields/FormScreen';
 import { useDeleteSavedReply, useSaveReply } from '../../../network/inbox';
 import { useNewId } from '../../../shared/hooks/useDevice';
 import { formHandlers } from '../../../utils/forms';
@@ -37,64 +31,41 @@ export const SavedReplyScreen = ({
     navigation.goBack();
   });
 
-  // Leaves only once the guard is gone, which would otherwise ask about unsaved changes.
-  useEffect(() => {
-    if (remove.isSuccess) {
-      navigation.goBack();
-    }
-  }, [remove.isSuccess, navigation]);
-
   return (
-    <Form initialValues={reply} {...handlers}>
-      {({ handleSubmit, submitting }) => (
-        <Screen
-          header={
-            <Header
-              title={reply ? 'Edit saved reply' : 'New saved reply'}
-              subtitle="Shared by all coordinators"
-              closes
-            />
-          }
-          footer={
-            <>
-              <FormError />
-              <Button
-                title="Save reply"
-                busy={submitting}
-                onPress={handleSubmit}
-              />
-            </>
-          }
-        >
-          <FormText name="title" label="Title" hint="Members don’t see this." />
-          <FormText
-            name="text"
-            label="Reply"
-            lines={5}
-            limit={MAX_MESSAGE_LENGTH}
-          />
-          {reply && (
-            <Button
-              title="Delete this reply"
-              variant="danger"
-              onPress={() => setIsDeleting(true)}
-            />
-          )}
-          {!remove.isSuccess && <FormLeaveGuard />}
-          {isDeleting && !remove.isSuccess && (
-            <ConfirmSheet
-              title="Delete this reply?"
-              message="It will be gone for every coordinator."
-              keepTitle="Keep it"
-              confirmTitle="Delete reply"
-              busy={remove.isPending}
-              error={remove.error}
-              onClose={() => setIsDeleting(false)}
-              onConfirm={remove.mutate}
-            />
-          )}
-        </Screen>
+    <FormScreen
+      title={reply ? 'Edit saved reply' : 'New saved reply'}
+      subtitle="Shared by all coordinators"
+      saveTitle="Save reply"
+      leavesNow={remove.isSuccess}
+      initialValues={reply}
+      {...handlers}
+    >
+      <FormText name="title" label="Title" hint="Members don’t see this." />
+      <FormText
+        name="text"
+        label="Reply"
+        lines={5}
+        limit={MAX_MESSAGE_LENGTH}
+      />
+      {reply && (
+        <Button
+          title="Delete this reply"
+          variant="danger"
+          onPress={() => setIsDeleting(true)}
+        />
       )}
-    </Form>
+      {isDeleting && !remove.isSuccess && (
+        <ConfirmSheet
+          title="Delete this reply?"
+          message="It will be gone for every coordinator."
+          keepTitle="Keep it"
+          confirmTitle="Delete reply"
+          busy={remove.isPending}
+          error={remove.error}
+          onClose={() => setIsDeleting(false)}
+          onConfirm={remove.mutate}
+        />
+      )}
+    </FormScreen>
   );
 };

@@ -3,16 +3,15 @@ import { STATE_NAMES } from '@andante/contract/states';
 import type { Visit } from '@andante/contract/visits';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
 import { Button } from '../../../components/Button';
-import { FormError, FormSelect } from '../../../components/fields/FormFields';
+import { FormSelect } from '../../../components/fields/FormFields';
+import { FormSheet } from '../../../components/fields/FormSheet';
 import { STATE_OPTIONS } from '../../../components/fields/ProfileFields';
 import { IconTile } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
-import { Sheet } from '../../../components/Sheet';
 import { useCorrectMemberState } from '../../../network/calls';
 import { formHandlers } from '../../../utils/forms';
 import { useOpenChat } from '../../common/useOpenTab';
@@ -23,35 +22,23 @@ const StateSheet = ({ visit, onClose }: { visit: Visit; onClose(): void }) => {
   const correct = useCorrectMemberState(visit.id);
 
   return (
-    <Form
+    <FormSheet
+      title="Where are you now?"
+      subtitle="A provider needs a license for the state that you’re in during the visit."
+      saveTitle="Save my state"
+      onClose={onClose}
       initialValues={{ state: visit.memberState }}
       {...formHandlers(memberStateInput, input =>
         correct.mutateAsync(input).then(onClose),
       )}
     >
-      {({ handleSubmit, submitting }) => (
-        <Sheet
-          title="Where are you now?"
-          subtitle="A provider needs a license for the state that you’re in during the visit."
-          onClose={onClose}
-          footer={
-            <Button
-              title="Save my state"
-              busy={submitting}
-              onPress={handleSubmit}
-            />
-          }
-        >
-          <FormSelect
-            name="state"
-            label="State"
-            options={STATE_OPTIONS}
-            searchable
-          />
-          <FormError />
-        </Sheet>
-      )}
-    </Form>
+      <FormSelect
+        name="state"
+        label="State"
+        options={STATE_OPTIONS}
+        searchable
+      />
+    </FormSheet>
   );
 };
 
