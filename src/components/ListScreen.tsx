@@ -2,10 +2,9 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../styles/spacing';
-import { Button } from './Button';
-import { Loading } from './EmptyState';
 import { NotLoaded } from './QueryState';
 import { ScreenFrame, type ScreenProps } from './Screen';
+import { ShowMore } from './ShowMore';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props<Item> extends ScreenProps {
@@ -67,14 +66,7 @@ export const ListScreen = <Item extends { id: string }>({
         }
         ListFooterComponent={
           <View style={styles.bottom}>
-            {query.isFetchingNextPage && <Loading />}
-            {query.hasNextPage && !query.isFetchingNextPage && (
-              <Button
-                title="Show more"
-                variant="soft"
-                onPress={query.fetchNextPage}
-              />
-            )}
+            <ShowMore query={query} />
           </View>
         }
       />

@@ -2,9 +2,9 @@ import { MAX_COMMENT_LENGTH } from '@andante/contract/comments';
 import { useNavigation } from '@react-navigation/native';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AnnouncedText } from '../../components/AnnouncedText';
-import { useFieldStyles } from '../../components/fields/Field';
+import { MessageInput } from '../../components/fields/MessageInput';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Link } from '../../components/Link';
@@ -14,8 +14,6 @@ import { usePostComment } from '../../network/community';
 import { useNewId } from '../../shared/hooks/useDevice';
 import { useDraft } from '../../shared/hooks/useDraft';
 import { useUser } from '../../shared/hooks/useUser';
-import { TOUCH_TARGET } from '../../styles/spacing';
-import { themedStyles, useTheme } from '../../styles/theme';
 import { countOf } from '../../utils/words';
 
 const WARN_WITH_CHARACTERS_LEFT = 100;
@@ -32,9 +30,6 @@ const RoomLeft = ({ characters }: { characters: number }) =>
   );
 
 export const CommentComposer = ({ articleId }: { articleId: string }) => {
-  const styles = useStyles();
-  const fieldStyles = useFieldStyles();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { preferredName } = useUser();
   const [draft, setDraft] = useDraft(`comment:${articleId}`);
@@ -84,15 +79,12 @@ export const CommentComposer = ({ articleId }: { articleId: string }) => {
         <RoomLeft characters={roomLeft} />
       )}
       <Row align="flex-end">
-        <TextInput
+        <MessageInput
           aria-label={`Add a comment as ${preferredName}`}
           placeholder={`Add a comment as ${preferredName}`}
-          placeholderTextColor={colors.muted}
-          multiline
           readOnly={postComment.isPending}
           value={draft}
           onChangeText={edit}
-          style={[fieldStyles.box, fieldStyles.input, styles.input]}
         />
         <IconButton
           icon={SendHorizontal}
@@ -106,13 +98,3 @@ export const CommentComposer = ({ articleId }: { articleId: string }) => {
     </>
   );
 };
-
-const useStyles = themedStyles(() => ({
-  input: {
-    minHeight: TOUCH_TARGET,
-    maxHeight: 132,
-    paddingVertical: 11,
-    paddingHorizontal: 16,
-    borderRadius: TOUCH_TARGET / 2,
-  },
-}));

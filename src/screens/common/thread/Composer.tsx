@@ -3,7 +3,8 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { MessageInput } from '../../../components/fields/MessageInput';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
@@ -12,9 +13,6 @@ import { useOutbox } from '../../../network/outbox/useOutbox';
 import { useAnnounceTyping } from '../../../network/typing';
 import { useDraft } from '../../../shared/hooks/useDraft';
 import type { ChatWork } from '../../../shared/redux/work/chatWork';
-import { fonts } from '../../../styles/fonts';
-import { TOUCH_TARGET } from '../../../styles/spacing';
-import { themedStyles, useTheme } from '../../../styles/theme';
 import { formatCount } from '../../../utils/words';
 import { ChosenPhoto, PhotoChooser } from './PhotoChooser';
 import { useMessageDraft } from './useMessageDraft';
@@ -39,8 +37,6 @@ export const Composer = ({
   onSend,
   children,
 }: Props) => {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const outbox = useOutbox();
   const announceTyping = useAnnounceTyping(memberId);
   const [draft, setDraft] = useMessageDraft(memberId);
@@ -88,20 +84,15 @@ export const Composer = ({
           color="primaryInk"
           onPress={() => setIsChoosingPhoto(!isChoosingPhoto)}
         />
-        <View style={styles.field}>
-          <TextInput
-            aria-label="Message"
-            placeholder={placeholder}
-            placeholderTextColor={colors.muted}
-            multiline
-            value={draft}
-            onChangeText={typed => {
-              setDraft(typed);
-              announceTyping();
-            }}
-            style={styles.input}
-          />
-        </View>
+        <MessageInput
+          aria-label="Message"
+          placeholder={placeholder}
+          value={draft}
+          onChangeText={typed => {
+            setDraft(typed);
+            announceTyping();
+          }}
+        />
         <IconButton
           icon={SendHorizontal}
           label="Send"
@@ -115,24 +106,7 @@ export const Composer = ({
   );
 };
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   // Slimmer than a footer of buttons.
   bar: { marginHorizontal: -6, marginVertical: -4 },
-  field: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: TOUCH_TARGET / 2,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-  input: {
-    maxHeight: 132,
-    paddingVertical: 11,
-    paddingHorizontal: 16,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.ink,
-  },
-}));
+});

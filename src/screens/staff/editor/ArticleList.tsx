@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { emptyRecordsArt } from '../../../assets/art/scenes';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
@@ -23,7 +24,6 @@ import { useEditorArticles } from '../../../network/editor';
 import { itemsOf } from '../../../network/queryClient';
 import { radii } from '../../../styles/spacing';
 import { Cover } from '../../common/articles/Cover';
-import { FilterChips } from './FilterChips';
 import { useHasUnsavedChanges } from './useManuscript';
 
 type Status = EditorListQuery['status'];
@@ -105,7 +105,12 @@ export const ArticleList = ({ hero, children }: ScreenProps) => {
         icon={PenLine}
         onPress={() => navigation.navigate('NewArticle')}
       />
-      <FilterChips options={FILTERS} value={status} onChange={setStatus} />
+      <ChipGroup
+        label="Show"
+        options={FILTERS}
+        value={status}
+        onChange={setStatus}
+      />
     </ListScreen>
   );
 };

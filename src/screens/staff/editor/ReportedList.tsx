@@ -4,6 +4,7 @@ import {
 } from '@andante/contract/comments';
 import { useState } from 'react';
 import { emptyAllClearArt } from '../../../assets/art/scenes';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListScreen } from '../../../components/ListScreen';
 import type { ScreenProps } from '../../../components/Screen';
@@ -11,7 +12,6 @@ import type { Option } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
 import { useReportedComments } from '../../../network/editor';
 import { itemsOf } from '../../../network/queryClient';
-import { FilterChips } from './FilterChips';
 import { ReportedCard } from './ReportedCard';
 
 type Status = ReportedQuery['status'];
@@ -48,7 +48,12 @@ export const ReportedList = ({ hero, children }: ScreenProps) => {
       empty={<EmptyState art={emptyAllClearArt} {...WORDS[status].empty} />}
     >
       {children}
-      <FilterChips options={FILTERS} value={status} onChange={setStatus} />
+      <ChipGroup
+        label="Show"
+        options={FILTERS}
+        value={status}
+        onChange={setStatus}
+      />
       <Text color="muted">{WORDS[status].rule}</Text>
     </ListScreen>
   );

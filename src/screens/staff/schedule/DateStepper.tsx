@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
@@ -10,7 +11,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsCovered } from '../../../shared/hooks/useIsCovered';
 import { useServices } from '../../../shared/services/services';
-import { themedStyles } from '../../../styles/theme';
 
 const DAYS_IN = { day: 1, week: 7 };
 
@@ -24,7 +24,6 @@ interface Props {
 
 /** Steps back and forward. The title opens the date picker. */
 export const DateStepper = ({ title, note, step, day, onChange }: Props) => {
-  const styles = useStyles();
   const { DayPicker } = useServices().datePicker;
   const isCovered = useIsCovered();
   const [isPicking, setIsPicking] = useState(false);
@@ -74,7 +73,7 @@ export const DateStepper = ({ title, note, step, day, onChange }: Props) => {
   );
 };
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   stepper: { marginVertical: -4 },
   title: { flexShrink: 1 },
-}));
+});

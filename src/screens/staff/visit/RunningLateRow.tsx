@@ -4,7 +4,7 @@ import type { Visit } from '@andante/contract/visits';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { IconLine } from '../../../components/IconLine';
 import { Column, Row } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
@@ -45,17 +45,15 @@ const DelaySheet = ({ visit, onClose }: { visit: Visit; onClose(): void }) => {
         </>
       }
     >
-      <Row wrap role="radiogroup" aria-label="How late">
-        {choices.map(minutes => (
-          <Chip
-            key={minutes}
-            role="radio"
-            title={minutes > 0 ? `${minutes} min` : 'On time'}
-            selected={minutes === delayMinutes}
-            onPress={() => setDelayMinutes(minutes)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="How late"
+        options={choices.map(value => ({
+          value,
+          label: value > 0 ? `${value} min` : 'On time',
+        }))}
+        value={delayMinutes}
+        onChange={setDelayMinutes}
+      />
       <Note
         icon={Clock}
         tint={delayMinutes > GRACE_MINUTES ? 'accent' : 'primary'}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { NotLoaded } from '../../../components/QueryState';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { ShowMore } from '../../../components/ShowMore';
 import { Tag } from '../../../components/Tag';
 import { itemsOf } from '../../../network/queryClient';
 import { useUnfinishedSummaries } from '../../../network/summaries';
@@ -47,14 +47,7 @@ export const UnfinishedSummaries = () => {
           ))}
         </ListCard>
       )}
-      {query.hasNextPage && (
-        <Button
-          title="Show more"
-          variant="soft"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
     </>
   );
 };

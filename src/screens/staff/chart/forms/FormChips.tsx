@@ -1,7 +1,6 @@
-import { Chip } from '../../../../components/Chip';
+import { ChipGroup } from '../../../../components/ChipGroup';
 import { Field } from '../../../../components/fields/Field';
 import { useFormField } from '../../../../components/fields/FormFields';
-import { Row } from '../../../../components/Layout';
 
 interface Props {
   name: string;
@@ -17,19 +16,17 @@ export const FormChips = ({ name, label, options, optional }: Props) => {
 
   return (
     <Field label={label} note={optional ? 'Optional' : undefined} error={error}>
-      <Row wrap role="radiogroup" aria-label={label}>
-        {Object.entries(options).map(([option, title]) => (
-          <Chip
-            key={option}
-            role="radio"
-            title={title}
-            selected={option === value}
-            onPress={() =>
-              onChange(optional && option === value ? null : option)
-            }
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={label}
+        options={Object.entries(options).map(([option, title]) => ({
+          value: option,
+          label: title,
+        }))}
+        value={value}
+        onChange={option =>
+          onChange(optional && option === value ? null : option)
+        }
+      />
     </Field>
   );
 };

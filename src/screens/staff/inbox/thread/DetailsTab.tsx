@@ -10,6 +10,7 @@ import { ErrorNote } from '../../../../components/Note';
 import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import { SectionHeader } from '../../../../components/SectionHeader';
+import { ShowMore } from '../../../../components/ShowMore';
 import { Text } from '../../../../components/Text';
 import { useThread } from '../../../../network/chat';
 import { useInboxDetails } from '../../../../network/inbox';
@@ -72,14 +73,7 @@ const Visits = ({
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          title="Show more"
-          variant="text"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
     </>
   );
 };

@@ -1,22 +1,26 @@
-import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Layout';
-import type { Option } from '../../../components/Tabs';
+import { Chip } from './Chip';
+import { Row } from './Layout';
+import type { Option } from './Tabs';
 
 interface Props<Value> {
+  /** For screen readers. */
+  label: string;
   options: Option<Value>[];
   value: Value;
   onChange(value: Value): void;
 }
 
-export const FilterChips = <Value,>({
+/** One choice among a few, as chips that wrap. */
+export const ChipGroup = <Value,>({
+  label,
   options,
   value,
   onChange,
 }: Props<Value>) => (
-  <Row role="radiogroup" aria-label="Show" wrap>
+  <Row wrap role="radiogroup" aria-label={label}>
     {options.map(option => (
       <Chip
-        key={option.label}
+        key={String(option.value)}
         role="radio"
         title={option.label}
         selected={option.value === value}

@@ -1,0 +1,43 @@
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { fonts } from '../../styles/fonts';
+import { TOUCH_TARGET } from '../../styles/spacing';
+import { themedStyles, useTheme } from '../../styles/theme';
+
+/** The round box beside a Send button. It grows to a few lines, then scrolls. */
+export const MessageInput = (
+  props: Omit<TextInputProps, 'style' | 'multiline'>,
+) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.field}>
+      <TextInput
+        multiline
+        placeholderTextColor={colors.muted}
+        style={styles.input}
+        {...props}
+      />
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  field: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  input: {
+    maxHeight: 132,
+    paddingVertical: 11,
+    paddingHorizontal: 16,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+  },
+}));
