@@ -1,3 +1,4 @@
+import { EMERGENCY_LINE } from '@andante/contract/guidance/helplines';
 import type { ComponentProps } from 'react';
 import { ScrollView, StatusBar } from 'react-native';
 import { themedStyles, useTheme } from '../styles/theme';
@@ -14,7 +15,7 @@ export const TroubleScreen = (props: ComponentProps<typeof EmptyState>) => {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <EmptyState {...props} />
       <Text color="muted" centered>
-        In an emergency, call 911. In a crisis, call or text 988.
+        {EMERGENCY_LINE}
       </Text>
     </ScrollView>
   );

@@ -8,6 +8,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useNewId } from '../shared/hooks/useDevice';
 import { useUser } from '../shared/hooks/useUser';
+import { firstNameOf } from '../utils/words';
 import { postReadMark } from './chatRequests';
 import { useClient, useHttp } from './client';
 import { useSavedIfMember } from './savedCopies';
@@ -53,6 +54,12 @@ export const useCoordinatorName = (): string | null => {
   });
 
   return data ?? null;
+};
+
+/** "Tess", or null until the member has a coordinator. */
+export const useCoordinatorFirstName = (): string | null => {
+  const name = useCoordinatorName();
+  return name && firstNameOf(name);
 };
 
 /** The messages before a sequence, a page for each `fetchNextPage`. They never change, so nothing refetches them. */

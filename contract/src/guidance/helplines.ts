@@ -54,3 +54,7 @@ const helplines = {
 
 export type HelplineId = keyof typeof helplines;
 export const HELPLINES: Record<HelplineId, Helpline> = helplines;
+
+/** For places with no way to the full list. */
+export const EMERGENCY_LINE =
+  'In an emergency, call 911. In a crisis, call or text 988.';

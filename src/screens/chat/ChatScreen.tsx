@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNote } from '../../components/Note';
 import { ScreenFrame } from '../../components/Screen';
-import { useThread } from '../../network/chat';
+import { useCoordinatorFirstName, useThread } from '../../network/chat';
 import { useReadNotices } from '../../network/notices';
 import { useOutbox } from '../../network/outbox/useOutbox';
 import { useUser } from '../../shared/hooks/useUser';
@@ -46,8 +46,7 @@ export const ChatScreen = ({
   const addToDraft = useAddToMessageDraft(memberId);
   const [sheet, setSheet] = useState<'refill' | 'whichVisit' | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
-  const fullName = thread.data?.coordinator?.name;
-  const firstName = fullName && firstNameOf(fullName);
+  const firstName = useCoordinatorFirstName();
 
   useReadNotices(['chat_message', 'refill_update']);
   useEffect(() => {

@@ -4,6 +4,7 @@ import {
   type ReportReason,
   reportReason,
 } from '@andante/contract/comments';
+import { EMERGENCY_LINE } from '@andante/contract/guidance/helplines';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
@@ -18,8 +19,7 @@ import { QuotedComment } from '../common/articles/QuotedComment';
 
 const UrgentHelp = () => (
   <Note icon={LifeBuoy} tint="accent">
-    Reports aren’t read around the clock. In an emergency, call 911. In a
-    crisis, call or text 988.
+    Reports aren’t read around the clock. {EMERGENCY_LINE}
   </Note>
 );
 

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { uuidFrom } from '../../utils/uuid';
 import { useServices } from '../services/services';
 
@@ -21,4 +21,11 @@ export const useDeviceZone = (): string => {
 export const useNewId = () => {
   const { device } = useServices();
   return useCallback(() => uuidFrom(device.randomBytes(16)), [device]);
+};
+
+/** One new id for as long as the component is mounted, so that saving again adds nothing. */
+export const useFormId = (): string => {
+  const newId = useNewId();
+  const [id] = useState(() => newId());
+  return id;
 };

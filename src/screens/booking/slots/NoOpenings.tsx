@@ -16,10 +16,9 @@ import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
 import { Text } from '../../../components/Text';
-import { useCoordinatorName } from '../../../network/chat';
+import { useCoordinatorFirstName } from '../../../network/chat';
 import { useToday } from '../../../shared/hooks/useNow';
 import { formatMoment } from '../../../utils/dates';
-import { firstNameOf } from '../../../utils/words';
 import { useOpenChat } from '../../common/useOpenTab';
 import { whoAndWhere } from '../../common/whoAndWhere';
 import { WatchButton } from '../alerts/WatchButton';
@@ -34,13 +33,13 @@ interface Props {
 }
 
 const MessageButton = ({ serviceName }: { serviceName: string }) => {
-  const coordinator = useCoordinatorName();
+  const coordinator = useCoordinatorFirstName();
   const openChat = useOpenChat();
 
   return (
     <Button
       fill
-      title={`Message ${coordinator ? firstNameOf(coordinator) : 'us'}`}
+      title={`Message ${coordinator ?? 'us'}`}
       variant="soft"
       onPress={() => openChat(`I can’t find a time for ${serviceName}. `)}
     />

@@ -17,7 +17,7 @@ import {
   useRemoveTopic,
   useSaveTopic,
 } from '../../../network/topics';
-import { useNewId } from '../../../shared/hooks/useDevice';
+import { useFormId } from '../../../shared/hooks/useDevice';
 import { useDraft } from '../../../shared/hooks/useDraft';
 import { Readers } from './Readers';
 
@@ -26,7 +26,7 @@ const useTopicWording = (visit: Visit, topic?: Topic) => {
   const [draft, setDraft] = useDraft(`topic:${topic?.id ?? visit.id}`);
   const [text, setText] = useState(draft || (topic?.text ?? ''));
   const [problem, setProblem] = useState<string>();
-  const [newId] = useState(useNewId());
+  const newId = useFormId();
   const save = useSaveTopic(visit.id);
 
   const change = (typed: string) => {

@@ -11,13 +11,12 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { FormText, useFormField } from '../../../components/fields/FormFields';
 import { FormScreen } from '../../../components/fields/FormScreen';
 import { IconLine } from '../../../components/IconLine';
 import { Text } from '../../../components/Text';
 import { useChangeJournal } from '../../../network/journal';
-import { useDeviceZone, useNewId } from '../../../shared/hooks/useDevice';
+import { useDeviceZone, useFormId } from '../../../shared/hooks/useDevice';
 import { useFormDraft } from '../../../shared/hooks/useFormDraft';
 import { useToday } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/services/services';
@@ -66,7 +65,7 @@ const NewEntry = () => {
   const { clock } = useServices();
   const today = useToday();
   const change = useChangeJournal();
-  const [id] = useState(useNewId());
+  const id = useFormId();
   const draft = useFormDraft('journal:new', NEW_ENTRY);
 
   const handlers = formHandlers(entryForm, async content => {

@@ -1,3 +1,4 @@
+import { EMERGENCY_LINE } from '@andante/contract/guidance/helplines';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,7 +49,7 @@ export const LockScreen = () => {
         <Column>
           <ForgotPinButton />
           <Text variant="caption" color="muted" centered>
-            In an emergency, call 911. In a crisis, call or text 988.
+            {EMERGENCY_LINE}
           </Text>
         </Column>
       </PinPad>

@@ -1,6 +1,5 @@
 import type { EditableArticle } from '@andante/contract/articles';
-import { useState } from 'react';
-import { useNewId } from '../../../shared/hooks/useDevice';
+import { useFormId } from '../../../shared/hooks/useDevice';
 import { useDraft } from '../../../shared/hooks/useDraft';
 import { useUser } from '../../../shared/hooks/useUser';
 
@@ -39,7 +38,7 @@ export const useHasUnsavedChanges = (articleId?: string): boolean =>
 /** Keeps every change on the phone until it is saved or discarded, so leaving loses nothing. */
 export const useManuscript = (saved?: EditableArticle) => {
   const user = useUser();
-  const [newArticleId] = useState(useNewId());
+  const newArticleId = useFormId();
   const [kept, keep] = useDraft(draftKey(saved?.id));
 
   const unchanged = saved

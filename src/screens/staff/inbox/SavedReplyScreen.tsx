@@ -10,7 +10,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormText } from '../../../components/fields/FormFields';
 import { FormScreen } from '../../../components/fields/FormScreen';
 import { useDeleteSavedReply, useSaveReply } from '../../../network/inbox';
-import { useNewId } from '../../../shared/hooks/useDevice';
+import { useFormId } from '../../../shared/hooks/useDevice';
 import { formHandlers } from '../../../utils/forms';
 
 export type SavedReplyParams = { reply?: SavedReply };
@@ -20,8 +20,8 @@ export const SavedReplyScreen = ({
 }: StaticScreenProps<SavedReplyParams>) => {
   const { reply } = route.params;
   const navigation = useNavigation();
-  const newId = useNewId();
-  const [replyId] = useState(() => reply?.id ?? newId());
+  const newId = useFormId();
+  const replyId = reply?.id ?? newId;
   const save = useSaveReply(replyId);
   const remove = useDeleteSavedReply(replyId);
   const [isDeleting, setIsDeleting] = useState(false);

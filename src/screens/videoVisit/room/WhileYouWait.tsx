@@ -7,9 +7,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { useCoordinatorName } from '../../../network/chat';
+import { useCoordinatorFirstName } from '../../../network/chat';
 import { useTopics } from '../../../network/topics';
-import { firstNameOf } from '../../../utils/words';
 import { useOpenChat } from '../../common/useOpenTab';
 
 const topicsTitle = (count: number) => {
@@ -22,7 +21,7 @@ const topicsTitle = (count: number) => {
 export const WhileYouWait = ({ visit, now }: { visit: Visit; now: Date }) => {
   const navigation = useNavigation();
   const openChat = useOpenChat();
-  const coordinator = useCoordinatorName();
+  const coordinator = useCoordinatorFirstName();
   const count = useTopics(visit.id).data?.length ?? 0;
 
   return (
@@ -45,7 +44,7 @@ export const WhileYouWait = ({ visit, now }: { visit: Visit; now: Date }) => {
       ) : (
         <ListRow
           title="Can’t wait today?"
-          subtitle={`Message ${coordinator ? firstNameOf(coordinator) : 'us'} for a new time`}
+          subtitle={`Message ${coordinator ?? 'us'} for a new time`}
           leading={<IconTile icon={MessageCircle} />}
           onPress={() => openChat('I need a new time for today’s visit. ')}
         />

@@ -13,11 +13,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { useCoordinatorName } from '../../../network/chat';
+import { useCoordinatorFirstName } from '../../../network/chat';
 import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useUser } from '../../../shared/hooks/useUser';
-import { firstNameOf } from '../../../utils/words';
 import { changeTerms } from '../../common/bookingWords';
 import { useBookAgain } from '../../common/useBookAgain';
 import { useOpenChat } from '../../common/useOpenTab';
@@ -98,7 +97,7 @@ export const ChangeActions = ({
 };
 
 export const AfterVisitActions = ({ visit }: { visit: Visit }) => {
-  const coordinator = useCoordinatorName();
+  const coordinator = useCoordinatorFirstName();
   const openChat = useOpenChat();
   const bookAgain = useBookAgain();
 
@@ -106,7 +105,7 @@ export const AfterVisitActions = ({ visit }: { visit: Visit }) => {
     <Row align="stretch">
       <Button
         fill
-        title={`Ask ${firstNameOf(coordinator ?? 'us')}`}
+        title={`Ask ${coordinator ?? 'us'}`}
         icon={MessageCircle}
         variant="soft"
         onPress={openChat}

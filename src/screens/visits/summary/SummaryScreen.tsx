@@ -18,13 +18,12 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
-import { useCoordinatorName } from '../../../network/chat';
+import { useCoordinatorFirstName } from '../../../network/chat';
 import { useReadNotices } from '../../../network/notices';
 import { useAfterVisit } from '../../../network/summaries';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useIsMember, useUser } from '../../../shared/hooks/useUser';
 import { formatDay, formatMoment } from '../../../utils/dates';
-import { firstNameOf } from '../../../utils/words';
 import {
   SeekHelpCard,
   TalkedAbout,
@@ -48,13 +47,13 @@ const VisitHeading = ({ visit }: { visit: VisitOutline }) => (
 
 const MemberActions = (afterVisit: AfterVisit) => {
   const openChat = useOpenChat();
-  const coordinator = useCoordinatorName();
+  const coordinator = useCoordinatorFirstName();
   const day = formatDay(useVisitDay().dayOf(afterVisit.visit), 'MMM D');
 
   return (
     <Row align="stretch">
       <Button
-        title={coordinator ? `Ask ${firstNameOf(coordinator)}` : 'Ask us'}
+        title={`Ask ${coordinator ?? 'us'}`}
         variant="soft"
         icon={MessageCircle}
         fill={!afterVisit.summary}

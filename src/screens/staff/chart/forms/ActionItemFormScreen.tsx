@@ -26,7 +26,7 @@ import {
   useSaveActionItem,
   useSaveGoal,
 } from '../../../../network/plan';
-import { useDeviceZone, useNewId } from '../../../../shared/hooks/useDevice';
+import { useDeviceZone, useFormId } from '../../../../shared/hooks/useDevice';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { formatMoment } from '../../../../utils/dates';
 import { formHandlers } from '../../../../utils/forms';
@@ -64,7 +64,7 @@ const ActionItemForm = ({
   const saveItem = useSaveActionItem(memberId);
   const retract = useRetractActionItem(memberId);
 
-  const [newGoalId] = useState(useNewId());
+  const newGoalId = useFormId();
   const [initialValues] = useState(
     item ?? { goalId: plan.goals.length === 0 ? newGoalId : undefined },
   );
