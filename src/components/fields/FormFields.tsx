@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useField, useForm, useFormState } from 'react-final-form';
+import type { FormDraft } from '../../shared/hooks/useFormDraft';
 import { LeaveGuard } from '../LeaveGuard';
 import { ErrorNote } from '../Note';
 import { DateField, type DateFieldProps } from './DateField';
@@ -57,9 +58,22 @@ export const FormError = () => {
 };
 
 /** Asks before a screen with a changed form is left. Leaving while it is being submitted is allowed. */
-export const FormLeaveGuard = () => {
+export const FormLeaveGuard = ({
+  draft,
+  leavesNow,
+}: {
+  draft?: FormDraft;
+  leavesNow?: boolean;
+}) => {
   const { dirty, submitting } = useFormState({
     subscription: { dirty: true, submitting: true },
   });
-  return <LeaveGuard hasUnsavedWork={Boolean(dirty) && !submitting} />;
+
+  return (
+    <LeaveGuard
+      hasUnsavedWork={Boolean(draft?.isBegun ?? dirty) && !submitting}
+      leavesNow={leavesNow}
+      onDiscard={draft?.forget}
+    />
+  );
 };

@@ -5,9 +5,8 @@ import type { FormSetup } from '../../utils/forms';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { Column } from '../Layout';
-import { LeaveGuard } from '../LeaveGuard';
 import { Screen } from '../Screen';
-import { FormError } from './FormFields';
+import { FormError, FormLeaveGuard } from './FormFields';
 import { LookAbove } from './LookAbove';
 
 interface Props extends FormSetup {
@@ -31,13 +30,7 @@ export const FormScreen = ({
   ...setup
 }: Props) => (
   <Form {...setup} {...draft?.formProps}>
-    {({
-      handleSubmit,
-      dirty,
-      submitting,
-      submitFailed,
-      hasValidationErrors,
-    }) => (
+    {({ handleSubmit, submitting, submitFailed, hasValidationErrors }) => (
       <Screen
         header={<Header title={title} subtitle={subtitle} closes />}
         footer={
@@ -53,11 +46,7 @@ export const FormScreen = ({
         }
       >
         <Column gap={16}>{children}</Column>
-        <LeaveGuard
-          hasUnsavedWork={Boolean(draft?.isBegun ?? dirty) && !submitting}
-          leavesNow={leavesNow}
-          onDiscard={draft?.forget}
-        />
+        <FormLeaveGuard draft={draft} leavesNow={leavesNow} />
       </Screen>
     )}
   </Form>

@@ -127,7 +127,7 @@ const ActionItemForm = ({
             limit={ACTION_ITEM_LENGTH}
           />
           <FormChips name="goalId" label="Goal" options={goalOptions} />
-          <GoalFields hidden={!needsNewGoal(values)} />
+          {needsNewGoal(values) && <GoalFields />}
           <OptionalDate
             name="dueDate"
             label="Due date"

@@ -7,10 +7,12 @@ import { useForm, useFormState } from 'react-final-form';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { FormError } from '../../../../components/fields/FormFields';
+import {
+  FormError,
+  FormLeaveGuard,
+} from '../../../../components/fields/FormFields';
 import { Header } from '../../../../components/Header';
 import { IconButton } from '../../../../components/IconButton';
-import { LeaveGuard } from '../../../../components/LeaveGuard';
 import { Note } from '../../../../components/Note';
 import { Screen } from '../../../../components/Screen';
 import { Sheet } from '../../../../components/Sheet';
@@ -96,8 +98,8 @@ export const EntryFormFrame = <Entry extends ChartEntry>({
 }: Props<Entry>) => {
   const member = useChart(memberId).data?.member;
   const form = useForm();
-  const { dirty, submitting, submitSucceeded } = useFormState({
-    subscription: { dirty: true, submitting: true, submitSucceeded: true },
+  const { submitting, submitSucceeded } = useFormState({
+    subscription: { submitting: true, submitSucceeded: true },
   });
   const [isDeleting, setIsDeleting] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -147,10 +149,7 @@ export const EntryFormFrame = <Entry extends ChartEntry>({
       }
     >
       {children}
-      <LeaveGuard
-        hasUnsavedWork={Boolean(dirty) && !submitting}
-        leavesNow={isLeaving}
-      />
+      <FormLeaveGuard leavesNow={isLeaving} />
       {isDeleting && !isLeaving && (
         <ConfirmSheet
           title={`Delete this ${noun}?`}

@@ -7,25 +7,20 @@ import { CategoryArch } from '../../../../components/Arches';
 import { ListCard } from '../../../../components/Card';
 import { RadioRow } from '../../../../components/Choices';
 import { Field } from '../../../../components/fields/Field';
-import { useFormField } from '../../../../components/fields/FormFields';
-import { TextField } from '../../../../components/fields/TextField';
+import {
+  FormText,
+  useFormField,
+} from '../../../../components/fields/FormFields';
 
-/** Hides rather than unmounts, since a field that mounts again has lost its typing. */
-export const GoalFields = ({ hidden }: { hidden?: boolean }) => {
-  const title = useFormField<string>('title');
+export const GoalFields = () => {
   const care = useFormField<Category>('category');
-  if (hidden) {
-    return null;
-  }
 
   return (
     <>
-      <TextField
+      <FormText
+        name="title"
         label="Goal name"
         hint="The member and the whole care team see it."
-        value={title.value}
-        error={title.error}
-        onChangeText={title.onChange}
       />
       <Field label="Kind of care" error={care.error}>
         <ListCard>

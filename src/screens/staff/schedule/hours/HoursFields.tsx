@@ -29,7 +29,6 @@ interface Props {
 
 export const HoursFields = ({ zone, locations, isNew }: Props) => {
   const repeats = useFormField<boolean>('repeats');
-  // Both stay registered while hidden, since the form resets a field each time that it mounts.
   const weekdays = useFormField<number[]>('weekdays');
   const day = useFormField<string>('day');
   const place = useFormField<string | null>('locationId');
