@@ -108,7 +108,7 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
           <Chip
             title="No reply needed"
             icon={Check}
-            disabled={noReply.isPending}
+            disabled={noReply.isPending || !thread.data}
             onPress={() => noReply.mutate(answersUpTo)}
           />
         )}
