@@ -39,6 +39,7 @@ export const openClient = async (services: Services) => {
   const adoptUser = (user: User) => {
     if (store.getState().session.ownerId !== user.id) {
       store.dispatch(phoneErased());
+      services.device.eraseTemporaryFiles();
     }
     store.dispatch(signedIn(user));
   };
@@ -52,6 +53,7 @@ export const openClient = async (services: Services) => {
   /** Erases everything on the phone, and has the server end the sign-in once it can be reached. */
   const signOut = async () => {
     await revoker.add(tokens.get());
+    services.device.eraseTemporaryFiles();
     await endSignIn(phoneErased());
     revoker.send();
   };

@@ -31,6 +31,8 @@ export const browserDevice: DeviceService = {
   openUrl: async url => {
     window.open(url, '_blank', 'noopener');
   },
+  // The preview writes none.
+  eraseTemporaryFiles: () => {},
 };
 
 export const browserConnectivity: ConnectivityService = {

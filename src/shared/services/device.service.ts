@@ -7,6 +7,7 @@ import {
   initialWindowMetrics,
   type Metrics,
 } from 'react-native-safe-area-context';
+import NativeTemporaryFiles from './specs/NativeTemporaryFiles';
 
 export interface DeviceService {
   model: string;
@@ -20,6 +21,8 @@ export interface DeviceService {
   onFrontChange(listener: (isInFront: boolean) => void): () => void;
   /** Opens a web, tel, sms or mailto address in its own app. */
   openUrl(url: string): Promise<void>;
+  /** The photo picker and the share sheet leave unencrypted copies behind. */
+  eraseTemporaryFiles(): void;
 }
 
 // moment keeps its first guess, and people travel.
@@ -40,4 +43,5 @@ export const phoneDevice: DeviceService = {
     return () => subscription.remove();
   },
   openUrl: url => Linking.openURL(url),
+  eraseTemporaryFiles: () => NativeTemporaryFiles.erase(),
 };

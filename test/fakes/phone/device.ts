@@ -4,6 +4,7 @@ import type { DeviceService } from '../../../src/shared/services/device.service'
 export const createFakeDevice = () => {
   const listeners = new Set<(isInFront: boolean) => void>();
   const openedUrls: string[] = [];
+  const temporaryFiles = new Set<string>();
   let isInFront = true;
   let zone = 'America/New_York';
 
@@ -25,11 +26,13 @@ export const createFakeDevice = () => {
     openUrl: async url => {
       openedUrls.push(url);
     },
+    eraseTemporaryFiles: () => temporaryFiles.clear(),
   };
 
   return {
     ...device,
     openedUrls,
+    temporaryFiles,
     travelTo: (newZone: string) => {
       zone = newZone;
     },

@@ -76,3 +76,15 @@ test('typing in a sheet survives the PIN lock', async () => {
     'Corner Drugs',
   );
 });
+
+test('signing out erases what the photo picker and the share sheet left behind', async () => {
+  const { phone } = await openApp(clinic, { as: await clinic.member() });
+  phone.device.temporaryFiles.add('label.jpg');
+  await tap('Profile and settings');
+  await tap('Sign out');
+
+  await tap('Sign out now');
+
+  await screen.findByText('Email me a code');
+  expect(phone.device.temporaryFiles.size).toBe(0);
+});

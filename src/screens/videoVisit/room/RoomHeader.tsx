@@ -4,10 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useServices } from '../../../shared/services/services';
 import { formatTime } from '../../../utils/dates';
@@ -46,13 +46,16 @@ export const RoomHeader = ({ visit, isTogether, isReconnecting }: Props) => {
 
   return (
     <Row style={styles.header}>
-      <Column fill aria-live="polite">
-        <Text variant="subhead" role="heading" numberOfLines={1}>
+      <Column fill>
+        <AnnouncedText variant="subhead" role="heading" numberOfLines={1}>
           {isTogether ? person.name : 'Waiting room'}
-        </Text>
-        <Text color={isReconnecting ? 'accentInk' : 'muted'} numberOfLines={1}>
+        </AnnouncedText>
+        <AnnouncedText
+          color={isReconnecting ? 'accentInk' : 'muted'}
+          numberOfLines={1}
+        >
           {isReconnecting ? 'Reconnecting…' : subtitle}
-        </Text>
+        </AnnouncedText>
       </Column>
       <Tag title="Private" icon={Lock} />
       <SpeakerButton />
