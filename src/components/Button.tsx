@@ -36,7 +36,7 @@ export interface ButtonProps {
   /** For screen readers, where the title alone says too little. */
   label?: string;
   compact?: boolean;
-  /** Shares a Row equally with its neighbours. */
+  /** Shares a Row equally with its neighbors. */
   fill?: boolean;
   busy?: boolean;
   disabled?: boolean;

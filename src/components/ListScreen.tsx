@@ -16,7 +16,7 @@ interface Props<Item> extends ScreenProps {
   gap?: number;
 }
 
-/** A screen around a virtualised, paged list, with all its states. `children` go above the items. */
+/** A screen around a virtualized, paged list, with all its states. `children` go above the items. */
 export const ListScreen = <Item extends { id: string }>({
   query,
   items,

@@ -31,7 +31,7 @@ export const uploadPhoto = async (
     url: `/photos/${photoId}`,
     headers: { 'Content-Type': 'application/octet-stream' },
     data: file,
-    // axios doesn't recognise React Native's Blob, and would send it as JSON.
+    // axios doesn't recognize React Native's Blob, and would send it as JSON.
     transformRequest: body => body,
     timeout: TRANSFER_TIMEOUT_MS,
     onUploadProgress: ({ progress }) =>

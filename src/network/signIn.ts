@@ -59,13 +59,13 @@ const useCurrentZone = (user: User | undefined) => {
   const { mutate: saveZone } = useSaveZone();
   const zone = useDeviceZone();
   const isOnline = useIsOnline();
-  const hasTravelled = user?.role === 'member' && user.timezone !== zone;
+  const hasTraveled = user?.role === 'member' && user.timezone !== zone;
 
   useEffect(() => {
-    if (hasTravelled && isOnline) {
+    if (hasTraveled && isOnline) {
       saveZone(zone);
     }
-  }, [hasTravelled, isOnline, saveZone, zone]);
+  }, [hasTraveled, isOnline, saveZone, zone]);
 };
 
 /** Keeps `useUser` in step with the ['me'] query, and a member's zone in step with their phone. */

@@ -27,7 +27,7 @@ test('with the camera denied, joining shows a prompt that opens settings', async
 
   await tap('Join');
   await screen.findByText('Andante can’t use your camera');
-  await tap('Open settings');
+  await tap('Open Settings');
 
   expect(permissions.openSettings).toHaveBeenCalled();
 });

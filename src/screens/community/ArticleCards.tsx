@@ -77,7 +77,7 @@ export const FeaturedArticle = ({ article, onPress }: Props) => {
   );
 };
 
-/** Rows are virtualised one by one, so each draws its own slice of the card around them. */
+/** Rows are virtualized one by one, so each draws its own slice of the card around them. */
 export const ArticleRow = ({
   article,
   onPress,

@@ -17,7 +17,7 @@ export const useDeviceZone = (): string => {
   return useSyncExternalStore(device.onFrontChange, device.timeZone);
 };
 
-/** Makes the ids that let the server recognise a repeated request. */
+/** Makes the ids that let the server recognize a repeated request. */
 export const useNewId = () => {
   const { device } = useServices();
   return useCallback(() => uuidFrom(device.randomBytes(16)), [device]);

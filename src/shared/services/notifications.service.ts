@@ -46,7 +46,7 @@ export interface NotificationsService {
   onTap(listener: (target: TapTarget) => void): () => void;
 }
 
-// Android freezes a channel's behaviour once it exists. To change it, raise the version.
+// Android freezes a channel's behavior once it exists. To change it, raise the version.
 const CHANNEL = {
   id: 'updates-v1',
   name: 'Reminders and updates',

@@ -61,7 +61,7 @@ describe('before joining', () => {
     const { phone, putAway, bringBack } = await openAs('member');
     phone.permissions.allowed.camera = false;
     await tap('Join');
-    await tap('Open settings');
+    await tap('Open Settings');
     await putAway();
 
     phone.permissions.allowed.camera = true;

@@ -37,7 +37,7 @@ export const DeviceProblem = ({ opened, onRetry }: Props) => {
     blocked.length > 0
       ? {
           advice: settingsAdvice(blocked),
-          title: 'Open settings',
+          title: 'Open Settings',
           icon: Settings,
           onPress: permissions.openSettings,
         }

@@ -66,7 +66,7 @@ export const MemberStateRow = ({ visit }: { visit: Visit }) => {
   );
 };
 
-export const LicenceNote = ({ visit }: { visit: Visit }) => {
+export const LicenseNote = ({ visit }: { visit: Visit }) => {
   const openChat = useOpenChat();
   const stateName = stateNameOf(visit);
 

@@ -22,7 +22,7 @@ import { VisitHeader } from '../VisitHeader';
 import { CameraPreview } from './CameraPreview';
 import { DeviceProblem, troubledDevices } from './DeviceProblem';
 import { DeviceRow } from './DeviceRow';
-import { LicenceNote, MemberStateRow } from './MemberState';
+import { LicenseNote, MemberStateRow } from './MemberState';
 
 const joinTitle = (troubled: Capability[], isMember: boolean) => {
   if (troubled.includes('microphone')) {
@@ -81,7 +81,7 @@ export const PreJoin = ({ visit, media, join }: Props) => {
         </>
       }
     >
-      {isMember ? <LicenceNote visit={visit} /> : <CallAlerts visit={visit} />}
+      {isMember ? <LicenseNote visit={visit} /> : <CallAlerts visit={visit} />}
       {opened && hasTrouble ? (
         <DeviceProblem opened={opened} onRetry={media.openAgain} />
       ) : (

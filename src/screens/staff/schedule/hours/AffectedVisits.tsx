@@ -15,7 +15,7 @@ export const AffectedVisits = ({ visits }: { visits: Visit[] }) => (
       title={`${countOf(visits.length, 'visit')} would be outside your hours`}
     >
       Nothing is cancelled and no member is told. You can cancel a visit
-      afterwards, or ask a coordinator to move it.
+      afterward, or ask a coordinator to move it.
     </Note>
     <ListCard>
       {visits.map(visit => (
