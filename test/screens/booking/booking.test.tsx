@@ -261,10 +261,16 @@ describe('a coordinator booking for a member', () => {
     await see('We’re holding this time');
   };
 
-  test('can charge the saved card only once the member has agreed', async () => {
+  test('cannot charge the saved card before the member has agreed', async () => {
     await reviewFor(member);
+
     await see('Visa ending 4242');
+
     expect(screen.getByLabelText('Confirm and pay $90')).toBeDisabled();
+  });
+
+  test('charges the saved card once the member has agreed', async () => {
+    await reviewFor(member);
 
     await tap(/^Noa agreed/, 'checkbox');
     await tap('Confirm and pay $90');
