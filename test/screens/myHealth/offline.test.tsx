@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import * as clients from '../../../src/network/client';
+import { screen, waitFor } from '@testing-library/react-native';
 import { memberInCare } from '../../support/chart';
 import { openApp, openTab, tap, type } from '../../support/openApp';
 import { phoneInAirplaneMode, readVault } from '../../support/savedPhone';
@@ -241,13 +240,15 @@ describe('when a member signs out with work under way, and another signs in', ()
         releaseReply = resolve;
       }),
     );
-    const openClient = jest.spyOn(clients, 'openClient');
     app = await openMyHealth(clinic, care.member);
     await writeEntry('Noa’s entry in flight.');
     await writeEntry('Noa’s queued entry.');
     await waitFor(() => expect(journalRequests).toHaveLength(1));
 
-    await act((await openClient.mock.results.at(-1).value).signOut);
+    await openTab('Home');
+    await tap('Profile and settings');
+    await tap('Sign out');
+    await tap('Discard and sign out');
     await signInAs(await clinic.member({ preferredName: 'Wren' }));
     await openTab('My Health');
     releaseReply();
