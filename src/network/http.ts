@@ -6,6 +6,11 @@ import type { TokenKeeper } from './tokens';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+interface Call extends AxiosRequestConfig {
+  /** Once sent, waits for its answer even if the sign-in ends meanwhile. */
+  outlivesSignIn?: boolean;
+}
+
 const toApiError = (error: unknown) => {
   const response = axios.isAxiosError(error) ? error.response : undefined;
   const body = errorSchema.safeParse(response?.data);
@@ -41,13 +46,20 @@ export const createHttp = (
   };
 
   const send = async <Body>(
-    config: AxiosRequestConfig,
+    { outlivesSignIn, ...config }: Call,
     signal: AbortSignal,
   ): Promise<Body> => {
+    if (signal.aborted) {
+      throw signInEnded();
+    }
+
     try {
-      const headers = { ...config.headers, Authorization: authorization() };
-      return (await instance.request<Body>({ ...config, headers, signal }))
-        .data;
+      const response = await instance.request<Body>({
+        ...config,
+        headers: { ...config.headers, Authorization: authorization() },
+        signal: outlivesSignIn ? undefined : signal,
+      });
+      return response.data;
     } catch (error) {
       throw signal.aborted ? signInEnded() : toApiError(error);
     }
@@ -87,7 +99,7 @@ export const createHttp = (
     return refreshing;
   };
 
-  const request = async <Body>(config: AxiosRequestConfig): Promise<Body> => {
+  const request = async <Body>(config: Call): Promise<Body> => {
     const { signal } = signIn;
     const sentWith = tokens.get();
 

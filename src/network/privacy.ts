@@ -6,10 +6,10 @@ import type {
   StaffAccess,
 } from '@andante/contract/privacy';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useUser } from '../shared/hooks/useUser';
 import { usePinLock } from '../shared/pin/usePinLock';
 import { accountDeleted } from '../shared/redux/reducers/sessionReducer';
 import { useServices } from '../shared/services/services';
-import { hasCode } from '../utils/apiError';
 import { useClient, useHttp } from './client';
 import { paging } from './queryClient';
 
@@ -72,17 +72,22 @@ export const useDeletionPlan = () => {
 
 export const useDeleteAccount = () => {
   const { http, queryClient, store, signOut } = useClient();
+  const { id } = useUser();
   const pinLock = usePinLock();
 
   const deleteAccount = async (input: DeletionInput) => {
-    try {
-      await http.delete('/me', input);
-    } catch (error) {
-      // Deleting ends this sign-in, which the socket can learn before the answer arrives.
-      if (!hasCode(error, 'sign_in_ended')) {
-        throw error;
-      }
+    // Deleting ends this sign-in, which the socket can learn before the answer arrives.
+    await http.request({
+      method: 'DELETE',
+      url: '/me',
+      params: input,
+      outlivesSignIn: true,
+    });
+    const hasNewOwner = store.getState().session.ownerId !== id;
+    if (hasNewOwner) {
+      return;
     }
+
     await signOut();
     store.dispatch(accountDeleted());
     // If the sign-in ended first, the PIN's gate is no longer there to do this.

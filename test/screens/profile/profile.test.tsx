@@ -1,10 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { conflict } from '../../../server/src/errors';
 import { memberInCare } from '../../support/chart';
 import { choose, openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 import { openMyHealth, writeEntry } from '../myHealth/steps';
 
-const clinic = setUpClinic();
+const beforeDeleting = jest.fn();
+
+const clinic = setUpClinic({
+  extend: api =>
+    api.addHook('preHandler', async ({ method, routeOptions }) => {
+      if (method === 'DELETE' && routeOptions.url === '/me') {
+        await beforeDeleting();
+      }
+    }),
+});
 
 const openProfile = async member => {
   const app = await openApp(clinic, { as: member });
@@ -180,6 +190,21 @@ describe('deleting the account', () => {
     expect(
       await screen.findByText('Your account is deleted'),
     ).toBeOnTheScreen();
+  });
+
+  test('is not claimed when the phone is signed out and the deletion fails', async () => {
+    const member = await clinic.member();
+    beforeDeleting.mockImplementationOnce(async () => {
+      await member.delete('/me/sessions');
+      await screen.findByText('Email me a code');
+      throw conflict('no_refund', 'Nothing was deleted.');
+    });
+    await askToDelete(member);
+
+    await tap('Delete for good');
+
+    expect(await screen.findByText(/^Your sign-in ended/)).toBeOnTheScreen();
+    expect(screen.queryByText('Your account is deleted')).toBeNull();
   });
 
   test('asks again, with the cost, if the refund lapsed meanwhile', async () => {
