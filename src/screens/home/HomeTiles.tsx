@@ -5,10 +5,12 @@ import { Card } from '../../components/Card';
 import { type IconShape, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useCoordinatorName, useUnreadMessageCount } from '../../network/chat';
+import {
+  useCoordinatorFirstName,
+  useUnreadMessageCount,
+} from '../../network/chat';
 import { useOpenActionItemCount } from '../../network/plan';
 import type { Tint } from '../../styles/colors';
-import { firstNameOf } from '../../utils/words';
 import { useOpenChat, useOpenTab } from '../common/useOpenTab';
 
 // On a narrow phone, or with large text, each tile takes a line of its own.
@@ -45,7 +47,7 @@ const Tile = ({ icon, tint, title, subtitle, onPress }: Props) => {
 const ChatTile = () => {
   const openChat = useOpenChat();
   const unread = useUnreadMessageCount();
-  const who = firstNameOf(useCoordinatorName() ?? 'us');
+  const who = useCoordinatorFirstName() ?? 'us';
 
   return (
     <Tile

@@ -59,6 +59,20 @@ test('a note is kept out of the member’s thread', async () => {
   expect((await ownThread(member)).messages).toHaveLength(1);
 });
 
+test('a note is not offered again if its tab is left while it saves', async () => {
+  await openThread();
+  await tap('Notes', 'tab');
+  await type('Note for coordinators', 'Prefers mornings');
+  await tap('Add note');
+
+  await tap('Messages', 'tab');
+
+  await tap('Notes (1)', 'tab');
+  expect(
+    await screen.findByLabelText('Note for coordinators'),
+  ).toHaveDisplayValue('');
+});
+
 test('a saved reply goes in after what was already typed', async () => {
   await openThread();
   await type('Message', 'Hi Noa,');

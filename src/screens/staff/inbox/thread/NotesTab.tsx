@@ -21,8 +21,8 @@ import type { TabProps } from './tabProps';
 
 const NewNote = ({ memberId, name }: Omit<TabProps, 'header'>) => {
   const newId = useNewId();
-  const add = useAddThreadNote(memberId);
   const [text, setText] = useDraft(`threadNote:${memberId}`);
+  const add = useAddThreadNote(memberId, () => setText(''));
   const [id, setId] = useState(newId);
 
   // The same words keep their id, so trying again after a lost answer adds one note.
@@ -47,9 +47,7 @@ const NewNote = ({ memberId, name }: Omit<TabProps, 'header'>) => {
       <Button
         title="Add note"
         busy={add.isPending}
-        onPress={() =>
-          add.mutate({ id, text }, { onSuccess: () => setText('') })
-        }
+        onPress={() => add.mutate({ id, text })}
       />
     </>
   );
