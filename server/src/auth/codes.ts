@@ -90,19 +90,17 @@ const spendCode = async (
     );
 };
 
-/** Signs in with a mailed code. An address's first verified code creates a member. */
-export const verifyCode = async (
+const signInOwnerOf = async (
   context: Context,
-  { email, code, newPassword, device }: VerifyInput,
-): Promise<SignIn> => {
-  await spendCode(context, email, code);
-
+  { email, newPassword, device }: VerifyInput,
+) => {
   const user = await context.db
-    .insertInto('users')
-    .values({ role: 'member', email, createdAt: context.clock.now() })
-    .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow(() =>
+      invalidField('email', 'This address has no Andante account.'),
+    );
   if (user.deletedAt) {
     throw new Refusal(
       400,
@@ -123,4 +121,33 @@ export const verifyCode = async (
     newPassword ? await replacePassword(context, user.id, newPassword) : user,
     device,
   );
+};
+
+/** Signs in with a mailed code. An address's first verified code creates a member. */
+export const verifyCode = async (
+  context: Context,
+  input: VerifyInput,
+): Promise<SignIn> => {
+  await spendCode(context, input.email, input.code);
+  await context.db
+    .insertInto('users')
+    .values({
+      role: 'member',
+      email: input.email,
+      createdAt: context.clock.now(),
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .execute();
+
+  return signInOwnerOf(context, input);
+};
+
+/** Creates nobody. Only the holder of the code learns that an address has no account. */
+export const verifyCodeOfAccount = async (
+  context: Context,
+  input: VerifyInput,
+): Promise<SignIn> => {
+  await spendCode(context, input.email, input.code);
+
+  return signInOwnerOf(context, input);
 };

@@ -8,7 +8,7 @@ import { email, requiredText } from '@andante/contract/fields';
 import { z } from 'zod';
 import { deleteAccount } from '../account/deleteAccount';
 import { planDeletion } from '../account/planDeletion';
-import { sendCode, verifyCode } from '../auth/codes';
+import { sendCode, verifyCodeOfAccount } from '../auth/codes';
 import { identify } from '../auth/identify';
 import { logIn } from '../auth/passwords';
 import type { Caller, Context } from '../context';
@@ -74,7 +74,10 @@ export const takeDeletionStep = async (
       await sendCode(context, input.email);
       return signInPage(input.email);
     case 'code':
-      return review(context, await verifyCode(context, { ...input, device }));
+      return review(
+        context,
+        await verifyCodeOfAccount(context, { ...input, device }),
+      );
     case 'password':
       return review(context, await logIn(context, { ...input, device }));
     case 'confirm': {

@@ -89,6 +89,12 @@ describe('the deletion page', () => {
     expect((await member.get('/me/sessions')).body).toHaveLength(1);
   });
 
+  test('tells the holder of a code that their address has no account', async () => {
+    expect(await reviewByCode({ email: 'new@clinic.invalid' })).toContain(
+      'This address has no Andante account.',
+    );
+  });
+
   test('refuses a staff account', async () => {
     expect(await reviewByCode(await clinic.provider())).toContain(
       'Only the clinic can close a staff account',
