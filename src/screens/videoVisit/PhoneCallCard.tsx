@@ -2,6 +2,7 @@ import { phoneRequestInput } from '@andante/contract/calls';
 import type { Visit } from '@andante/contract/visits';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
+import { AnnouncedText } from '../../components/AnnouncedText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormText } from '../../components/fields/FormFields';
@@ -54,14 +55,14 @@ export const PhoneCallCard = ({ visit }: { visit: Visit }) => {
 
   return (
     <Card>
-      <Row gap={12} aria-live="polite">
+      <Row gap={12}>
         <IconTile icon={Phone} tint={phone ? 'success' : 'accent'} />
         <Column fill>
-          <Text variant="label">
+          <AnnouncedText variant="label">
             {phone
               ? `Expect a call at\n${formatPhone(phone)}`
               : 'Prefer to talk by phone?'}
-          </Text>
+          </AnnouncedText>
           <Text color="muted">
             {phone
               ? `We’ve asked ${shortName} to phone you.`

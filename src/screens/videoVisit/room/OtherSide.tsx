@@ -3,10 +3,12 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { Avatar } from '../../../components/Avatar';
 import { Column } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useIsMember } from '../../../shared/hooks/useUser';
 import { useServices } from '../../../shared/services/services';
@@ -43,6 +45,7 @@ export const OtherSide = ({
   const isMuted = call.other?.isMuted;
   const absence = describeOtherSide(call, person.shortName);
   const caption = [person.shortName, isMuted ? 'muted' : person.pronouns];
+  useAnnouncement(isMuted ? `${person.shortName} is muted` : null);
 
   return (
     <View style={styles.frame}>
@@ -53,7 +56,7 @@ export const OtherSide = ({
         style={absence && styles.cover}
         contentContainerStyle={styles.content}
       >
-        <View aria-live="polite" style={styles.caption}>
+        <View style={styles.caption}>
           <Tag
             title={caption.filter(Boolean).join(' · ')}
             icon={isMuted ? MicOff : Mic}
@@ -61,11 +64,11 @@ export const OtherSide = ({
           />
         </View>
         {absence && (
-          <Column aria-live="polite" gap={8} align="center">
+          <Column gap={8} align="center">
             <Avatar name={person.name} size={96} onBand />
-            <Text variant="heading" centered>
+            <AnnouncedText variant="heading" centered>
               {absence.title}
-            </Text>
+            </AnnouncedText>
             <Text color="muted" centered>
               {absence.message}
             </Text>

@@ -4,6 +4,7 @@ import type { Visit } from '@andante/contract/visits';
 import Clock from 'lucide-react-native/icons/clock';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { waitingArt } from '../../../assets/art/scenes';
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { Art } from '../../../components/Art';
 import { Column } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
@@ -55,9 +56,9 @@ export const WaitingRoom = ({ visit }: { visit: Visit }) => {
             tint="accent"
           />
         )}
-        <Text variant="title" aria-live="polite" centered>
+        <AnnouncedText variant="title" centered>
           {headline(visit, shortName, isLate)}
-        </Text>
+        </AnnouncedText>
         <Text variant="reading" color="muted" centered>
           {isLate &&
             `You’ll still get your full ${minutesBetween(visit.start, visit.end)} minutes.\n`}
