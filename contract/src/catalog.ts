@@ -44,7 +44,7 @@ const openHours = z.object({
 });
 export type OpenHours = z.infer<typeof openHours>;
 
-export const clinicSchema = z.object({
+const clinicSchema = z.object({
   name: z.string(),
   phone: z.string(),
   timezone: z.string(),

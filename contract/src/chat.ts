@@ -14,7 +14,7 @@ export const sequence = z.int().min(0).max(MAX_SEQUENCE);
 export const personSchema = z.object({ id: z.string(), name: z.string() });
 export type NamedPerson = z.infer<typeof personSchema>;
 
-export const suggestionSchema = z.object({
+const suggestionSchema = z.object({
   serviceId,
   /** A time that the member has already agreed to. It is not held. */
   opening: z

@@ -62,7 +62,7 @@ export const commenterBlockSchema = z.object({
 });
 export type CommenterBlock = z.infer<typeof commenterBlockSchema>;
 
-export const reportedCommentSchema = commentSchema
+const reportedCommentSchema = commentSchema
   .omit({ isMine: true, reportedByMe: true })
   .extend({
     hidden: z.boolean(),

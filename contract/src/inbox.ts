@@ -10,7 +10,7 @@ export const MAX_SAVED_REPLIES = 50;
 /** The inbox stops counting here, so that a backlog doesn't slow it. */
 export const MAX_INBOX_COUNT = 100;
 
-export const inboxView = z.enum(['all', 'mine', 'unassigned']);
+const inboxView = z.enum(['all', 'mine', 'unassigned']);
 export type InboxView = z.infer<typeof inboxView>;
 
 export const inboxQuery = pageQuery.extend({

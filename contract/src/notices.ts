@@ -8,7 +8,7 @@ export const NOTICE_TITLE = 'Andante';
 export const MAIL_AFTER_MINUTES = 10;
 
 /** What a notice is about, which decides its wording and the screen that it opens. */
-export const noticeSubject = z.discriminatedUnion('kind', [
+const noticeSubject = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum(['visit_reminder', 'visit_changed', 'summary_ready']),
     visitId: z.string(),

@@ -9,7 +9,7 @@ export const MAX_CAUTIONS = 10;
 export const ACTION_ITEM_LENGTH = 200;
 export const CAUTION_LENGTH = 200;
 
-export const actionItemSchema = chartEntrySchema.extend({
+const actionItemSchema = chartEntrySchema.extend({
   goalId: z.string(),
   /** The visit whose summary lists it as a next step. */
   visitId: z.string().nullable(),
@@ -19,7 +19,7 @@ export const actionItemSchema = chartEntrySchema.extend({
 });
 export type ActionItem = z.infer<typeof actionItemSchema>;
 
-export const goalSchema = chartEntrySchema.extend({
+const goalSchema = chartEntrySchema.extend({
   title: z.string(),
   category,
   items: z.array(actionItemSchema),

@@ -5,7 +5,7 @@ import { questionsFor, type VisitQuestion } from './guidance/visitQuestions';
 import type { ServiceId } from './services';
 
 export const MAX_STORY_LENGTH = 2000;
-export const MAX_ANSWER_LENGTH = 500;
+const MAX_ANSWER_LENGTH = 500;
 const MAX_ANSWERS = 10;
 
 const storyPart = text(MAX_STORY_LENGTH).default('');
@@ -17,7 +17,7 @@ export const storyInput = z.object({
 });
 export type StoryInput = z.output<typeof storyInput>;
 
-export const storySchema = storyInput.extend({ updatedAt: z.string() });
+const storySchema = storyInput.extend({ updatedAt: z.string() });
 export type Story = z.output<typeof storySchema>;
 
 /** What a member has said once, for every visit. */

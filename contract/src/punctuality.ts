@@ -3,7 +3,7 @@ import { addHours, addMinutes } from './time';
 import { isUpcoming, isWaiting } from './visitRules';
 import type { Visit } from './visits';
 
-export const MAX_DELAY_MINUTES = 120;
+const MAX_DELAY_MINUTES = 120;
 export const DELAY_NOTICE_HOURS = 12;
 export const ARRIVE_EARLY_MINUTES = 30;
 

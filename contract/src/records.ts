@@ -14,7 +14,7 @@ export type RecordKind = z.infer<typeof recordKind>;
 export const severity = z.enum(['mild', 'moderate', 'severe']);
 export type Severity = z.infer<typeof severity>;
 
-export const recordStatus = z.enum(['active', 'resolved']);
+const recordStatus = z.enum(['active', 'resolved']);
 export type RecordStatus = z.infer<typeof recordStatus>;
 
 /** What each kind is called, and what its date means. */

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import { addHours } from './time';
 
-export const REMINDER_HOURS = [24, 1];
+const REMINDER_HOURS = [24, 1];
 
 export interface Reminder {
   /** The same on the phone and the server, and new each time the visit moves. */

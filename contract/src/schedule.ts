@@ -5,7 +5,7 @@ import { day, id, requiredText, zone } from './fields';
 import { visitSchema } from './visits';
 
 export const MINUTES_IN_DAY = 24 * 60;
-export const MAX_REST_MINUTES = 120;
+const MAX_REST_MINUTES = 120;
 /** How far ahead one-off hours and time off can be set. */
 export const PLAN_AHEAD_DAYS = 365;
 

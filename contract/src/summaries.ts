@@ -6,16 +6,16 @@ import { MAX_TOPICS, topicsSchema } from './topics';
 import { type Visit, visitSchema } from './visits';
 
 export const MAX_NOTE_LENGTH = 10_000;
-export const MAX_SUMMARY_PART_LENGTH = 2000;
+const MAX_SUMMARY_PART_LENGTH = 2000;
 export const MAX_FOLLOW_UP_REASON_LENGTH = 200;
-export const MAX_FOLLOW_UP_WEEKS = 52;
+const MAX_FOLLOW_UP_WEEKS = 52;
 const FOLLOW_UP_LEEWAY_DAYS = 3;
 
 const part = text(MAX_SUMMARY_PART_LENGTH).default('');
 const WEEKS_RANGE = `Choose 1 to ${MAX_FOLLOW_UP_WEEKS} weeks.`;
 
 /** What the member reads after a visit. */
-export const summaryContentSchema = z.object({
+const summaryContentSchema = z.object({
   overview: part,
   /** By topic id. A topic without an answer carries over to the follow-up. */
   answers: z

@@ -4,7 +4,7 @@ import { id, requiredText } from './fields';
 export const MAX_TOPICS = 5;
 export const MAX_TOPIC_LENGTH = 200;
 
-export const topicSchema = z.object({
+const topicSchema = z.object({
   id: z.string(),
   text: z.string(),
   /** Ticked off during the visit, by the member or the provider. */

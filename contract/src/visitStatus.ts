@@ -4,7 +4,7 @@ import { GRACE_MINUTES } from './visitRules';
 import { type Visit, type VisitStatus, visitStatus } from './visits';
 
 /** How long before its start a visit can be checked in or begun. */
-export const EARLY_START_MINUTES = 60;
+const EARLY_START_MINUTES = 60;
 
 export const markedStatus = visitStatus.extract([
   'checked_in',
@@ -17,7 +17,7 @@ export type MarkedStatus = z.infer<typeof markedStatus>;
 export const statusInput = z.object({ status: markedStatus });
 
 /** The legal order. Checking in may be skipped, and nothing goes back. */
-export const NEXT_STATUSES: Record<VisitStatus, MarkedStatus[]> = {
+const NEXT_STATUSES: Record<VisitStatus, MarkedStatus[]> = {
   held: [],
   booked: ['checked_in', 'in_progress', 'no_show'],
   checked_in: ['in_progress'],

@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { formatCount } from '../../utils/words';
@@ -14,7 +14,6 @@ export interface TextFieldProps
   lines?: number;
   /** Shows a counter. Text past the limit is kept and refused, never cut off. */
   limit?: number;
-  ref?: Ref<TextInput>;
 }
 
 export const TextField = ({

@@ -27,13 +27,8 @@ const closedTitle = (verb: string, visit: Visit, zone: string, now: Date) => {
     : `${verb} ${formatDay(day, 'MMM D')} at ${time}`;
 };
 
-interface Props {
-  visit: Visit;
-  compact?: boolean;
-}
-
 /** The way into a call, which opens and closes by itself. It fills its Row, and is absent in person or once the visit is over. */
-export const JoinButton = ({ visit, compact }: Props) => {
+export const JoinButton = ({ visit }: { visit: Visit }) => {
   const navigation = useNavigation();
   const isProvider = useUser().role === 'provider';
   const isOnline = useIsOnline();
@@ -48,7 +43,6 @@ export const JoinButton = ({ visit, compact }: Props) => {
   const verb = isProvider ? 'Start' : 'Join';
   const button = {
     fill: true,
-    compact,
     onPress: () =>
       navigation.navigate('VideoVisit', { visitId: visit.id }, { pop: true }),
   };
