@@ -61,6 +61,9 @@ const chooseAndPay = async ({ clinic, phoneOf, shoot }: Stage) => {
   await tap(page, 'Add a card');
   await addCard(page, '5555555555554445');
   await shoot(page, 'add-card');
+  await tap(page, 'Close');
+  await shoot(page, 'add-card-closing');
+  await tap(page, 'Keep editing');
   await addCard(page, '5555555555554444');
 
   clinic.gateway.behaviour = 'loses_reply';
