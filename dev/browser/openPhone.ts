@@ -60,6 +60,8 @@ export const openPhone = async (
   return page;
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Taps a control by its whole name, or by a pattern. */
@@ -77,13 +79,16 @@ export const type = (page: Page, label: string, text: string) =>
     .fill(text);
 
 /** Waits until the text is on the screen in front, and gives all of it. */
-export const see = (page: Page, text: string | RegExp) =>
-  page
+export const see = async (page: Page, text: string | RegExp) => {
+  const shown = await page
     .getByText(text)
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true })
     .first()
     .innerText();
+
+  return shown.replaceAll(NO_BREAK_SPACE, ' ');
+};
 
 export const pickDate = async (page: Page, label: string, day: string) => {
   await tap(page, new RegExp(`^${label}: `));

@@ -21,7 +21,9 @@
       iframe {
         flex: none;
         width: 390px;
-        height: min(844px, 100vh - 48px);
+        height: min(820px, 100vh - 72px);
+        /* Stands in for the status bar. */
+        padding-top: 24px;
         border: 8px solid #15292b;
         border-radius: 32px;
         background: #0e7476;
@@ -61,6 +63,7 @@
         iframe {
           width: 100%;
           height: 100vh;
+          padding: 0;
           border: 0;
           border-radius: 0;
         }

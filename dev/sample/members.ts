@@ -23,7 +23,7 @@ export const seedMembers = async ({ context, day, at }: Sample) => {
       preferredName: name,
       pronouns,
       state,
-      dateOfBirth: day(-Math.round((age + 0.8) * 365.25)),
+      dateOfBirth: day(-Math.round((age + 0.8) * 365.25) + index * 34),
       phone: `+151855501${42 + index}`,
       createdAt: joinedAt,
       consentAt: joinedAt,

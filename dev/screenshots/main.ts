@@ -1,7 +1,7 @@
 import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { clinicOn } from '../../test/support/clinic';
 import { startServer } from '../../test/support/startServer';
 import buildPreview from '../browser/buildPreview';
@@ -9,7 +9,9 @@ import { launchChromium } from '../browser/chromium';
 import { openPhone, servePreview } from '../browser/openPhone';
 import { seedSampleClinic } from '../sample/seed';
 import { writeContactSheets } from './contactSheets';
+import { controlFaults } from './controlFaults';
 import type { Stage } from './stage';
+import { textFaults } from './textFaults';
 
 const SCENES = path.join(__dirname, 'scenes');
 const OUTPUT = path.join(__dirname, '../../build/screenshots');
@@ -33,6 +35,22 @@ const reportProblem = (problem: unknown) => {
   process.exitCode = 1;
 };
 
+/** Gives the page a phone's safe area, which the app has to keep clear. */
+const addSystemBars = async (page: Page) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: 24, bottom: 12 },
+  });
+};
+
+const reportFaults = async (page: Page, picture: string) => {
+  const faults = await Promise.all([controlFaults(page), textFaults(page)]);
+
+  for (const fault of new Set(faults.flat())) {
+    reportProblem(`${path.relative(OUTPUT, picture)}: ${fault}`);
+  }
+};
+
 const shootArea = async (browser: Browser, area: string) => {
   const folder = path.join(OUTPUT, area);
   rmSync(folder, { recursive: true, force: true });
@@ -48,11 +66,14 @@ const shootArea = async (browser: Browser, area: string) => {
     const stage: Stage = {
       clinic,
       sample,
-      phoneOf: async name =>
-        openPhone(browser, clinic, {
+      phoneOf: async name => {
+        const page = await openPhone(browser, clinic, {
           as: name && (await sample.user(name)),
           onProblem: reportProblem,
-        }),
+        });
+        await addSystemBars(page);
+        return page;
+      },
       shoot: async (page, name) => {
         await page.waitForTimeout(300);
         for (const look of looks) {
@@ -60,6 +81,7 @@ const shootArea = async (browser: Browser, area: string) => {
           await page.setViewportSize(look.size);
           await page.waitForTimeout(150);
           await page.screenshot({ path: pathOf(look, name) });
+          await reportFaults(page, pathOf(look, name));
         }
         names.push(name);
       },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Tint } from '../styles/colors';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Layout';
@@ -25,7 +26,7 @@ export const BandIdentity = ({
     <Avatar name={name} size={52} tint={tint} onBand />
     <Column fill gap={2}>
       <Row wrap gap={4} justify="space-between">
-        <Text variant="heading" color="onBand">
+        <Text variant="heading" color="onBand" style={styles.title}>
           {title}
         </Text>
         {tag}
@@ -34,3 +35,5 @@ export const BandIdentity = ({
     </Column>
   </Row>
 );
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -44,7 +44,7 @@ export const Chip = ({
       <Text
         variant="strong"
         color={ink}
-        numberOfLines={fill ? 1 : undefined}
+
         style={fill ? styles.fill : styles.title}
       >
         {title}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { emptyOpeningsArt } from '../assets/art/scenes';
 import { useTheme } from '../styles/theme';
-import { Art } from './Art';
 import { Column } from './Layout';
+import { SceneArt } from './SceneArt';
 import { Text } from './Text';
 
 interface Props {
@@ -22,7 +22,7 @@ export const EmptyState = ({
 }: Props) => (
   <Column gap={16} style={styles.state}>
     <Column gap={8} align="center">
-      <Art art={art} width={250} height={179} />
+      <SceneArt art={art} />
       {title ? (
         <Text variant="title" centered>
           {title}

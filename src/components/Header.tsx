@@ -11,6 +11,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+/** Enough for the longest name, while large text can't fill the screen. */
+const MAX_LINES = 3;
+
 interface Titles {
   title: string;
   subtitle?: string;
@@ -52,7 +55,7 @@ export const Header = ({
             role="heading"
             color="onBand"
             centered
-            numberOfLines={2}
+            numberOfLines={MAX_LINES}
           >
             {title}
           </Text>
@@ -60,7 +63,7 @@ export const Header = ({
             <Text
               color="onBandMuted"
               centered
-              numberOfLines={2}
+              numberOfLines={MAX_LINES}
               style={styles.subtitle}
             >
               {subtitle}
@@ -99,7 +102,7 @@ export const HillHeader = ({ title, subtitle }: Titles) => {
 const useStyles = themedStyles(({ colors }) => ({
   band: { backgroundColor: colors.band },
   bar: { minHeight: 52, paddingHorizontal: 8, paddingVertical: 4 },
-  subtitle: { paddingBottom: 6 },
+  subtitle: { marginBottom: 6 },
   action: { minWidth: TOUCH_TARGET },
   more: { paddingHorizontal: GUTTER, paddingBottom: 14, gap: 8 },
   hills: {

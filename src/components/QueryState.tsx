@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { notLoadedArt } from '../assets/art/scenes';
 import { messageOf } from '../utils/apiError';
 import { Button } from './Button';
 import { EmptyState, Loading } from './EmptyState';
@@ -36,7 +37,11 @@ export const NotLoaded = ({
     return compact ? (
       <Text color="muted">{OFFLINE_MESSAGE}</Text>
     ) : (
-      <EmptyState title="You’re offline" message={OFFLINE_MESSAGE} />
+      <EmptyState
+        art={notLoadedArt}
+        title="You’re offline"
+        message={OFFLINE_MESSAGE}
+      />
     );
   }
   if (!query.error) {
@@ -58,7 +63,11 @@ export const NotLoaded = ({
       {retry}
     </Column>
   ) : (
-    <EmptyState title="That didn’t load" message={messageOf(query.error)}>
+    <EmptyState
+      art={notLoadedArt}
+      title="That didn’t load"
+      message={messageOf(query.error)}
+    >
       {retry}
     </EmptyState>
   );

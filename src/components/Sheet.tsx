@@ -113,7 +113,7 @@ export const Sheet = ({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
-            contentContainerStyle={[styles.section, styles.content]}
+            contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
@@ -147,6 +147,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   titles: { paddingTop: 4 },
   section: { paddingHorizontal: 20, paddingBottom: 12 },
-  scroll: { flexGrow: 0 },
-  content: { gap: 12 },
+  scroll: { flexGrow: 0, marginBottom: 8 },
+  content: { gap: 12, paddingHorizontal: 20, paddingBottom: 4 },
 }));

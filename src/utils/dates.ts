@@ -36,9 +36,9 @@ export const formatNearDay = (day: string, today: string): string => {
   );
 };
 
-/** "2:30 PM" */
+/** "2:30 PM", with a space that no line breaks at. */
 export const formatTime = (time: Instant, zone: string): string =>
-  moment.tz(time, zone).format('h:mm A');
+  moment.tz(time, zone).format('h:mm\u00A0A');
 
 /** Minutes after midnight as "9 AM" or "9:30 AM". */
 export const formatWallClock = (minutes: number): string =>

@@ -5,6 +5,7 @@ import { setUpClinic } from '../support/setUpClinic';
 const clinic = setUpClinic();
 
 test('a refill requested from the chip shows as new in the coordinator’s inbox', async () => {
+  await clinic.provider();
   const memberApp = await openApp(clinic, { as: await clinic.member() });
   await openTab('Chat');
   await tap('Prescription refill');

@@ -29,6 +29,9 @@ const shootWriting = async (page: Page, { shoot }: Stage) => {
   await tap(page, 'Drafts', 'radio');
   await see(page, 'No drafts');
   await shoot(page, 'articles-empty');
+  await tap(page, 'Write an article');
+  await shoot(page, 'new-article');
+  await tap(page, 'Back');
 };
 
 const shootQueue = async (page: Page, { shoot }: Stage) => {

@@ -145,6 +145,18 @@ export const emptyOpeningsArt = `<svg viewBox="0 0 240 172">
   <path d="M22 166H218" fill="none" stroke="#23A2A4" stroke-width="2.5" stroke-linecap="round" stroke-linejoin="round"/>
 </svg>`;
 
+export const notLoadedArt = `<svg viewBox="0 0 240 172">
+  <path d="M55 166V71a65 65 0 0 1 130 0V166Z" fill="#23A2A4" opacity="0.18"/>
+  <circle cx="138" cy="66" r="27" fill="#F6AE6B"/>
+  <path d="M88 108a16 16 0 0 1 1-32 24 24 0 0 1 46 2 15 15 0 0 1 8 30Z" fill="#8FD6D1"/>
+  <path d="M55 166V156C100 134 140 150 185 150V166Z" fill="#23A2A4"/>
+  <path d="M198 165Q198 142.2 202 127" fill="none" stroke="#23A2A4" stroke-width="1.5" stroke-linecap="round" stroke-linejoin="round"/>
+  <g transform="translate(198.3 153.7) rotate(-49) scale(0.24)"><path d="M0 0C36-22 32-68 0-100C-32-68-36-22 0 0Z" fill="#8FD6D1"/><path d="M0 0C36-22 32-68 0-100Z" fill="#23A2A4"/></g>
+  <g transform="translate(199.4 140.7) rotate(59) scale(0.22)"><path d="M0 0C36-22 32-68 0-100C-32-68-36-22 0 0Z" fill="#8FD6D1"/><path d="M0 0C36-22 32-68 0-100Z" fill="#23A2A4"/></g>
+  <g transform="translate(201.9 127.3) rotate(15) scale(0.21)"><path d="M0 0C36-22 32-68 0-100C-32-68-36-22 0 0Z" fill="#8FD6D1"/><path d="M0 0C36-22 32-68 0-100Z" fill="#23A2A4"/></g>
+  <path d="M22 166H218" fill="none" stroke="#23A2A4" stroke-width="2.5" stroke-linecap="round" stroke-linejoin="round"/>
+</svg>`;
+
 export const emptyRecordsArt = `<svg viewBox="0 0 240 172">
   <path d="M55 166V71a65 65 0 0 1 130 0V166Z" fill="#23A2A4" opacity="0.18"/>
   <circle cx="146" cy="60" r="22" fill="#F6AE6B"/>

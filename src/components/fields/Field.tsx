@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { fonts } from '../../styles/fonts';
-import { CONTROL_HEIGHT, radii } from '../../styles/spacing';
+import { CONTROL_HEIGHT, radii, TOUCH_TARGET } from '../../styles/spacing';
 import { themedStyles } from '../../styles/theme';
 import { AnnouncedText } from '../AnnouncedText';
 import { Column, Row } from '../Layout';
@@ -66,6 +66,7 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: TOUCH_TARGET,
     paddingVertical: 12,
     paddingHorizontal: 0,
     fontFamily: fonts.regular,

@@ -25,16 +25,15 @@ export const MessageInput = (
 const useStyles = themedStyles(({ colors }) => ({
   field: {
     flex: 1,
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
     borderColor: colors.outline,
   },
   input: {
+    minHeight: TOUCH_TARGET,
     maxHeight: 132,
-    paddingVertical: 11,
+    paddingVertical: 12,
     paddingHorizontal: 16,
     fontFamily: fonts.regular,
     fontSize: 16,

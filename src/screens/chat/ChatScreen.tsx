@@ -1,3 +1,4 @@
+import { canPrescribeIn } from '@andante/contract/refills';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { emailCodeArt } from '../../assets/art/scenes';
@@ -5,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNote } from '../../components/Note';
 import { ScreenFrame } from '../../components/Screen';
+import { useCatalog } from '../../network/catalog';
 import { useCoordinatorFirstName, useThread } from '../../network/chat';
 import { useReadNotices } from '../../network/notices';
 import { useOutbox } from '../../network/outbox/useOutbox';
@@ -16,11 +18,15 @@ import { QuickChips } from '../common/thread/QuickChips';
 import { TypingLine } from '../common/thread/TypingLine';
 import { useAddToMessageDraft } from '../common/thread/useMessageDraft';
 import { ChatHeader } from './ChatHeader';
+import { NoPrescriberSheet } from './NoPrescriberSheet';
 import { RefillSheet } from './RefillSheet';
 import { WhichVisitSheet } from './WhichVisitSheet';
 
 const WHICH_VISIT = 'Which visit do I need? Here’s what’s going on: ';
+const REFILL_OPTIONS = 'I need a refill. What are my options in my state?';
 const GETTING_STARTED = 'I’m new to Andante. Could you help me get started?';
+
+type SheetName = 'refill' | 'noPrescriber' | 'whichVisit';
 
 const Welcome = ({ teamNames }: { teamNames: string[] }) => {
   const who = teamNames.map(firstNameOf).join(' or ') || 'A care coordinator';
@@ -40,13 +46,17 @@ export const ChatScreen = ({
   route: { params?: { startWith?: string } };
 }) => {
   const navigation = useNavigation();
-  const { id: memberId } = useUser();
+  const { id: memberId, state } = useUser();
+  const catalog = useCatalog();
   const thread = useThread(memberId);
   const outbox = useOutbox();
   const addToDraft = useAddToMessageDraft(memberId);
-  const [sheet, setSheet] = useState<'refill' | 'whichVisit' | null>(null);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
   const firstName = useCoordinatorFirstName();
+  const hasNoPrescriber =
+    state !== null &&
+    catalog.data?.providers.every(provider => !canPrescribeIn(provider, state));
 
   useReadNotices(['chat_message', 'refill_update']);
   useEffect(() => {
@@ -75,7 +85,10 @@ export const ChatScreen = ({
       />
       <TypingLine memberId={memberId} />
       <QuickChips>
-        <Chip title="Prescription refill" onPress={() => setSheet('refill')} />
+        <Chip
+          title="Prescription refill"
+          onPress={() => setSheet(hasNoPrescriber ? 'noPrescriber' : 'refill')}
+        />
         <Chip
           title="Which visit do I need?"
           onPress={() => setSheet('whichVisit')}
@@ -96,6 +109,13 @@ export const ChatScreen = ({
               .queue({ ...request, lane: 'chat', memberId, text: '' })
               .catch(setFailure);
           }}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'noPrescriber' && state !== null && (
+        <NoPrescriberSheet
+          state={state}
+          onAsk={() => addToDraft(REFILL_OPTIONS)}
           onClose={() => setSheet(null)}
         />
       )}

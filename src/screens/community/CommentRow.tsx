@@ -31,7 +31,9 @@ export const CommentRow = ({ comment, onAct }: Props) => {
       <Avatar name={comment.name} size={36} />
       <Column accessible fill>
         <Row align="baseline" wrap style={styles.heading}>
-          <Text variant="strong">{comment.name}</Text>
+          <Text variant="strong" style={styles.name}>
+            {comment.name}
+          </Text>
           <TimeAgo time={comment.createdAt} />
           {comment.reportedByMe && (
             <Text variant="captionStrong" color="accentInk">
@@ -50,5 +52,6 @@ export const CommentRow = ({ comment, onAct }: Props) => {
 
 const styles = StyleSheet.create({
   heading: { rowGap: 0 },
+  name: { flexShrink: 1 },
   action: { marginTop: -6, marginHorizontal: -10 },
 });

@@ -27,6 +27,8 @@ const dimmedArt = bandHomeArt.replace(
   '$& opacity="0.4"',
 );
 
+const LONG_NAME = 14;
+
 const greetingAt = (hour: number) => {
   if (hour >= 17 || hour < 4) {
     return 'Good evening';
@@ -71,7 +73,8 @@ export const HomeHero = ({ children }: { children: ReactNode }) => {
           </Touchable>
         </Row>
         <Text
-          variant="title"
+          variant={preferredName.length > LONG_NAME ? 'heading' : 'title'}
+          role="heading"
           color="onBand"
           style={[styles.greeting, { paddingRight: ART.sunWidth * scale }]}
         >

@@ -10,6 +10,8 @@ import { useUser } from '../../shared/hooks/useUser';
 import { GUTTER } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
 
+const LONG_NAME = 14;
+
 export const ProfileBand = () => {
   const styles = useStyles();
   const { isDark } = useTheme();
@@ -23,15 +25,19 @@ export const ProfileBand = () => {
       wrap
       style={[styles.band, role === 'member' && styles.underHeader]}
     >
-      <Avatar name={preferredName} size={64} tint="accent" onBand />
-      <Column style={styles.names}>
-        <Text variant="title" color="onBand" numberOfLines={2}>
-          {preferredName}
-        </Text>
-        <Text color="onBandMuted" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
+      <Row gap={14} style={styles.person}>
+        <Avatar name={preferredName} size={64} tint="accent" onBand />
+        <Column style={styles.names}>
+          <Text
+            variant={preferredName.length > LONG_NAME ? 'heading' : 'title'}
+            role="heading"
+            color="onBand"
+          >
+            {preferredName}
+          </Text>
+          <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
+        </Column>
+      </Row>
       {role === 'member' && (
         <Button
           title="Edit"
@@ -53,5 +59,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.band,
   },
   underHeader: { paddingTop: 2 },
-  names: { flexGrow: 1, flexBasis: 100 },
+  // A long name keeps the whole line, and the button wraps under it.
+  person: { flexGrow: 1, maxWidth: '100%' },
+  names: { flexShrink: 1 },
 }));

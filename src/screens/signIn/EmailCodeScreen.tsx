@@ -13,13 +13,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { Form } from 'react-final-form';
 import { emailCodeArt } from '../../assets/art/scenes';
-import { Art } from '../../components/Art';
 import { Button } from '../../components/Button';
 import { FormError, FormText } from '../../components/fields/FormFields';
 import { Header } from '../../components/Header';
 import { IconLine } from '../../components/IconLine';
 import { Column, Row } from '../../components/Layout';
 import { ErrorNote, Note } from '../../components/Note';
+import { SceneArt } from '../../components/SceneArt';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useRequestCode, useVerifyCode } from '../../network/signIn';
@@ -65,12 +65,10 @@ export const EmailCodeScreen = ({
           }
         >
           <Column gap={24}>
-            <Column align="center" gap={8}>
-              <Art
-                art={emailCodeArt}
-                width={280}
-                height={resetsPassword ? 120 : 210}
-              />
+            <Column gap={8}>
+              <Column align="center">
+                <SceneArt art={emailCodeArt} />
+              </Column>
               <Text variant="title" centered>
                 Check your email
               </Text>

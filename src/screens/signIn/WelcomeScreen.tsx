@@ -117,7 +117,7 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { paddingHorizontal: 24, paddingTop: 16 },
   top: { paddingBottom: 12 },
   help: { textDecorationLine: 'underline' },
-  scene: { flexGrow: 1, minHeight: 240 },
+  scene: { flexGrow: 1, minHeight: 180 },
   form: {
     marginTop: -1,
     paddingHorizontal: 24,

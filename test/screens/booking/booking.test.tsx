@@ -82,6 +82,20 @@ describe('choosing a time', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a state where nobody is licensed leads to the clinic’s times', async () => {
+    await clinic.provider({
+      shortName: 'Dr. Tran',
+      hours: { ...FRIDAY_MORNINGS, locationId: MILLPOND },
+    });
+    await searchFromTexas();
+
+    await tap('Go in person');
+
+    expect(
+      await screen.findByLabelText('Tomorrow at 9:00 AM with Dr. Tran'),
+    ).toBeOnTheScreen();
+  });
+
   test('"Tell me when one opens" watches the empty search', async () => {
     await searchFromTexas();
 

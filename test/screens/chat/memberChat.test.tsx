@@ -211,7 +211,21 @@ describe('the composer', () => {
     );
   });
 
+  test('a member in a state with no prescriber is told before asking for a refill', async () => {
+    await clinic.provider({ licensedStates: ['CA'] });
+    await openChat();
+
+    await tap('Prescription refill');
+
+    expect(
+      await screen.findByText(
+        /None of our prescribers is licensed in New York/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
   test('the refill form remembers the pharmacy', async () => {
+    await clinic.provider();
     await requestRefill(member);
     await openChat();
 

@@ -59,6 +59,7 @@ test('an open list closes when iOS interrupts the app, ahead of any sheet under 
 test('typing in a sheet survives the PIN lock', async () => {
   const member = await clinic.member();
   const phone = createFakePhone(clinic);
+  await clinic.provider();
   await requestRefill(member);
   await (await openPinLock(phone, member.id)).choose(PIN);
   const app = await openApp(clinic, { as: member, phone });

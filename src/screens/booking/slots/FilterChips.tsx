@@ -31,6 +31,7 @@ const MODE_DETAILS = {
 
 /** Any narrower, and a chip's words need its icon's room. */
 const WIDTH_FOR_ICONS = 360;
+const LETTERS_BESIDE_ICON = 12;
 
 interface ChipProps {
   name: string;
@@ -53,6 +54,8 @@ const FilterChip = ({
 }: ChipProps) => {
   const [isOpen, setIsOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon =
+    width / fontScale >= WIDTH_FOR_ICONS && value.length <= LETTERS_BESIDE_ICON;
 
   return (
     <Row fill gap={0}>
@@ -60,7 +63,7 @@ const FilterChip = ({
         fill
         title={value}
         label={`${name}: ${value}`}
-        icon={width / fontScale >= WIDTH_FOR_ICONS ? icon : undefined}
+        icon={hasRoomForIcon ? icon : undefined}
         trailingIcon={isFixed ? undefined : ChevronDown}
         selected={selected}
         disabled={isFixed}

@@ -3,18 +3,19 @@ import {
   type Opening,
   type SlotQuery,
 } from '@andante/contract/booking';
+import type { Mode } from '@andante/contract/services';
 import { STATE_NAMES } from '@andante/contract/states';
 import { dayIn } from '@andante/contract/time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { emptyOpeningsArt } from '../../../assets/art/scenes';
-import { Art } from '../../../components/Art';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
+import { SceneArt } from '../../../components/SceneArt';
 import { Text } from '../../../components/Text';
 import { useCoordinatorFirstName } from '../../../network/chat';
 import { useToday } from '../../../shared/hooks/useNow';
@@ -23,13 +24,14 @@ import { useOpenChat } from '../../common/useOpenTab';
 import { whoAndWhere } from '../../common/whoAndWhere';
 import { WatchButton } from '../alerts/WatchButton';
 import type { Booking } from '../BookingGate';
-import { type DayRange, providersFor, rangeFrom, WEEK_DAYS } from './filters';
+import { type Filters, providersFor, rangeFrom, WEEK_DAYS } from './filters';
 
 interface Props {
   booking: Booking;
+  modes: Mode[];
   search: SlotQuery;
   nextOpening: Opening | null;
-  onChangeDates(range: DayRange): void;
+  onChange(change: Partial<Filters>): void;
 }
 
 const MessageButton = ({ serviceName }: { serviceName: string }) => {
@@ -46,12 +48,7 @@ const MessageButton = ({ serviceName }: { serviceName: string }) => {
   );
 };
 
-const NextOpening = ({
-  booking,
-  search,
-  nextOpening,
-  onChangeDates,
-}: Props) => {
+const NextOpening = ({ booking, search, nextOpening, onChange }: Props) => {
   const today = useToday();
   if (!nextOpening) {
     return null;
@@ -66,9 +63,7 @@ const NextOpening = ({
         subtitle={formatMoment(nextOpening.start, zone)}
         leading={<IconTile icon={CalendarClock} tint="accent" />}
         onPress={() =>
-          onChangeDates(
-            rangeFrom(dayIn(nextOpening.start, zone), WEEK_DAYS, today),
-          )
+          onChange(rangeFrom(dayIn(nextOpening.start, zone), WEEK_DAYS, today))
         }
       />
     </ListCard>
@@ -76,7 +71,7 @@ const NextOpening = ({
 };
 
 export const NoOpenings = (props: Props) => {
-  const { booking, search, onChangeDates } = props;
+  const { booking, modes, search, onChange } = props;
   const widest = rangeFrom(search.from, MAX_SEARCH_DAYS, useToday());
   const isMember = search.memberId === undefined;
   const isUnlicensed =
@@ -85,7 +80,7 @@ export const NoOpenings = (props: Props) => {
   return (
     <>
       <Column gap={8} align="center">
-        <Art art={emptyOpeningsArt} width={250} height={179} />
+        <SceneArt art={emptyOpeningsArt} />
         <Text variant="heading" role="heading" centered>
           No openings match — widen dates or message your coordinator.
         </Text>
@@ -100,12 +95,20 @@ export const NoOpenings = (props: Props) => {
       <Column gap={8}>
         {isMember && <WatchButton search={search} />}
         <Row align="stretch">
-          {widest.to > search.to && (
+          {isUnlicensed && modes.includes('in_person') && (
+            <Button
+              fill
+              title="Go in person"
+              variant="soft"
+              onPress={() => onChange({ mode: 'in_person' })}
+            />
+          )}
+          {!isUnlicensed && widest.to > search.to && (
             <Button
               fill
               title="Widen dates"
               variant="soft"
-              onPress={() => onChangeDates(widest)}
+              onPress={() => onChange(widest)}
             />
           )}
           {isMember && <MessageButton serviceName={booking.service.name} />}

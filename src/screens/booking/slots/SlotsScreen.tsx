@@ -138,9 +138,10 @@ const SlotSearch = ({
             {schedules.length === 0 ? (
               <NoOpenings
                 booking={booking}
+                modes={modesFor(booking, params)}
                 search={search}
                 nextOpening={nextOpening}
-                onChangeDates={changeFilters}
+                onChange={changeFilters}
               />
             ) : (
               <>

@@ -52,11 +52,11 @@ const Preview = ({ entry }: Props) => {
   const colleague = useTypists(entry.id).find(({ id }) => id !== entry.id);
 
   return colleague ? (
-    <Text variant="strong" color="accentInk" numberOfLines={1}>
+    <Text variant="strong" color="accentInk">
       {firstNameOf(colleague.name)} is replying…
     </Text>
   ) : (
-    <Text color={entry.waitingSince ? 'ink' : 'muted'} numberOfLines={1}>
+    <Text color={entry.waitingSince ? 'ink' : 'muted'} numberOfLines={2}>
       {previewOf(entry)}
     </Text>
   );
@@ -75,7 +75,7 @@ export const InboxRow = ({ entry }: Props) => {
         <Avatar name={name} />
         <Column fill gap={2}>
           <Row>
-            <Text variant="label" fill numberOfLines={1}>
+            <Text variant="label" fill numberOfLines={2}>
               {name}
               {coordinator && (
                 <Text variant="caption" color="muted">

@@ -8,7 +8,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, ListCard } from '../../../components/Card';
 import { HillHeader } from '../../../components/Header';
@@ -82,7 +81,7 @@ export const InboxScreen = () => {
       )}
 
       <SectionHeader title="Messages">
-        <Text variant="caption" color="muted" fill style={styles.order}>
+        <Text variant="caption" color="muted">
           Oldest unanswered first
         </Text>
       </SectionHeader>
@@ -141,5 +140,3 @@ export const InboxScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ order: { textAlign: 'right' } });

@@ -32,7 +32,7 @@ interface Props {
 }
 
 export const VisitRow = ({ visit, showsDay, trailing }: Props) => {
-  const [clockTime, ...suffixes] = useStartTime(visit).split(' ');
+  const [clockTime, ...suffixes] = useStartTime(visit).split(/\s/);
   const day = dayIn(visit.start, zoneOfVisit(visit, useDeviceZone()));
   const { name, pronouns } = visit.member;
   const detail = showsDay ? formatDay(day) : pronouns;

@@ -19,7 +19,7 @@ export const StatusNote = ({ visit }: { visit: Visit }) => {
       <Note
         icon={CalendarX}
         tint={cancellation.byStaff ? 'accent' : 'neutral'}
-        title={`${cancellation.byStaff ? 'The clinic' : memberName} cancelled this visit`}
+        title={`${cancellation.byStaff ? 'Our team' : memberName} cancelled this visit`}
       >
         {cancellation.reason ?? formatMoment(cancellation.at, zone)}
       </Note>

@@ -45,7 +45,7 @@ const Topics = ({ topics }: { topics: string[] }) => (
         <Icon icon={ChevronRight} size={17} tint="primary" />
       </Row>
       {topics.slice(0, MAX_TOPICS_SHOWN).map((topic, position) => (
-        <Text key={position} tint="primary" numberOfLines={1}>
+        <Text key={position} tint="primary" numberOfLines={2}>
           {topic}
         </Text>
       ))}

@@ -62,12 +62,12 @@ export const ShiftBlock = ({ shift, location, axis, onPress }: ShiftProps) => {
         icon
       ) : (
         <>
-          <Text variant="captionStrong" tint={tint} {...ONE_LINE}>
+          <Text variant="microStrong" tint={tint} {...ONE_LINE}>
             {place}
           </Text>
           <Row gap={4}>
             {icon}
-            <Text variant="caption" tint={tint} fill {...ONE_LINE}>
+            <Text variant="micro" tint={tint} fill {...ONE_LINE}>
               {`${withoutHalfOfDay(shift.from)}–${withoutHalfOfDay(shift.to)}`}
             </Text>
           </Row>
@@ -111,7 +111,7 @@ const useStyles = themedStyles(({ colors }) => ({
     bottom: 7,
     minWidth: 0,
     justifyContent: 'center',
-    paddingLeft: 7,
+    paddingLeft: 6,
     overflow: 'hidden',
     borderRadius: 10,
     borderWidth: 1,

@@ -1,0 +1,47 @@
+import type { Page } from 'playwright-core';
+
+const SMALLEST_TARGET = 44;
+
+/** Runs in the page. Whatever can be pressed takes the focus, unless it is disabled. */
+const measureControls = () => {
+  const native = 'button, a[href], input, textarea, select';
+  const controls = document.querySelectorAll<HTMLInputElement>(
+    `${native}, [tabindex="0"], [aria-disabled="true"]`,
+  );
+
+  return [...controls]
+    .filter(control => !control.closest('[aria-hidden="true"]'))
+    .filter(control => control.offsetWidth > 0 && control.offsetHeight > 0)
+    .map(control => ({
+      hasRole: control.matches(`${native}, [role]`),
+      name: (
+        control.ariaLabel ??
+        control.labels?.[0]?.innerText ??
+        control.innerText
+      ).trim(),
+      markup: control.outerHTML.slice(0, 80),
+      width: control.offsetWidth,
+      height: control.offsetHeight,
+    }));
+};
+
+/** Lists the controls in front that lack a role or a name, or are too small for a thumb. */
+export const controlFaults = async (page: Page) => {
+  const faults: string[] = [];
+
+  for (const control of await page.evaluate(measureControls)) {
+    const { hasRole, name, markup, width, height } = control;
+    const called = JSON.stringify(name || markup);
+
+    if (!hasRole) {
+      faults.push(`${called} has no role`);
+    }
+    if (!name) {
+      faults.push(`${called} has no name`);
+    }
+    if (Math.min(width, height) < SMALLEST_TARGET) {
+      faults.push(`${called} is only ${width} by ${height}`);
+    }
+  }
+  return faults;
+};
