@@ -69,7 +69,7 @@ export const isFreeChangeFor = (
   now: Date,
 ): boolean =>
   canChangeForFree(visit, now) ||
-  (person.role !== 'member' && visit.licenceMismatch);
+  (person.role !== 'member' && visit.licenseMismatch);
 
 export const isAlreadyThere = (visit: Visit, wanted: SlotChoice): boolean =>
   visit.provider.id === wanted.providerId &&

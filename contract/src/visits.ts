@@ -41,7 +41,7 @@ export const visitSchema = z.object({
   /** Where the member will be during a virtual visit. */
   memberState: z.string().nullable(),
   /** The provider is not licensed in `memberState`. */
-  licenceMismatch: z.boolean(),
+  licenseMismatch: z.boolean(),
   priceCents: z.number(),
   holdExpiresAt: z.string().nullable(),
   /** How late the provider has said that they are. */

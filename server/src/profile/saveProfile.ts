@@ -64,7 +64,7 @@ export const saveProfile = async (
   movedVisits.forEach(visit => announceVisit(context, visit));
   return {
     user: await readMe(context, caller),
-    flaggedVisits: movedVisits.filter(visit => visit.licenceMismatch),
+    flaggedVisits: movedVisits.filter(visit => visit.licenseMismatch),
   };
 };
 

@@ -110,7 +110,7 @@ export const toVisit = (row: VisitRow): Visit => {
     start: row.startsAt.toISOString(),
     end: row.endsAt.toISOString(),
     memberState: row.memberState,
-    licenceMismatch:
+    licenseMismatch:
       row.memberState !== null && !licensedStates.includes(row.memberState),
     priceCents: row.priceCents,
     holdExpiresAt: row.holdExpiresAt?.toISOString() ?? null,

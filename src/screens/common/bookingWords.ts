@@ -34,7 +34,7 @@ export const changeTerms = (visit: Visit, zone: string, now: Date): string => {
   if (isProviderLate(visit, now)) {
     return `${visit.provider.shortName} is running late, so changes are free`;
   }
-  if (visit.licenceMismatch) {
+  if (visit.licenseMismatch) {
     return 'A coordinator can change this visit for free';
   }
 

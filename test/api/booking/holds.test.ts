@@ -144,7 +144,7 @@ test.each([
   );
 });
 
-test('a virtual visit needs a licence where the member will be', async () => {
+test('a virtual visit needs a license where the member will be', async () => {
   const { body } = await hold(member, provider, at('10:00'), { state: 'tx' });
 
   expect(body.message).toBe(

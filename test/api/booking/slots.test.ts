@@ -78,7 +78,7 @@ test.each([
   expect(await openStarts(member)).toEqual([]);
 });
 
-test('an in-person visit needs no licence in the member’s own state', async () => {
+test('an in-person visit needs no license in the member’s own state', async () => {
   await clinic.provider({
     hours: { from: 9, to: 9.5, locationId: ALDER_HOUSE },
   });

@@ -180,14 +180,14 @@ describe('a second device', () => {
 });
 
 describe('the member’s state', () => {
-  test('one where the provider has no licence shows as a mismatch', async () => {
+  test('one where the provider has no license shows as a mismatch', async () => {
     const { member, path, visitNow } = await openVisit();
 
     await member.put(`${path}/member-state`, { state: 'new jersey' });
 
     expect(await visitNow()).toMatchObject({
       memberState: 'NJ',
-      licenceMismatch: true,
+      licenseMismatch: true,
     });
   });
 

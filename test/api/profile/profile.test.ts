@@ -85,7 +85,7 @@ describe('a change of state', () => {
     expect(await asSeenBy(provider, visit)).toMatchObject({
       status: 'booked',
       memberState: 'TX',
-      licenceMismatch: true,
+      licenseMismatch: true,
     });
   });
 
@@ -113,7 +113,7 @@ describe('a change of state', () => {
 
     await save(member, { state: 'NY' });
 
-    expect((await asSeenBy(member, visit)).licenceMismatch).toBe(false);
+    expect((await asSeenBy(member, visit)).licenseMismatch).toBe(false);
   });
 });
 

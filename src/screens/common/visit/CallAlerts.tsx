@@ -39,7 +39,7 @@ export const CallAlerts = ({ visit }: { visit: Visit }) => {
 
   return (
     <>
-      {!hasEnded(visit) && visit.licenceMismatch && visit.memberState && (
+      {!hasEnded(visit) && visit.licenseMismatch && visit.memberState && (
         <Note
           icon={MapPin}
           tint="danger"

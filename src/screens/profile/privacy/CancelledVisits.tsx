@@ -22,7 +22,7 @@ const refundTerms = (visit: DeletionPlan['visits'][number]) => {
       ? `${price} goes back to your card.`
       : `${price} comes off your clinic bill.`;
   }
-  return visit.licenceMismatch
+  return visit.licenseMismatch
     ? `${price} isn’t refunded, unless you ask your coordinator to cancel it first.`
     : `${price} isn’t refunded. Free changes have ended.`;
 };

@@ -71,7 +71,7 @@ export const LicenseNote = ({ visit }: { visit: Visit }) => {
   const stateName = stateNameOf(visit);
 
   return (
-    visit.licenceMismatch && (
+    visit.licenseMismatch && (
       <Column gap={8}>
         <Note
           icon={MapPin}

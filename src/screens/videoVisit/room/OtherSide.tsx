@@ -76,7 +76,7 @@ export const OtherSide = ({
         )}
         <Column gap={8}>
           {isMember && !call.isLinked && <PhoneCallAfterAWhile visit={visit} />}
-          {!isMember && (!call.isLinked || visit.licenceMismatch) && (
+          {!isMember && (!call.isLinked || visit.licenseMismatch) && (
             <CallAlerts visit={visit} />
           )}
         </Column>

@@ -36,7 +36,7 @@ export const StatusNote = ({ visit }: { visit: Visit }) => {
       </Note>
     );
   }
-  if (memberState && visit.licenceMismatch && isWaiting(visit)) {
+  if (memberState && visit.licenseMismatch && isWaiting(visit)) {
     return (
       <Note
         icon={MapPin}
