@@ -11,7 +11,7 @@ import { SlotsScreen } from '../../screens/booking/slots/SlotsScreen';
 import type {
   ConfirmParams,
   SlotsParams,
-} from '../../screens/common/bookingParams';
+} from '../../screens/common/booking/bookingParams';
 import { VisitScreen } from '../../screens/visits/detail/VisitScreen';
 
 export type BookingRoutes = {

@@ -27,7 +27,7 @@ import { useIsMember } from '../../shared/hooks/useUser';
 import { themedStyles } from '../../styles/theme';
 import { formatDay, formatTime, zoneAbbreviation } from '../../utils/dates';
 import { formatPrice } from '../../utils/words';
-import { changeTerms, howPaid } from '../common/bookingWords';
+import { changeTerms, howPaid } from '../common/booking/bookingWords';
 import { useOpenTab } from '../common/useOpenTab';
 import { RemindersLine } from './RemindersLine';
 

@@ -8,7 +8,7 @@ import { NotLoaded } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useCatalog } from '../../network/catalog';
 import { useUser } from '../../shared/hooks/useUser';
-import type { SlotsParams } from '../common/bookingParams';
+import type { SlotsParams } from '../common/booking/bookingParams';
 
 /** What is being booked, at which clinic, and where the member will be. */
 export interface Booking {

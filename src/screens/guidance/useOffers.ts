@@ -5,11 +5,11 @@ import { MODE_NAMES, type ServiceId } from '@andante/contract/services';
 import { useCatalog } from '../../network/catalog';
 import { useNextOpenings } from '../../network/nextOpenings';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
+import { useMemberAge } from '../../shared/hooks/useMemberAge';
 import { useNow } from '../../shared/hooks/useNow';
 import { formatNearMoment, zoneAbbreviation } from '../../utils/dates';
-import type { BookingFor } from '../common/bookingParams';
-import { useMemberAge } from '../../shared/hooks/useMemberAge';
-import { whoAndWhere } from '../common/whoAndWhere';
+import type { BookingFor } from '../common/booking/bookingParams';
+import { whoAndWhere } from '../common/booking/whoAndWhere';
 
 export interface OfferedOpening {
   opening: Opening;

@@ -3,7 +3,7 @@ import { CategoryArch } from '../../components/Arches';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useBookAgain } from '../common/useBookAgain';
+import { useBookAgain } from '../common/booking/useBookAgain';
 
 const SHOWN = 3;
 

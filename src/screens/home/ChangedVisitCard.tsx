@@ -11,8 +11,8 @@ import { Text } from '../../components/Text';
 import { useMarkChangeSeen } from '../../network/visits';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { formatMoment } from '../../utils/dates';
-import { howRefunded } from '../common/bookingWords';
-import { useBookAgain } from '../common/useBookAgain';
+import { howRefunded } from '../common/booking/bookingWords';
+import { useBookAgain } from '../common/booking/useBookAgain';
 
 /** Stays on Home until the member has opened what staff moved or cancelled. */
 export const ChangedVisitCard = ({ visit }: { visit: Visit }) => {

@@ -7,7 +7,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useFeed } from '../../network/community';
 import { useTopicCounts } from '../../network/topics';
-import { BookVisitButton } from '../common/BookVisitButton';
+import { BookVisitButton } from '../common/booking/BookVisitButton';
 import { useMyVisits } from '../common/visit/useMyVisits';
 import { BookAgain } from './BookAgain';
 import { ChangedVisitCard } from './ChangedVisitCard';

@@ -19,10 +19,10 @@ import { useCatalog } from '../../network/catalog';
 import { useReadNotice, useUnreadNotices } from '../../network/notices';
 import { useDeviceZone, useIsOnline } from '../../shared/hooks/useDevice';
 import { formatDay, formatMoment } from '../../utils/dates';
+import { whoAndWhere } from '../common/booking/whoAndWhere';
 import { NOTICE_KINDS } from '../common/notices/noticeKinds';
 import { openSubject } from '../common/notices/openSubject';
 import { useMyVisits } from '../common/visit/useMyVisits';
-import { whoAndWhere } from '../common/whoAndWhere';
 
 /** Home has its own places for the next visit, unread messages and open action items. */
 const HEADLINES: Partial<Record<NoticeKind, string>> = {

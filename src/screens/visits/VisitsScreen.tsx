@@ -17,7 +17,7 @@ import { useUnreadNotices } from '../../network/notices';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useToday } from '../../shared/hooks/useNow';
 import { countOf } from '../../utils/words';
-import { BookVisitButton } from '../common/BookVisitButton';
+import { BookVisitButton } from '../common/booking/BookVisitButton';
 import { useMyVisits } from '../common/visit/useMyVisits';
 import { periodOf } from './periodOf';
 import { VisitCard } from './VisitCard';

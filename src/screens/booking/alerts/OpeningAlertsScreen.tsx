@@ -13,8 +13,8 @@ import { Text } from '../../../components/Text';
 import { useAlerts, useStopAlert } from '../../../network/alerts';
 import { useCatalog } from '../../../network/catalog';
 import { formatDayRange } from '../../../utils/dates';
-import { BookVisitButton } from '../../common/BookVisitButton';
-import { whoAndWhere } from '../../common/whoAndWhere';
+import { BookVisitButton } from '../../common/booking/BookVisitButton';
+import { whoAndWhere } from '../../common/booking/whoAndWhere';
 
 const AlertRow = ({
   alert,

@@ -7,7 +7,7 @@ import { IconTile } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { useToday } from '../../../shared/hooks/useNow';
-import { cardName } from '../../common/bookingWords';
+import { cardName } from '../../common/booking/bookingWords';
 import { AddCardForm } from '../payments/AddCardForm';
 import { describeExpiry } from '../payments/cardRules';
 import type { CardChoice } from './useCardChoice';

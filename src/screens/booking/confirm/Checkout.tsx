@@ -11,7 +11,7 @@ import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { useDraft } from '../../../shared/hooks/useDraft';
 import { formatPrice } from '../../../utils/words';
-import type { ConfirmParams } from '../../common/bookingParams';
+import type { ConfirmParams } from '../../common/booking/bookingParams';
 import type { Booking } from '../BookingGate';
 import { CardSheet } from './CardSheet';
 import { CheckoutFooter } from './CheckoutFooter';

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { Fragment } from 'react';
-import type { ConfirmParams } from '../../common/bookingParams';
+import type { ConfirmParams } from '../../common/booking/bookingParams';
 import { BookingGate } from '../BookingGate';
 import { Checkout } from './Checkout';
 import { MoveReview } from './MoveReview';

@@ -31,7 +31,7 @@ import { hasCode, isRefusal } from '../../../utils/apiError';
 import { formatMoment } from '../../../utils/dates';
 import { formHandlers } from '../../../utils/forms';
 import { formatPrice } from '../../../utils/words';
-import type { ConfirmParams } from '../../common/bookingParams';
+import type { ConfirmParams } from '../../common/booking/bookingParams';
 import { AskToMoveButton } from '../../common/visit/AskToMoveButton';
 import type { Booking } from '../BookingGate';
 import { OpeningCard } from './OpeningCard';

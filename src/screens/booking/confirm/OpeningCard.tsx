@@ -5,8 +5,8 @@ import { CategoryArch } from '../../../components/Arches';
 import { Card, Divider } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { whoAndWhere } from '../../common/booking/whoAndWhere';
 import { TimeAndPlace } from '../../common/visit/TimeAndPlace';
-import { whoAndWhere } from '../../common/whoAndWhere';
 import type { Booking } from '../BookingGate';
 
 interface Props {

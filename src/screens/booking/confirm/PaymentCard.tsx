@@ -7,8 +7,8 @@ import { Link } from '../../../components/Link';
 import { ListRow } from '../../../components/ListRow';
 import { NotLoaded } from '../../../components/QueryState';
 import { useToday } from '../../../shared/hooks/useNow';
-import { AmountLine } from '../../common/AmountLine';
-import { cardName } from '../../common/bookingWords';
+import { AmountLine } from '../../common/booking/AmountLine';
+import { cardName } from '../../common/booking/bookingWords';
 import { describeExpiry } from '../payments/cardRules';
 import type { CardChoice } from './useCardChoice';
 

@@ -10,7 +10,7 @@ import { Note } from '../../../components/Note';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatMoment } from '../../../utils/dates';
-import { whoAndWhere } from '../../common/whoAndWhere';
+import { whoAndWhere } from '../../common/booking/whoAndWhere';
 import type { Booking } from '../BookingGate';
 
 export const RefundTerms = ({

@@ -3,7 +3,10 @@ import { Button } from '../../../components/Button';
 import { ErrorNote, Note } from '../../../components/Note';
 import { Text } from '../../../components/Text';
 import { useSuggestVisit } from '../../../network/chat';
-import type { BookingFor, ConfirmParams } from '../../common/bookingParams';
+import type {
+  BookingFor,
+  ConfirmParams,
+} from '../../common/booking/bookingParams';
 import { useConfirmExits } from './useConfirmExits';
 
 /** A coordinator never handles a card, so a member without one gets the time in their chat. */

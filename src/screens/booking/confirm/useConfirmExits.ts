@@ -2,7 +2,10 @@ import { dayIn } from '@andante/contract/time';
 import type { Visit } from '@andante/contract/visits';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
-import type { ConfirmParams, SlotsParams } from '../../common/bookingParams';
+import type {
+  ConfirmParams,
+  SlotsParams,
+} from '../../common/booking/bookingParams';
 
 const BOOKING_STEPS = ['Services', 'Service', 'ShortCheck', 'Slots', 'Confirm'];
 

@@ -14,7 +14,7 @@ import { useBill } from '../../../network/payments';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { formatFullDay } from '../../../utils/dates';
 import { formatMoney, formatPhone } from '../../../utils/words';
-import { AmountLine } from '../../common/AmountLine';
+import { AmountLine } from '../../common/booking/AmountLine';
 
 const BillEntry = ({ entry }: { entry: Bill['entries'][number] }) => {
   const navigation = useNavigation();

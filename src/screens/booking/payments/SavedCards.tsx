@@ -23,7 +23,7 @@ import {
 } from '../../../network/payments';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { useToday } from '../../../shared/hooks/useNow';
-import { cardName } from '../../common/bookingWords';
+import { cardName } from '../../common/booking/bookingWords';
 import { AddCardForm } from './AddCardForm';
 import { describeExpiry, hasExpired } from './cardRules';
 

@@ -9,7 +9,10 @@ import { IconLine } from '../../../components/IconLine';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { zoneName } from '../../../utils/dates';
-import { ProviderSheet, titleAndPronouns } from '../../common/ProviderSheet';
+import {
+  ProviderSheet,
+  titleAndPronouns,
+} from '../../common/booking/ProviderSheet';
 import { DayTimes } from './DayTimes';
 import type { Schedule } from './openDays';
 

@@ -15,7 +15,7 @@ import { useSlots } from '../../../network/booking';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useToday } from '../../../shared/hooks/useNow';
 import { formatPrice } from '../../../utils/words';
-import type { SlotsParams } from '../../common/bookingParams';
+import type { SlotsParams } from '../../common/booking/bookingParams';
 import { type Booking, BookingGate } from '../BookingGate';
 import { ChosenTime } from './ChosenTime';
 import { DayStrip } from './DayStrip';

@@ -7,7 +7,7 @@ import type { Location, Provider } from '@andante/contract/catalog';
 import { nearbyLocations } from '@andante/contract/nearbyLocations';
 import type { Mode } from '@andante/contract/services';
 import { addDays, daysBetween } from '@andante/contract/time';
-import type { SlotsParams } from '../../common/bookingParams';
+import type { SlotsParams } from '../../common/booking/bookingParams';
 import type { Booking } from '../BookingGate';
 
 export const WEEK_DAYS = 7;

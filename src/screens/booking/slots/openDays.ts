@@ -2,7 +2,7 @@ import { slotInstant, type Slots } from '@andante/contract/booking';
 import type { Catalog, Location, Provider } from '@andante/contract/catalog';
 import { addDays, dayIn, MINUTE_MS, startOfDay } from '@andante/contract/time';
 import { zoneOfVisit } from '@andante/contract/visitRules';
-import { whoAndWhere } from '../../common/whoAndWhere';
+import { whoAndWhere } from '../../common/booking/whoAndWhere';
 
 export interface OpenDay {
   day: string;

@@ -6,7 +6,7 @@ import { useCatalog } from '../../../network/catalog';
 import { useMemberAge } from '../../../shared/hooks/useMemberAge';
 import { useIsMember } from '../../../shared/hooks/useUser';
 import { formatPrice } from '../../../utils/words';
-import { useStartBooking } from '../useStartBooking';
+import { useStartBooking } from '../booking/useStartBooking';
 
 /** The visit that an article points to. Staff see it, and only a member can book from it. */
 export const TalkItThrough = ({ serviceId }: { serviceId: ServiceId }) => {

@@ -17,7 +17,7 @@ import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatMoment } from '../../../utils/dates';
 import { formatPrice } from '../../../utils/words';
-import { useStartBooking } from '../useStartBooking';
+import { useStartBooking } from '../booking/useStartBooking';
 
 interface Props {
   kind: string;

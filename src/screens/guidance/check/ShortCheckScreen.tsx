@@ -13,7 +13,7 @@ import { Header } from '../../../components/Header';
 import {
   type BookingStart,
   useContinueBooking,
-} from '../../common/useStartBooking';
+} from '../../common/booking/useStartBooking';
 import { CheckForm } from './CheckForm';
 
 export type ShortCheckParams = BookingStart & { serviceId: CheckedServiceId };

@@ -5,7 +5,10 @@ import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useCatalog } from '../../../network/catalog';
-import { ProviderSheet, titleAndPronouns } from '../../common/ProviderSheet';
+import {
+  ProviderSheet,
+  titleAndPronouns,
+} from '../../common/booking/ProviderSheet';
 import { Section } from '../Section';
 
 export const WhoOffersIt = ({ serviceId }: { serviceId: ServiceId }) => {

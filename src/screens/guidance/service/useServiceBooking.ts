@@ -2,11 +2,11 @@ import type { Opening } from '@andante/contract/booking';
 import type { Suggestion } from '@andante/contract/guidance/finder/steps';
 import { usualModeOf } from '@andante/contract/guidance/servicePages';
 import type { ServiceId } from '@andante/contract/services';
-import type { BookingFor } from '../../common/bookingParams';
+import type { BookingFor } from '../../common/booking/bookingParams';
 import {
   useContinueBooking,
   useStartBooking,
-} from '../../common/useStartBooking';
+} from '../../common/booking/useStartBooking';
 import { useOffers } from '../useOffers';
 
 export type ServiceParams = {

@@ -8,7 +8,7 @@ import { NotLoaded } from '../../../components/QueryState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { countOf } from '../../../utils/words';
-import type { BookingFor } from '../../common/bookingParams';
+import type { BookingFor } from '../../common/booking/bookingParams';
 import { AskCoordinatorButton } from '../AskCoordinatorButton';
 import { UrgentCard } from '../urgent/UrgentCard';
 import type { Offers } from '../useOffers';

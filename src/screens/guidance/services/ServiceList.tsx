@@ -10,7 +10,7 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatPrice } from '../../../utils/words';
-import type { BookingFor } from '../../common/bookingParams';
+import type { BookingFor } from '../../common/booking/bookingParams';
 import { MODE_ICONS } from '../modeIcons';
 import type { Offer } from '../useOffers';
 

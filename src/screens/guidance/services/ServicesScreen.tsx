@@ -14,7 +14,7 @@ import { NotLoaded } from '../../../components/QueryState';
 import { ScreenFrame } from '../../../components/Screen';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { GUTTER } from '../../../styles/spacing';
-import type { BookingFor } from '../../common/bookingParams';
+import type { BookingFor } from '../../common/booking/bookingParams';
 import { AskCoordinatorButton } from '../AskCoordinatorButton';
 import { type Offers, useOffers } from '../useOffers';
 import { CategoryTabs } from './CategoryTabs';

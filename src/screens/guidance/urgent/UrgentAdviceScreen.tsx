@@ -16,7 +16,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../shared/redux/store';
-import type { BookingFor } from '../../common/bookingParams';
+import type { BookingFor } from '../../common/booking/bookingParams';
 import { Section } from '../Section';
 import { UrgentCard } from './UrgentCard';
 

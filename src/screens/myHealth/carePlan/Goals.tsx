@@ -8,7 +8,7 @@ import {
 import { HeadedCard } from '../../../components/health/HeadedCard';
 import { Text } from '../../../components/Text';
 import { type GoalOutline, useMyActionItems } from '../../../network/plan';
-import { BookVisitButton } from '../../common/BookVisitButton';
+import { BookVisitButton } from '../../common/booking/BookVisitButton';
 import { TickRow } from '../../common/TickRow';
 import { ArtNote } from '../ArtNote';
 

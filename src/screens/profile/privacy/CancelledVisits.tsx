@@ -8,7 +8,7 @@ import { IconLine } from '../../../components/IconLine';
 import { Column } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { countOf, formatPrice } from '../../../utils/words';
-import { AmountLine } from '../../common/AmountLine';
+import { AmountLine } from '../../common/booking/AmountLine';
 import { VisitLine } from '../VisitLine';
 
 const refundTerms = (visit: DeletionPlan['visits'][number]) => {

@@ -21,7 +21,7 @@ import { Text } from '../../../components/Text';
 import { useCatalog } from '../../../network/catalog';
 import { useDeleteAccount, useDeletionPlan } from '../../../network/privacy';
 import { countOf, formatPrice } from '../../../utils/words';
-import { AmountLine } from '../../common/AmountLine';
+import { AmountLine } from '../../common/booking/AmountLine';
 import { CancelledVisits } from './CancelledVisits';
 import { DataCopyRow } from './DataCopyRow';
 import { FactsCard } from './FactsCard';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { BookingFor } from '../../common/bookingParams';
+import type { BookingFor } from '../../common/booking/bookingParams';
 
 /** Opens the members' own booking screens, on one member's behalf. */
 export const useBookFor = () => {

@@ -6,8 +6,8 @@ import { Divider } from '../../../components/Card';
 import { Note } from '../../../components/Note';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formatMoment } from '../../../utils/dates';
-import { AmountLine } from '../../common/AmountLine';
-import { howPaid } from '../../common/bookingWords';
+import { AmountLine } from '../../common/booking/AmountLine';
+import { howPaid } from '../../common/booking/bookingWords';
 
 interface Props {
   visit: Visit;

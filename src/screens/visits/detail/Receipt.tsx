@@ -8,8 +8,8 @@ import { Text } from '../../../components/Text';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useIsMember } from '../../../shared/hooks/useUser';
 import { formatFullDay } from '../../../utils/dates';
-import { AmountLine } from '../../common/AmountLine';
-import { howPaid, howRefunded } from '../../common/bookingWords';
+import { AmountLine } from '../../common/booking/AmountLine';
+import { howPaid, howRefunded } from '../../common/booking/bookingWords';
 
 export const Receipt = ({
   payment,

@@ -11,11 +11,11 @@ import { IconLine } from '../../../components/IconLine';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { useToday } from '../../../shared/hooks/useNow';
 import { formatFullDay } from '../../../utils/dates';
+import { useStartBooking } from '../../common/booking/useStartBooking';
 import {
   FollowUpAdvice,
   FollowUpCard,
 } from '../../common/preparation/SummaryParts';
-import { useStartBooking } from '../../common/useStartBooking';
 import { useVisitDay } from '../../common/visit/useVisitDay';
 
 /** The follow-up that is booked, or else the one that the provider advised. */

@@ -3,10 +3,10 @@ import { STATE_NAMES } from '@andante/contract/states';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pill from 'lucide-react-native/icons/pill';
 import Video from 'lucide-react-native/icons/video';
-import { Divider } from '../../components/Card';
-import { IconLine } from '../../components/IconLine';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Divider } from '../../../components/Card';
+import { IconLine } from '../../../components/IconLine';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 
 export const titleAndPronouns = ({ title, pronouns }: Provider): string =>
   pronouns ? `${title} · ${pronouns}` : title;

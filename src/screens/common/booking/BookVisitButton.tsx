@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { Button } from '../../components/Button';
-import { useIsOnline } from '../../shared/hooks/useDevice';
+import { Button } from '../../../components/Button';
+import { useIsOnline } from '../../../shared/hooks/useDevice';
 
 export const BookVisitButton = () => {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import {
   isProviderLate,
 } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import { formatDay, formatTime, zoneAbbreviation } from '../../utils/dates';
+import { formatDay, formatTime, zoneAbbreviation } from '../../../utils/dates';
 
 /** "Visa ending 4242" */
 export const cardName = (card: { brand: string; last4: string }): string =>

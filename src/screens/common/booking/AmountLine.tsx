@@ -1,6 +1,6 @@
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { formatMoney } from '../../utils/words';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { formatMoney } from '../../../utils/words';
 
 interface Props {
   title: string;
