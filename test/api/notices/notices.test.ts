@@ -1,14 +1,13 @@
 import { transact } from '../../../server/src/database/transact';
 import { notify } from '../../../server/src/notices/notify';
-import { queueNotice } from '../../builders/notices';
 import { createFakePushSender } from '../../fakes/pushSender';
 import { at, book, cancel, move } from '../../support/booking';
+import { tell, turn, unreadOf } from '../../support/notices';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const push = createFakePushSender();
 const clinic = setUpClinic({
   createPush: () => push,
-  settings: { LOG_LEVEL: 'silent' },
 });
 
 beforeEach(() => {
@@ -17,9 +16,7 @@ beforeEach(() => {
 
 const register = (person, token = 'phone') =>
   person.put('/device-token', { token, platform: 'iOS' });
-const turn = (person, name, isOn) =>
-  person.patch('/notice-switches', { name, isOn });
-const unreadOf = async person => (await person.get('/notices')).body;
+
 const pushedTexts = () => push.sent.map(message => message.body);
 
 const memberWithPhone = async (details?) => {
@@ -28,22 +25,12 @@ const memberWithPhone = async (details?) => {
   return member;
 };
 
-const tell = async (person, subject?) => {
-  await queueNotice(clinic.context, person, subject);
-  await clinic.runJobs();
-};
-
-const wait = async duration => {
-  clinic.clock.advance(duration);
-  await clinic.runJobs();
-};
-
 describe('a notice', () => {
   test('is pushed to each signed-in device', async () => {
     const member = await memberWithPhone();
     await register(await clinic.secondDevice(member), 'tablet');
 
-    await tell(member);
+    await tell(clinic, member);
 
     expect(push.sent.map(message => message.token).sort()).toEqual([
       'phone',
@@ -93,7 +80,7 @@ describe('a notice', () => {
     const member = await memberWithPhone();
     await member.post('/auth/logout', member.session.tokens);
 
-    await tell(member);
+    await tell(clinic, member);
 
     expect(push.sent).toEqual([]);
   });
@@ -102,7 +89,7 @@ describe('a notice', () => {
     const member = await memberWithPhone();
     await register(await clinic.member());
 
-    await tell(member);
+    await tell(clinic, member);
 
     expect(push.sent).toEqual([]);
   });
@@ -111,7 +98,7 @@ describe('a notice', () => {
     const member = await memberWithPhone();
     await turn(member, 'chat_message', false);
 
-    await tell(member);
+    await tell(clinic, member);
 
     expect([await unreadOf(member), push.sent]).toMatchObject([
       [{ subject: { kind: 'chat_message' } }],
@@ -121,8 +108,8 @@ describe('a notice', () => {
 
   test('is read together with others about the same thing', async () => {
     const member = await clinic.member();
-    await tell(member);
-    await tell(member);
+    await tell(clinic, member);
+    await tell(clinic, member);
     const [notice] = await unreadOf(member);
 
     await member.post(`/notices/${notice.id}/read`);
@@ -141,7 +128,7 @@ describe('a notice', () => {
 
   test('can’t be opened by anyone else', async () => {
     const member = await clinic.member();
-    await tell(member);
+    await tell(clinic, member);
     const [notice] = await unreadOf(member);
 
     expect(
@@ -151,7 +138,7 @@ describe('a notice', () => {
 
   test('of an opening lapses once it is too late to book', async () => {
     const member = await clinic.member();
-    await tell(member, {
+    await tell(clinic, member, {
       kind: 'opening',
       serviceId: 'uti',
       state: 'NY',
@@ -253,125 +240,5 @@ describe('reminders of a visit on Saturday at 10', () => {
     await cancel(member, visit);
 
     expect(await unreadOf(member)).toEqual([]);
-  });
-});
-
-describe('mail', () => {
-  const MINOR = { dateOfBirth: '2009-01-08' };
-
-  test('waits ten minutes', async () => {
-    await tell(await clinic.member());
-
-    await wait({ minutes: 9, seconds: 59 });
-
-    expect(clinic.mailbox.sent).toEqual([]);
-  });
-
-  test('follows a notice left unread for ten minutes, without saying what it is', async () => {
-    const member = await clinic.member();
-    await tell(member, { kind: 'refill_update' });
-
-    await wait({ minutes: 10 });
-
-    expect(clinic.mailbox.sent).toEqual([
-      {
-        to: member.email,
-        subject: 'Something is waiting for you in Andante',
-        text: expect.not.stringMatching(/refill|Noa/i),
-      },
-    ]);
-  });
-
-  test('doesn’t follow a notice that was read', async () => {
-    const member = await clinic.member();
-    await tell(member);
-    await member.post(`/notices/${(await unreadOf(member))[0].id}/read`);
-
-    await wait({ minutes: 10 });
-
-    expect(clinic.mailbox.sent).toEqual([]);
-  });
-
-  test('is sent once for a burst of notices', async () => {
-    const member = await clinic.member();
-    for (const kind of ['chat_message', 'chat_message', 'action_item']) {
-      await tell(member, { kind });
-      await wait({ minutes: 4 });
-    }
-
-    await wait({ hours: 3 });
-
-    expect(clinic.mailbox.sent).toHaveLength(1);
-  });
-
-  test.each([
-    [59, 1],
-    [60, 2],
-  ])(
-    'comes at most hourly: %i minutes after one, the total is %i',
-    async (minutes, total) => {
-      const member = await clinic.member();
-      await tell(member);
-      await wait({ minutes: 10 });
-      await tell(member);
-
-      await wait({ minutes: 10 });
-      await wait({ minutes: minutes - 10 });
-
-      expect(clinic.mailbox.sent).toHaveLength(total);
-    },
-  );
-
-  test('is tried again after the mail server fails', async () => {
-    await tell(await clinic.member());
-    jest
-      .spyOn(clinic.mailbox, 'send')
-      .mockRejectedValueOnce(new Error('SMTP is down'));
-    await wait({ minutes: 10 });
-
-    // The worker times a retry by the database's real clock.
-    clinic.clock.set(
-      new Date(Math.max(Date.now(), clinic.clock.now().getTime())),
-    );
-    await wait({ minutes: 1 });
-
-    expect(clinic.mailbox.sent).toHaveLength(1);
-  });
-
-  test.each(['mail', 'chat_message'])(
-    'is not sent with the %s switch off',
-    async name => {
-      const member = await clinic.member();
-      await turn(member, name, false);
-      await tell(member);
-
-      await wait({ minutes: 10 });
-
-      expect(clinic.mailbox.sent).toEqual([]);
-    },
-  );
-
-  test('is off for a member who turns 18 tomorrow', async () => {
-    await tell(await clinic.member(MINOR));
-
-    await wait({ minutes: 10 });
-
-    expect(clinic.mailbox.sent).toEqual([]);
-  });
-
-  test('is on for a member who turned 18 today', async () => {
-    const member = await clinic.member({ dateOfBirth: '2009-01-07' });
-
-    expect((await member.get('/notice-switches')).body.mail).toBe(true);
-  });
-
-  test('is sent to a minor who turned it on', async () => {
-    const member = await clinic.member(MINOR);
-    await turn(member, 'mail', true);
-    await tell(member);
-
-    await wait({ minutes: 10 });
-
-    expect(clinic.mailbox.sent).toHaveLength(1);
   });
 });
