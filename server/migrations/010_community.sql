@@ -29,6 +29,7 @@ create table likes (
   article_id uuid not null references articles on delete cascade,
   primary key (user_id, article_id)
 );
+create index on likes (article_id);
 
 create table comments (
   id uuid primary key default gen_random_uuid(),
