@@ -51,7 +51,7 @@ export const createApp = async ({
   const db = createDb(pool);
   await migrate(pool);
 
-  const sockets = createSocketServer(
+  const sockets = await createSocketServer(
     api.server,
     config.DATABASE_URL,
     logDatabaseError,

@@ -10,6 +10,7 @@ export type ClientSocket = Socket<DefaultEventsMap, ServerEvents>;
 const MAX_EVENT_BYTES = 200_000;
 // NOTIFY carries under 8,000 bytes, and the adapter's default loses an event right at that limit.
 const MAX_NOTIFY_BYTES = 7000;
+const GREET_EVERY_MS = 20;
 
 /** The adapter never gives back a listening connection that drops, so this pool does it. */
 const createAdapterPool = (
@@ -54,8 +55,21 @@ const onListeningAgain = (pool: Pool, listener: () => void) => {
   });
 };
 
+/** Greets until it hears itself. An adapter that is closed before it listens never lets its pool end. */
+const untilListening = async (pool: Pool, io: SocketServer) => {
+  const greeting = setInterval(
+    () => io.serverSideEmit('hello'),
+    GREET_EVERY_MS,
+  );
+
+  await new Promise(resolve =>
+    pool.on('connect', client => client.once('notification', resolve)),
+  );
+  clearInterval(greeting);
+};
+
 /** A Socket.IO server whose events reach the sockets of every instance. */
-export const createSocketServer = (
+export const createSocketServer = async (
   httpServer: HttpServer,
   databaseUrl: string,
   onError: (error: Error) => void,
@@ -74,6 +88,7 @@ export const createSocketServer = (
 
   // What other instances sent meanwhile is gone. The empty key has open apps refetch everything.
   onListeningAgain(pool, () => io.local.emit('changed', { queryKey: [] }));
+  await untilListening(pool, io);
 
   const close = async () => {
     await io.close();

@@ -1,6 +1,8 @@
+import { createServer } from 'node:http';
 import { sql } from 'kysely';
 import { unlockAbandonedJobs } from '../../../server/src/jobs/unlockAbandonedJobs';
 import { closeSignedOutSockets } from '../../../server/src/realtime/closeSignedOutSockets';
+import { createSocketServer } from '../../../server/src/realtime/socketServer';
 import { queueNotice } from '../../builders/notices';
 import { nextEvent } from '../../support/person';
 import { setUpClinic } from '../../support/setUpClinic';
@@ -94,4 +96,15 @@ test('open apps refetch everything once a dropped listener is back', async () =>
   await cutConnections("query like 'LISTEN%'");
 
   expect(await nextEvent(socket, 'changed')).toEqual({ queryKey: [] });
+});
+
+test('a socket server can close as soon as it has started', async () => {
+  const { DATABASE_URL } = clinic.context.config;
+  const sockets = await createSocketServer(
+    createServer(),
+    DATABASE_URL,
+    jest.fn(),
+  );
+
+  await expect(sockets.close()).resolves.toBeUndefined();
 });
