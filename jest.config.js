@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const compileAlso = packages => [`node_modules/(?!(${packages.join('|')})/)`];
 
 const SERVER_MODULES = ['jose', 'fastify-type-provider-zod', 'marked'];
@@ -33,6 +35,8 @@ const onNode = {
 
 module.exports = {
   testTimeout: 90_000,
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...onNode,
@@ -48,6 +52,7 @@ module.exports = {
         '<rootDir>/{src,test/screens,test/acceptance}/**/*.test.{ts,tsx}',
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/lighterRendering.ts'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: compileAlso([
         ...SERVER_MODULES,
