@@ -20,6 +20,10 @@ const measureControls = () => {
         control.innerText
       ).trim(),
       markup: control.outerHTML.slice(0, 80),
+      // A phone can't make a link taller than the sentence around it, and WCAG doesn't ask for that.
+      isInSentence:
+        control.role === 'link' &&
+        getComputedStyle(control).display === 'inline',
       width: control.offsetWidth,
       height: control.offsetHeight,
     }));
@@ -30,7 +34,7 @@ export const controlFaults = async (page: Page) => {
   const faults: string[] = [];
 
   for (const control of await page.evaluate(measureControls)) {
-    const { hasRole, name, markup, width, height } = control;
+    const { hasRole, name, markup, isInSentence, width, height } = control;
     const called = JSON.stringify(name || markup);
 
     if (!hasRole) {
@@ -39,7 +43,7 @@ export const controlFaults = async (page: Page) => {
     if (!name) {
       faults.push(`${called} has no name`);
     }
-    if (Math.min(width, height) < SMALLEST_TARGET) {
+    if (!isInSentence && Math.min(width, height) < SMALLEST_TARGET) {
       faults.push(`${called} is only ${width} by ${height}`);
     }
   }

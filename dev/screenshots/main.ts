@@ -43,6 +43,18 @@ const addSystemBars = async (page: Page) => {
   });
 };
 
+/** An article is a page of its own, which loads its fonts again when the theme changes. */
+const settle = async (page: Page) => {
+  await page.waitForTimeout(150);
+  for (const frame of page.mainFrame().childFrames()) {
+    await frame.waitForFunction(
+      () =>
+        document.readyState === 'complete' &&
+        document.fonts.status === 'loaded',
+    );
+  }
+};
+
 const reportFaults = async (page: Page, picture: string) => {
   const faults = await Promise.all([controlFaults(page), textFaults(page)]);
 
@@ -79,7 +91,7 @@ const shootArea = async (browser: Browser, area: string) => {
         for (const look of looks) {
           await page.emulateMedia({ colorScheme: look.colorScheme });
           await page.setViewportSize(look.size);
-          await page.waitForTimeout(150);
+          await settle(page);
           await page.screenshot({ path: pathOf(look, name) });
           await reportFaults(page, pathOf(look, name));
         }

@@ -24,8 +24,9 @@ export const ScreenFrame = ({
   footer,
   sunken,
   queries,
+  hasHero,
   children,
-}: FrameProps) => {
+}: FrameProps & { hasHero?: boolean }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -39,8 +40,10 @@ export const ScreenFrame = ({
       style={[styles.screen, sunken && styles.sunken]}
     >
       <View style={[styles.statusBar, { height: insets.top }]} />
+      {/* A hero continues the header's band, so the banner can't go between them. */}
+      {hasHero && <OfflineBanner queries={queries} />}
       {header}
-      <OfflineBanner queries={queries} />
+      {!hasHero && <OfflineBanner queries={queries} />}
       <View style={styles.body}>{children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View
@@ -61,7 +64,7 @@ export const Screen = ({ hero, children, ...frame }: ScreenProps) => {
   const refreshControl = usePullToRefresh(frame.queries ?? []);
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame {...frame} hasHero={Boolean(hero)}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -38,3 +38,9 @@ export const textStyles = {
 };
 
 export type TextVariant = keyof typeof textStyles;
+
+const LONG_NAME = 16;
+
+/** A long name is set smaller, so that its words stay whole. */
+export const variantForName = (name: string): TextVariant =>
+  name.length > LONG_NAME ? 'heading' : 'title';

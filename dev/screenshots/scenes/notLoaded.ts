@@ -61,8 +61,10 @@ const PROVIDER_CASES: Case[] = [
 
 const COORDINATOR_CASES: Case[] = [
   { screen: 'inbox', request: /\/inbox|\/refills/, taps: [] },
-  { screen: 'thread', request: /\/inbox\/[\da-f]{8}/, taps: [/^Camille/] },
-  { screen: 'threads', request: /\/inbox\?/, taps: [ALL_THREADS] },
+  { screen: 'thread', request: /\/thread\?/, taps: [/^Camille/] },
+  { screen: 'assignment', request: /\/inbox\/[\da-f]{8}/, taps: [/^Camille/] },
+  { screen: 'threads', request: /view=mine/, taps: [ALL_THREADS, /^Mine/] },
+  { screen: 'book-for-member', request: /\/inbox\?/, taps: [/^Book for/] },
   { screen: 'to-phone', request: /\/to-phone/, taps: [/^Members to phone/] },
 ];
 

@@ -78,6 +78,9 @@ const haveNothingToShow = async ({ phoneOf, shoot }: Stage) => {
   await shoot(unlucky, 'home-failed');
   await unlucky.context().setOffline(true);
   await shoot(unlucky, 'home-offline');
+  await openTab(unlucky, 'Visits');
+  await tap(unlucky, /^PCOS care, /);
+  await shoot(unlucky, 'visit-offline');
 };
 
 export const scene = async (stage: Stage) => {

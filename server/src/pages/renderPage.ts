@@ -19,7 +19,7 @@ const STYLES = markup`
   h1, h3, dl, dd { margin: 0 }
   h2 { margin: 28px 0 8px; font-size: 1.25rem }
   h3 { font-size: 1rem }
-  a { color: var(--primary) }
+  a { padding: 13px 0; color: var(--primary) }
   ul { padding-left: 20px }
   small, dt { color: var(--muted); font-size: .875rem }
   dt { margin-top: 8px }

@@ -72,8 +72,7 @@ export const ChatHeader = () => {
             {name ?? 'Your care coordinators'}
             {name ? (
               <Text color="onBandMuted" {...PINNED}>
-                {' '}
-                ·&nbsp;Care&nbsp;coordinator
+                &nbsp;· Care&nbsp;coordinator
               </Text>
             ) : null}
           </Text>

@@ -15,6 +15,7 @@ import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useNow } from '../../shared/hooks/useNow';
 import { useUser } from '../../shared/hooks/useUser';
 import { lightColors } from '../../styles/colors';
+import { variantForName } from '../../styles/fonts';
 import { GUTTER } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
 
@@ -26,8 +27,6 @@ const dimmedArt = bandHomeArt.replace(
   `fill="${lightColors.brand}"`,
   '$& opacity="0.4"',
 );
-
-const LONG_NAME = 14;
 
 const greetingAt = (hour: number) => {
   if (hour >= 17 || hour < 4) {
@@ -73,7 +72,7 @@ export const HomeHero = ({ children }: { children: ReactNode }) => {
           </Touchable>
         </Row>
         <Text
-          variant={preferredName.length > LONG_NAME ? 'heading' : 'title'}
+          variant={variantForName(preferredName)}
           role="heading"
           color="onBand"
           style={[styles.greeting, { paddingRight: ART.sunWidth * scale }]}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +21,7 @@ export const OwnWordsLinks = () => {
           onPress={() => navigation.navigate('MyStory')}
         />
         <ListRow
-          leading={<IconTile icon={HeartHandshake} tint="rose" />}
+          leading={<IconTile icon={HandHeart} tint="rose" />}
           title="Comfort preferences"
           subtitle="What helps you feel at ease"
           label="Comfort preferences"

@@ -7,10 +7,9 @@ import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useUser } from '../../shared/hooks/useUser';
+import { variantForName } from '../../styles/fonts';
 import { GUTTER } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
-
-const LONG_NAME = 14;
 
 export const ProfileBand = () => {
   const styles = useStyles();
@@ -22,32 +21,33 @@ export const ProfileBand = () => {
   return (
     <Row
       gap={14}
-      wrap
       style={[styles.band, role === 'member' && styles.underHeader]}
     >
-      <Row gap={14} style={styles.person}>
-        <Avatar name={preferredName} size={64} tint="accent" onBand />
-        <Column style={styles.names}>
+      <Avatar name={preferredName} size={64} tint="accent" onBand />
+      <Column fill>
+        <Row wrap gap={4} justify="space-between">
           <Text
-            variant={preferredName.length > LONG_NAME ? 'heading' : 'title'}
+            variant={variantForName(preferredName)}
             role="heading"
             color="onBand"
+            style={styles.name}
           >
             {preferredName}
           </Text>
-          <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
-        </Column>
-      </Row>
-      {role === 'member' && (
-        <Button
-          title="Edit"
-          label="Edit profile"
-          icon={Pencil}
-          variant={isDark ? 'outline' : 'soft'}
-          compact
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      )}
+
+          {role === 'member' && (
+            <Button
+              title="Edit"
+              label="Edit profile"
+              icon={Pencil}
+              variant={isDark ? 'outline' : 'soft'}
+              compact
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          )}
+        </Row>
+        <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
+      </Column>
     </Row>
   );
 };
@@ -59,7 +59,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.band,
   },
   underHeader: { paddingTop: 2 },
-  // A long name keeps the whole line, and the button wraps under it.
-  person: { flexGrow: 1, maxWidth: '100%' },
-  names: { flexShrink: 1 },
+  name: { flexShrink: 1 },
 }));

@@ -44,12 +44,8 @@ export const ProfileScreen = () => {
 
   return (
     <Screen
-      header={
-        <>
-          {isMember && <Header title="Profile & Settings" />}
-          <ProfileBand />
-        </>
-      }
+      header={isMember && <Header title="Profile & Settings" />}
+      hero={<ProfileBand />}
     >
       {isMember ? <MemberAccountGroup /> : <StaffAccountGroup />}
       {(isMember || role === 'provider') && (

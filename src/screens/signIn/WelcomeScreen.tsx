@@ -13,6 +13,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRequestCode } from '../../network/signIn';
+import { useIsShortPhone } from '../../shared/hooks/useIsShortPhone';
 import { useAppSelector } from '../../shared/redux/store';
 import { themedStyles } from '../../styles/theme';
 import { formHandlers } from '../../utils/forms';
@@ -24,6 +25,7 @@ export const WelcomeScreen = () => {
   const navigation = useNavigation();
   const requestCode = useRequestCode();
   const hasExpired = useAppSelector(state => state.session.ownerId !== null);
+  const isShort = useIsShortPhone();
   const scroll = useRef<ScrollView>(null);
 
   const handlers = formHandlers(codeRequestInput, async ({ email }) => {
@@ -56,8 +58,8 @@ export const WelcomeScreen = () => {
                 </Text>
               </Touchable>
             </Row>
-            <Text variant="display" color="onBand">
-              {'Care at\nyour pace'}
+            <Text variant={isShort ? 'title' : 'display'} color="onBand">
+              Care at{isShort ? ' ' : '\n'}your pace
             </Text>
             <Text variant="reading" color="onBandMuted">
               Gynecology, counseling and healthy living for women+, with time to
@@ -117,7 +119,7 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { paddingHorizontal: 24, paddingTop: 16 },
   top: { paddingBottom: 12 },
   help: { textDecorationLine: 'underline' },
-  scene: { flexGrow: 1, minHeight: 180 },
+  scene: { flexGrow: 1, minHeight: 240 },
   form: {
     marginTop: -1,
     paddingHorizontal: 24,

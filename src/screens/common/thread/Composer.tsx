@@ -108,5 +108,5 @@ export const Composer = ({
 
 const styles = StyleSheet.create({
   // Slimmer than a footer of buttons.
-  bar: { marginHorizontal: -6, marginVertical: -4 },
+  bar: { marginHorizontal: -6, marginBottom: -4 },
 });

@@ -50,7 +50,7 @@ export const FlaggedVisits = ({
     >
       <Intro
         title={`${countOf(visits.length, 'visit needs', 'visits need')} a look`}
-        message={`For a virtual visit, your provider must be licensed where you are.${' '} ${visits.length === 1 ? 'This one' : 'These'} can’t go ahead in${' '} ${stateName}.`}
+        message={`For a virtual visit, your provider must be licensed where you are. ${visits.length === 1 ? 'This one' : 'These'} can’t go ahead in ${stateName}.`}
       />
       <ListCard>
         {visits.map(visit => (

@@ -10,6 +10,7 @@ export const BookForMemberScreen = () => {
   return (
     <MemberSearch
       title="Book for a member"
+      subtitle="Search for anyone not listed"
       view="all"
       empty={
         <EmptyState

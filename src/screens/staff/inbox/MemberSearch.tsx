@@ -11,6 +11,7 @@ import { useDebounced } from '../../../shared/hooks/useDebounced';
 
 interface Props {
   title: string;
+  subtitle?: string;
   /** The threads listed until something is typed. A search covers every member. */
   view: InboxView;
   viewSwitch?: ReactNode;
@@ -20,6 +21,7 @@ interface Props {
 
 export const MemberSearch = ({
   title,
+  subtitle,
   view,
   viewSwitch,
   empty,
@@ -32,7 +34,7 @@ export const MemberSearch = ({
   return (
     <ListScreen
       header={
-        <Header title={title}>
+        <Header title={title} subtitle={subtitle}>
           <SearchField
             label="Search by name or email"
             value={typed}

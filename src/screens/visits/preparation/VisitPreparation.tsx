@@ -3,7 +3,7 @@ import type { Preparation } from '@andante/contract/preparation';
 import { isUpcoming } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
-import BookHeart from 'lucide-react-native/icons/book-heart';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
@@ -45,7 +45,7 @@ const BeforeTheVisit = ({
           />
         )}
         <ListRow
-          leading={<IconTile icon={BookHeart} tint="gold" />}
+          leading={<IconTile icon={BookOpen} tint="violet" />}
           title="My story"
           subtitle={
             preparation.story

@@ -1,6 +1,9 @@
 import type { InboxEntry } from '@andante/contract/inbox';
+import Inbox from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
+import { Avatar } from '../../../../components/Avatar';
 import { Button } from '../../../../components/Button';
+import { IconTile } from '../../../../components/Icon';
 import { Column, Row } from '../../../../components/Layout';
 import { ErrorNote } from '../../../../components/Note';
 import { OptionSheet } from '../../../../components/OptionSheet';
@@ -19,14 +22,23 @@ const HandOverSheet = (sheet: {
   onClose(): void;
 }) => {
   const team = useCoordinators();
-  const people = team.data?.map(({ id, name }) => ({ value: id, title: name }));
+  const people = team.data?.map(({ id, name }) => ({
+    value: id,
+    title: name,
+    leading: <Avatar name={name} size={40} />,
+  }));
+  const nobody = {
+    value: null,
+    title: 'Nobody for now',
+    leading: <IconTile icon={Inbox} tint="neutral" />,
+  };
 
   return (
     <OptionSheet
       {...sheet}
       title="Hand over"
       subtitle="The member sees who has their thread."
-      options={[...(people ?? []), { value: null, title: 'Nobody for now' }]}
+      options={[...(people ?? []), nobody]}
     >
       {!team.data && <NotLoaded query={team} compact />}
     </OptionSheet>

@@ -7,10 +7,12 @@ import Forward from 'lucide-react-native/icons/forward';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Column, Row } from '../../../../components/Layout';
 import { ErrorNote } from '../../../../components/Note';
+import { NotLoaded } from '../../../../components/QueryState';
 import { ScreenFrame } from '../../../../components/Screen';
 import { Text } from '../../../../components/Text';
 import { useThread } from '../../../../network/chat';
@@ -56,6 +58,11 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
         <>
           {header}
           {member?.lastMessage && <AssignmentBar entry={member} />}
+          {thread.data && details.isLoadingError && (
+            <Column style={styles.retry}>
+              <NotLoaded query={details} compact />
+            </Column>
+          )}
         </>
       }
       footer={
@@ -145,3 +152,5 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({ retry: { padding: 12 } });
