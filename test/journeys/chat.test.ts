@@ -70,7 +70,7 @@ test('a coordinator books on a member’s behalf, and it shows in the thread', a
 
   expect(
     await noa.getByRole('button', { name: /^Visit booked/ }).innerText(),
-  ).toContain('Fri, Jan 8 at 10:00 AM EST');
+  ).toContain('Fri, Jan 8 at 10:00\u00A0AM EST');
   expect(clinic.gateway.ledger).toMatchObject([
     { kind: 'charge', amountCents: 9000 },
   ]);
@@ -95,7 +95,7 @@ test('a suggested visit opens its times', async () => {
   await tap(noa, /^Suggested visit/);
 
   expect(await noa.getByRole('radio', { name: TEN_TOMORROW }).innerText()).toBe(
-    '10:00 AM',
+    '10:00\u00A0AM',
   );
 });
 

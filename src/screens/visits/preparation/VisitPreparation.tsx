@@ -64,6 +64,9 @@ const BeforeTheVisit = ({
 export const VisitPreparation = ({ visit }: { visit: Visit }) => {
   const query = usePreparation(visit.id);
   const isOpen = isUpcoming(visit, useNow());
+  if (query.isPaused && !query.data) {
+    return <TopicsCard visit={visit} />;
+  }
 
   return (
     <>
