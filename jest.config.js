@@ -35,6 +35,8 @@ const onNode = {
 
 module.exports = {
   testTimeout: 90_000,
+  globalSetup: '<rootDir>/test/support/createMigratedDatabase.ts',
+  globalTeardown: '<rootDir>/test/support/dropMigratedDatabase.ts',
   // Each worker runs a server, and PostgreSQL allows 100 connections by default.
   maxWorkers: Math.min(availableParallelism(), 4),
   projects: [

@@ -35,14 +35,20 @@ export const createDevDatabaseIfMissing = async () => {
 };
 
 /** A new database beside the dev one. Unless it is `durable`, commits don't wait for the disk. */
-export const createThrowawayDatabase = async ({ durable = false } = {}) => {
+export const createThrowawayDatabase = async ({
+  durable = false,
+  template = 'template1',
+} = {}) => {
   const name = `andante_throwaway_${randomBytes(6).toString('hex')}`;
-  await askServer(`create database ${name}`);
+  await askServer(
+    `create database ${name} template ${escapeIdentifier(template)}`,
+  );
   await askServer(
     `alter database ${name} set synchronous_commit = ${durable ? 'on' : 'off'}`,
   );
 
   return {
+    name,
     url: withName(DEV_DATABASE_URL, name),
     drop: () => askServer(`drop database ${name} with (force)`),
   };

@@ -21,7 +21,11 @@ export const startServer = async ({
   extend,
   ...parts
 }: ServerOptions = {}) => {
-  const database = await createThrowawayDatabase({ durable });
+  const database = await createThrowawayDatabase({
+    durable,
+    template: process.env.MIGRATED_DATABASE,
+  });
+  let isStopping = false;
   const fakes = {
     clock: createFakeClock(),
     mailbox: createFakeMailbox(),
@@ -34,6 +38,8 @@ export const startServer = async ({
     mailer: fakes.mailbox,
     createGateway: () => fakes.gateway,
     createPush: createSocketPush,
+    // Stopping cuts off the requests of apps that a test left open.
+    logStream: { write: line => isStopping || process.stdout.write(line) },
     ...parts,
   });
   extend?.(app.api);
@@ -45,6 +51,7 @@ export const startServer = async ({
     db: app.context.db,
     url: await app.listen(),
     stop: async () => {
+      isStopping = true;
       app.api.server.closeAllConnections();
       await app.close();
       await database.drop();

@@ -1,0 +1,3 @@
+export default function dropMigratedDatabase() {
+  return globalThis.migratedDatabase.drop();
+}
