@@ -3,7 +3,12 @@ import { visitStatus } from './visits';
 import { markedStatus, statusProblem } from './visitStatus';
 
 const START = '2027-01-07T19:00:00.000Z';
-const BOOKED = { status: 'booked', start: START, delayMinutes: 0, arrivedAt: null } as const;
+const BOOKED = {
+  status: 'booked',
+  start: START,
+  delayMinutes: 0,
+  arrivedAt: null,
+} as const;
 const SECOND = 1 / 60;
 
 const minutesIn = (minutes: number) => addMinutes(START, minutes);
@@ -11,7 +16,9 @@ const minutesIn = (minutes: number) => addMinutes(START, minutes);
 test('a visit only ever moves forward', () => {
   const legalSteps = visitStatus.options.flatMap(status =>
     markedStatus.options
-      .filter(next => !statusProblem({ ...BOOKED, status }, next, minutesIn(20)))
+      .filter(
+        next => !statusProblem({ ...BOOKED, status }, next, minutesIn(20)),
+      )
       .map(next => `${status} > ${next}`),
   );
 
@@ -25,7 +32,9 @@ test('a visit only ever moves forward', () => {
 });
 
 test('a member who is exactly 15 minutes late is not yet a no-show', () => {
-  expect(statusProblem(BOOKED, 'no_show', minutesIn(15))).toMatch('Wait until 15 minutes');
+  expect(statusProblem(BOOKED, 'no_show', minutesIn(15))).toMatch(
+    'Wait until 15 minutes',
+  );
 });
 
 test('a member can be marked a no-show a second past 15 minutes', () => {
@@ -35,7 +44,9 @@ test('a member can be marked a no-show a second past 15 minutes', () => {
 test('a delay that the provider announced gives the member that much longer', () => {
   const delayed = { ...BOOKED, delayMinutes: 10 };
 
-  expect(statusProblem(delayed, 'no_show', minutesIn(25))).toMatch('Wait until 25 minutes');
+  expect(statusProblem(delayed, 'no_show', minutesIn(25))).toMatch(
+    'Wait until 25 minutes',
+  );
 });
 
 test('a member who arrived is never a no-show', () => {
@@ -49,5 +60,7 @@ test('a visit can be started an hour early', () => {
 });
 
 test('a visit can’t be started more than an hour early', () => {
-  expect(statusProblem(BOOKED, 'in_progress', minutesIn(-60 - SECOND))).toMatch('60 minutes early');
+  expect(statusProblem(BOOKED, 'in_progress', minutesIn(-60 - SECOND))).toMatch(
+    '60 minutes early',
+  );
 });

@@ -29,7 +29,9 @@ const clearVisit = (
       .where('status', '=', 'held')
       .execute();
 
-    const row = await selectDay(tx, caller, input).where('id', '=', visitId).executeTakeFirst();
+    const row = await selectDay(tx, caller, input)
+      .where('id', '=', visitId)
+      .executeTakeFirst();
     if (!row || !isWaiting(row)) {
       return false;
     }

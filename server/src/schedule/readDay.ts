@@ -15,7 +15,11 @@ export const selectDay = (db: Db, caller: Caller, { day, zone }: DayQuery) =>
     .where('startsAt', '<', startOfDay(addDays(day, 1), zone))
     // Always true here. Each half matches a partial index, which spares reading the provider's whole history.
     .where(eb =>
-      eb('status', 'not in', ['cancelled', 'released']).or('status', '=', 'cancelled'),
+      eb('status', 'not in', ['cancelled', 'released']).or(
+        'status',
+        '=',
+        'cancelled',
+      ),
     )
     .orderBy('startsAt');
 
@@ -32,7 +36,11 @@ export const readDay = async (
           .selectFrom('visitTopics')
           .select('text')
           .whereRef('appointmentId', '=', 'appointments.id')
-          .where('appointments.status', 'in', ['booked', 'checked_in', 'in_progress'])
+          .where('appointments.status', 'in', [
+            'booked',
+            'checked_in',
+            'in_progress',
+          ])
           .where(canSeeVisitContent(caller))
           .orderBy('position'),
       ).as('topics'),

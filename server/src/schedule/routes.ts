@@ -65,7 +65,8 @@ const dayRoutes = (api: Api, context: Context) => {
         response: { 200: visitSchema },
       },
     },
-    ({ caller, params, body }) => changeStatus(context, caller, params.id, body.status),
+    ({ caller, params, body }) =>
+      changeStatus(context, caller, params.id, body.status),
   );
 };
 
@@ -87,37 +88,75 @@ const hoursRoutes = (api: Api, context: Context) => {
 
   api.post(
     '/schedule/hours',
-    { config, schema: { summary: 'Add weekly hours or a one-off block', body: hoursInput, response } },
+    {
+      config,
+      schema: {
+        summary: 'Add weekly hours or a one-off block',
+        body: hoursInput,
+        response,
+      },
+    },
     ({ caller, body }) => addHours(context, caller, body),
   );
 
   api.put(
     '/schedule/hours/:id',
-    { config, schema: { summary: 'Change weekly hours or a one-off block', params: idParams, body: hoursInput, response } },
-    ({ caller, params, body }) => replaceHours(context, caller, params.id, body),
+    {
+      config,
+      schema: {
+        summary: 'Change weekly hours or a one-off block',
+        params: idParams,
+        body: hoursInput,
+        response,
+      },
+    },
+    ({ caller, params, body }) =>
+      replaceHours(context, caller, params.id, body),
   );
 
   api.delete(
     '/schedule/hours/:id',
-    { config, schema: { summary: 'Remove weekly hours or a one-off block', params: idParams, querystring: removeHoursQuery, response } },
-    ({ caller, params, query }) => removeHours(context, caller, params.id, query.keepsVisits),
+    {
+      config,
+      schema: {
+        summary: 'Remove weekly hours or a one-off block',
+        params: idParams,
+        querystring: removeHoursQuery,
+        response,
+      },
+    },
+    ({ caller, params, query }) =>
+      removeHours(context, caller, params.id, query.keepsVisits),
   );
 
   api.post(
     '/schedule/time-off',
-    { config, schema: { summary: 'Add time off', body: timeOffInput, response } },
+    {
+      config,
+      schema: { summary: 'Add time off', body: timeOffInput, response },
+    },
     ({ caller, body }) => addTimeOff(context, caller, body),
   );
 
   api.delete(
     '/schedule/time-off/:id',
-    { config, schema: { summary: 'Remove time off', params: idParams, response } },
+    {
+      config,
+      schema: { summary: 'Remove time off', params: idParams, response },
+    },
     ({ caller, params }) => removeTimeOff(context, caller, params.id),
   );
 
   api.put(
     '/schedule/rest',
-    { config, schema: { summary: 'Set the rest between visits', body: restInput, response } },
+    {
+      config,
+      schema: {
+        summary: 'Set the rest between visits',
+        body: restInput,
+        response,
+      },
+    },
     ({ caller, body }) => setRest(context, caller, body.minutes),
   );
 };

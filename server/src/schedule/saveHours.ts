@@ -6,14 +6,21 @@ import { conflict, invalidField, notFound } from '../errors';
 import type { Span } from '../slots/openStarts';
 import { weeklySpans } from '../slots/wallClock';
 import { changeHours, plannablePeriod, requirePlannable } from './changeHours';
-import { type Hours, loadHours, type ShiftSpan, shiftsDuring } from './loadHours';
+import {
+  type Hours,
+  loadHours,
+  type ShiftSpan,
+  shiftsDuring,
+} from './loadHours';
 import { columnsOf, coveredMinutes, spanOf, spanOnDay, toDate } from './spans';
 
 const MAX_SETS_OF_HOURS = 200;
 
 /** "virtual hours on Mondays, 9:00 AM–12:00 PM EST" */
 const describe = (shift: ShiftSpan, { locations }: Hours) => {
-  const [start, end] = shift.span.map(minutes => moment.tz(toDate(minutes), shift.zone));
+  const [start, end] = shift.span.map(minutes =>
+    moment.tz(toDate(minutes), shift.zone),
+  );
   const location = locations.find(({ id }) => id === shift.locationId);
   const days = start.format(shift.repeats ? 'dddd[s]' : 'ddd, MMM D');
 
@@ -24,7 +31,10 @@ const refuseOverlap = (spans: Span[], hours: Hours) => {
   for (const span of spans) {
     const [clash] = shiftsDuring(hours, span);
     if (clash) {
-      throw conflict('hours_overlap', `This overlaps your ${describe(clash, hours)}.`);
+      throw conflict(
+        'hours_overlap',
+        `This overlaps your ${describe(clash, hours)}.`,
+      );
     }
   }
 };
@@ -41,7 +51,10 @@ const insertHours = async (
     throw invalidField('locationId', 'Choose one of your locations.');
   }
   if (hours.weekly.length + hours.blocks.length >= MAX_SETS_OF_HOURS) {
-    throw conflict('too_many_hours', `You have ${MAX_SETS_OF_HOURS} sets of hours. Remove or join some first.`);
+    throw conflict(
+      'too_many_hours',
+      `You have ${MAX_SETS_OF_HOURS} sets of hours. Remove or join some first.`,
+    );
   }
 
   const times = { startMinute, endMinute };
@@ -55,14 +68,24 @@ const insertHours = async (
     const span = spanOnDay(day, times, zone);
     requirePlannable(span, 'day', now);
     if (coveredMinutes(span, hours.timeOff.map(spanOf)) > 0) {
-      throw conflict('hours_overlap', 'This overlaps your time off. Remove the time off first.');
+      throw conflict(
+        'hours_overlap',
+        'This overlaps your time off. Remove the time off first.',
+      );
     }
     refuseOverlap([span], hours);
-    await tx.insertInto('availabilityBlocks').values({ ...place, ...columnsOf(span) }).execute();
+    await tx
+      .insertInto('availabilityBlocks')
+      .values({ ...place, ...columnsOf(span) })
+      .execute();
     return;
   }
 
-  const rows = [...new Set(weekdays)].map(weekday => ({ ...place, ...times, weekday }));
+  const rows = [...new Set(weekdays)].map(weekday => ({
+    ...place,
+    ...times,
+    weekday,
+  }));
   // A whole year, since hours in two zones may meet only once the clocks have changed in one.
   refuseOverlap(
     rows.flatMap(row => weeklySpans(row, zone, plannablePeriod(now))),
@@ -77,14 +100,19 @@ const deleteHours = async (tx: Tx, hours: Hours, hoursId: string) => {
   if (hours.weekly.some(isIt)) {
     await tx.deleteFrom('weeklyHours').where('id', '=', hoursId).execute();
   } else if (hours.blocks.some(isIt)) {
-    await tx.deleteFrom('availabilityBlocks').where('id', '=', hoursId).execute();
+    await tx
+      .deleteFrom('availabilityBlocks')
+      .where('id', '=', hoursId)
+      .execute();
   } else {
     throw notFound();
   }
 };
 
 export const addHours = (context: Context, caller: Caller, input: HoursInput) =>
-  changeHours(context, caller, (tx, hours, now) => insertHours(tx, caller.id, input, hours, now));
+  changeHours(context, caller, (tx, hours, now) =>
+    insertHours(tx, caller.id, input, hours, now),
+  );
 
 export const replaceHours = (
   context: Context,
@@ -109,4 +137,9 @@ export const removeHours = (
   hoursId: string,
   keepsVisits: boolean,
 ) =>
-  changeHours(context, caller, (tx, hours) => deleteHours(tx, hours, hoursId), keepsVisits);
+  changeHours(
+    context,
+    caller,
+    (tx, hours) => deleteHours(tx, hours, hoursId),
+    keepsVisits,
+  );

@@ -24,11 +24,18 @@ export const insertTimeOff = async (
   const edges = [...span, ...overlapped.flatMap(spanOf)];
   await tx
     .insertInto('timeOff')
-    .values({ providerId, ...columnsOf([Math.min(...edges), Math.max(...edges)]) })
+    .values({
+      providerId,
+      ...columnsOf([Math.min(...edges), Math.max(...edges)]),
+    })
     .execute();
 };
 
-export const addTimeOff = (context: Context, caller: Caller, input: TimeOffInput) =>
+export const addTimeOff = (
+  context: Context,
+  caller: Caller,
+  input: TimeOffInput,
+) =>
   changeHours(
     context,
     caller,
@@ -42,7 +49,11 @@ export const addTimeOff = (context: Context, caller: Caller, input: TimeOffInput
     input.keepsVisits,
   );
 
-export const removeTimeOff = (context: Context, caller: Caller, timeOffId: string) =>
+export const removeTimeOff = (
+  context: Context,
+  caller: Caller,
+  timeOffId: string,
+) =>
   changeHours(context, caller, tx =>
     tx
       .deleteFrom('timeOff')

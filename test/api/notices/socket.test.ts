@@ -14,12 +14,18 @@ const clinic = setUpClinic();
 
 const justBeforeTokenEnds = async ({ session }) => {
   const { config, clock } = clinic.context;
-  const { expiresAt } = await readAccessToken(config, session.tokens.accessToken, clock.now());
+  const { expiresAt } = await readAccessToken(
+    config,
+    session.tokens.accessToken,
+    clock.now(),
+  );
   clinic.clock.set(new Date(expiresAt.getTime() - 300));
 };
 
 test('a socket without a valid token is refused', async () => {
-  await expect(connectSocket(clinic.url, 'made-up')).rejects.toThrow('signed_out');
+  await expect(connectSocket(clinic.url, 'made-up')).rejects.toThrow(
+    'signed_out',
+  );
 });
 
 test('a socket ends with its token', async () => {
@@ -41,8 +47,12 @@ test('the app’s socket comes back with a new token', async () => {
     },
     clear: jest.fn(),
   };
-  const socket = createSocket(clinic.url, createHttp(clinic.url, keeper, jest.fn()));
-  const nextConnect = () => new Promise<void>(resolve => socket.on('connect', resolve));
+  const socket = createSocket(
+    clinic.url,
+    createHttp(clinic.url, keeper, jest.fn()),
+  );
+  const nextConnect = () =>
+    new Promise<void>(resolve => socket.on('connect', resolve));
   await justBeforeTokenEnds(member);
   socket.open();
   await nextConnect();
@@ -58,7 +68,8 @@ describe('with a second instance', () => {
   let second;
   let secondUrl;
 
-  const connectToSecond = ({ session }) => connectSocket(secondUrl, session.tokens.accessToken);
+  const connectToSecond = ({ session }) =>
+    connectSocket(secondUrl, session.tokens.accessToken);
 
   beforeAll(async () => {
     second = await createApp({

@@ -6,16 +6,32 @@ const clinic = setUpClinic();
 const FRIDAY = 5;
 
 const between = (from, to) => ({ startMinute: from * 60, endMinute: to * 60 });
-const fridays = (from, to, more = {}) => ({ repeats: true, weekdays: [FRIDAY], ...between(from, to), ...more });
-const once = (from, to, day = TOMORROW) => ({ repeats: false, day, ...between(from, to) });
+const fridays = (from, to, more = {}) => ({
+  repeats: true,
+  weekdays: [FRIDAY],
+  ...between(from, to),
+  ...more,
+});
+const once = (from, to, day = TOMORROW) => ({
+  repeats: false,
+  day,
+  ...between(from, to),
+});
 
 const addHours = (provider, hours) => provider.post('/schedule/hours', hours);
 const addTimeOff = (provider, more = {}) =>
-  provider.post('/schedule/time-off', { from: TOMORROW, to: TOMORROW, ...more });
-const weekOf = async (provider, from = '2027-01-04') => (await provider.get('/schedule/week', { from })).body;
-const firstHoursUrl = async provider => `/schedule/hours/${(await weekOf(provider)).shifts[0].id}`;
+  provider.post('/schedule/time-off', {
+    from: TOMORROW,
+    to: TOMORROW,
+    ...more,
+  });
+const weekOf = async (provider, from = '2027-01-04') =>
+  (await provider.get('/schedule/week', { from })).body;
+const firstHoursUrl = async provider =>
+  `/schedule/hours/${(await weekOf(provider)).shifts[0].id}`;
 const offered = async filters => openStarts(await clinic.member(), filters);
-const worksFridays = (from, to, more = {}) => clinic.provider({ hours: { weekdays: [FRIDAY], from, to }, ...more });
+const worksFridays = (from, to, more = {}) =>
+  clinic.provider({ hours: { weekdays: [FRIDAY], from, to }, ...more });
 
 describe('adding hours', () => {
   test('weekly hours are offered to members', async () => {
@@ -31,7 +47,10 @@ describe('adding hours', () => {
   });
 
   test('in-person hours go by the location’s clock', async () => {
-    await addHours(await clinic.provider(), fridays(9, 9.5, { locationId: MILLPOND }));
+    await addHours(
+      await clinic.provider(),
+      fridays(9, 9.5, { locationId: MILLPOND }),
+    );
 
     expect(await offered({ mode: 'in_person' })).toEqual([at('12:00')]);
   });
@@ -59,12 +78,17 @@ describe('adding hours', () => {
   ])('%s over weekly hours: refused with the reason', async (_name, hours) => {
     const reply = await addHours(await worksFridays(9, 12), hours);
 
-    expect(reply.body.message).toBe('This overlaps your virtual hours on Fridays, 9:00 AM–12:00 PM EST.');
+    expect(reply.body.message).toBe(
+      'This overlaps your virtual hours on Fridays, 9:00 AM–12:00 PM EST.',
+    );
   });
 
   test('weekly hours over a block months away are refused with its date', async () => {
     const provider = await clinic.provider();
-    await addHours(provider, { ...once(9, 10, '2027-06-04'), locationId: ALDER_HOUSE });
+    await addHours(provider, {
+      ...once(9, 10, '2027-06-04'),
+      locationId: ALDER_HOUSE,
+    });
 
     expect((await addHours(provider, fridays(9, 12))).body.message).toBe(
       'This overlaps your Alder House hours on Fri, Jun 4, 9:00 AM–10:00 AM EDT.',
@@ -74,7 +98,10 @@ describe('adding hours', () => {
   test('the same hours sent twice at once are saved once', async () => {
     const provider = await clinic.provider();
 
-    await Promise.all([addHours(provider, fridays(9, 12)), addHours(provider, fridays(9, 12))]);
+    await Promise.all([
+      addHours(provider, fridays(9, 12)),
+      addHours(provider, fridays(9, 12)),
+    ]);
 
     expect((await weekOf(provider)).shifts).toHaveLength(1);
   });
@@ -91,7 +118,10 @@ describe('adding hours', () => {
   ])('mistake %# is named', async (hours, message) => {
     const provider = await clinic.provider({ locationIds: [ALDER_HOUSE] });
 
-    expect(await addHours(provider, hours)).toMatchObject({ status: 400, body: { message } });
+    expect(await addHours(provider, hours)).toMatchObject({
+      status: 400,
+      body: { message },
+    });
   });
 });
 
@@ -102,21 +132,36 @@ describe('changing hours that hold a visit at 10', () => {
 
   beforeEach(async () => {
     provider = await worksFridays(9, 12);
-    ({ visit } = await clinic.bookedVisit({ provider, startsAt: new Date(at('10:00')) }));
+    ({ visit } = await clinic.bookedVisit({
+      provider,
+      startsAt: new Date(at('10:00')),
+    }));
     url = await firstHoursUrl(provider);
   });
 
   test('is saved at once if the visit still fits', async () => {
-    expect((await provider.put(url, fridays(10, 10.5))).body).toEqual({ isSaved: true, affected: [] });
+    expect((await provider.put(url, fridays(10, 10.5))).body).toEqual({
+      isSaved: true,
+      affected: [],
+    });
   });
 
   test.each([
-    ['ending before the visit does', () => provider.put(url, fridays(9, 10.25))],
-    ['moving to a location', () => provider.put(url, fridays(9, 12, { locationId: ALDER_HOUSE }))],
+    [
+      'ending before the visit does',
+      () => provider.put(url, fridays(9, 10.25)),
+    ],
+    [
+      'moving to a location',
+      () => provider.put(url, fridays(9, 12, { locationId: ALDER_HOUSE })),
+    ],
     ['removing them', () => provider.delete(url)],
     ['taking the day off', () => addTimeOff(provider)],
   ])('%s lists the visit', async (_name, change) => {
-    expect((await change()).body).toMatchObject({ isSaved: false, affected: [{ id: visit.id }] });
+    expect((await change()).body).toMatchObject({
+      isSaved: false,
+      affected: [{ id: visit.id }],
+    });
   });
 
   test('changes nothing until the provider keeps the visit', async () => {
@@ -171,7 +216,9 @@ describe('time off and rest', () => {
     const provider = await clinic.provider();
     await addTimeOff(provider);
 
-    expect((await addHours(provider, once(9, 10))).body.message).toMatch('overlaps your time off');
+    expect((await addHours(provider, once(9, 10))).body.message).toMatch(
+      'overlaps your time off',
+    );
   });
 
   test('another provider can’t remove time off', async () => {
@@ -179,7 +226,10 @@ describe('time off and rest', () => {
     await addTimeOff(provider);
     const [{ id }] = (await weekOf(provider)).timeOff;
 
-    expect((await (await clinic.provider()).delete(`/schedule/time-off/${id}`)).status).toBe(404);
+    expect(
+      (await (await clinic.provider()).delete(`/schedule/time-off/${id}`))
+        .status,
+    ).toBe(404);
   });
 
   test('rest keeps the time after a visit clear', async () => {
@@ -200,13 +250,17 @@ describe('a member who is waiting for an opening', () => {
 
     await change();
     await clinic.runJobs();
-    return (await member.get('/notices')).body.map(notice => notice.subject.opening.start);
+    return (await member.get('/notices')).body.map(
+      notice => notice.subject.opening.start,
+    );
   };
 
   test('hears of new hours', async () => {
     const provider = await clinic.provider();
 
-    expect(await openingsAfter(() => addHours(provider, once(14, 15)))).toEqual([at('14:00')]);
+    expect(await openingsAfter(() => addHours(provider, once(14, 15)))).toEqual(
+      [at('14:00')],
+    );
   });
 
   test('hears of time off being removed', async () => {
@@ -214,13 +268,17 @@ describe('a member who is waiting for an opening', () => {
     await addTimeOff(provider);
     const [{ id }] = (await weekOf(provider)).timeOff;
 
-    expect(await openingsAfter(() => provider.delete(`/schedule/time-off/${id}`))).toEqual([at('09:00')]);
+    expect(
+      await openingsAfter(() => provider.delete(`/schedule/time-off/${id}`)),
+    ).toEqual([at('09:00')]);
   });
 
   test('hears of a time that a shorter rest frees', async () => {
     const provider = await worksFridays(9, 10, { restMinutes: 15 });
     await clinic.bookedVisit({ provider, startsAt: new Date(at('09:00')) });
 
-    expect(await openingsAfter(() => provider.put('/schedule/rest', { minutes: 0 }))).toEqual([at('09:30')]);
+    expect(
+      await openingsAfter(() => provider.put('/schedule/rest', { minutes: 0 })),
+    ).toEqual([at('09:30')]);
   });
 });
