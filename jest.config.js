@@ -35,6 +35,8 @@ const onNode = {
 
 module.exports = {
   testTimeout: 90_000,
+  // A worker keeps much of each file's memory, and a large one is slow to collect and to exit.
+  workerIdleMemoryLimit: '700MB',
   globalSetup: '<rootDir>/test/support/createMigratedDatabase.ts',
   globalTeardown: '<rootDir>/test/support/dropMigratedDatabase.ts',
   // Each worker runs a server, and PostgreSQL allows 100 connections by default.

@@ -5,7 +5,11 @@ import type { Stage } from '../stage';
 const FEED = /\/articles\?/;
 
 const scrollTo = (page: Page, text: string) =>
-  page.getByText(text).last().scrollIntoViewIfNeeded();
+  page
+    .getByText(text)
+    .filter({ visible: true })
+    .last()
+    .scrollIntoViewIfNeeded();
 
 const shootComments = async (page: Page, { shoot }: Stage) => {
   await scrollTo(page, 'I thought this was just normal.');
