@@ -32,6 +32,8 @@ export const setUpClinic = (options?: ServerOptions) => {
   });
 
   beforeEach(async () => {
+    // A closing app sends last requests, such as releasing its hold. Signed out, they lock nothing.
+    await clinic.db.deleteFrom('sessions').execute();
     await closeEverySocket(clinic);
     await emptyEveryTable(clinic);
     await insertCatalog(clinic.context);
