@@ -2,6 +2,7 @@ import type { DeviceTokenInput } from '@andante/contract/notices';
 import type { Caller, Context } from '../context';
 import type { Db } from '../database/connect';
 import { transact } from '../database/transact';
+import { signedOut } from '../errors';
 import type { PushDevice } from './pushSender';
 
 /** A phone belongs to its latest sign-in, so whoever used it before gets nothing more on it. */
@@ -11,6 +12,14 @@ export const saveDeviceToken = (
   device: DeviceTokenInput,
 ): Promise<void> =>
   transact(db, async tx => {
+    // The sign-in may be ending at this very moment.
+    await tx
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', caller.sessionId)
+      .forKeyShare()
+      .executeTakeFirstOrThrow(signedOut);
+
     await tx
       .deleteFrom('deviceTokens')
       .where('token', '=', device.token)
