@@ -19,6 +19,10 @@ const isCurrentMember = (memberColumn: string) => sql<SqlBool>`exists (
   where current_member.id = ${sql.ref(memberColumn)} and current_member.deleted_at is null
 )`;
 
+/** Whether a visit in this status puts its provider on the member's care team. */
+export const countsAsCare = (statusColumn: string) =>
+  sql<SqlBool>`${sql.ref(statusColumn)} not in ('held', 'released', 'cancelled')`;
+
 const caresFor = (
   caller: Caller,
   memberColumn: string,
@@ -26,7 +30,7 @@ const caresFor = (
 ) => sql<SqlBool>`(exists (
   select from appointments care
   where care.provider_id = ${caller.id} and care.member_id = ${sql.ref(memberColumn)}
-    and care.status not in ('held', 'released', 'cancelled') and ${kindOfCare}
+    and ${countsAsCare('care.status')} and ${kindOfCare}
 ) and ${isCurrentMember(memberColumn)})`;
 
 const isMentalHealth = (serviceColumn: string) =>

@@ -1,3 +1,4 @@
+import { countsAsCare } from '../access';
 import type { Db } from '../database/connect';
 import { userRoom } from '../realtime/rooms';
 
@@ -11,7 +12,7 @@ export const careTeamRooms = async (
     .select('providerId')
     .distinct()
     .where('memberId', '=', memberId)
-    .where('status', 'not in', ['held', 'released', 'cancelled'])
+    .where(countsAsCare('status'))
     .execute();
 
   return team.map(({ providerId }) => userRoom(providerId));

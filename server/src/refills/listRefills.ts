@@ -7,7 +7,7 @@ import {
   UNDECIDED_STATUSES,
 } from '@andante/contract/refills';
 import { type InferResult, type NotNull, sql } from 'kysely';
-import { canSeeRefill } from '../access';
+import { canSeeRefill, countsAsCare } from '../access';
 import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import type { Db } from '../database/connect';
@@ -20,7 +20,7 @@ const REFILLS_IN_SUMMARY = 3;
 const USUAL_PRESCRIBER = sql<string | null>`(
   select seen.provider_id from (
     select provider_id, max(starts_at) as last_visit from appointments
-    where member_id = refill_requests.member_id and status not in ('held', 'released', 'cancelled')
+    where member_id = refill_requests.member_id and ${countsAsCare('status')}
     group by provider_id
   ) seen
   where (
