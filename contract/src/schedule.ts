@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { DAY_MINUTES } from './time';
 import { MAX_REASON_LENGTH, SLOT_GRID_MINUTES } from './booking';
 import { locationSchema } from './catalog';
 import { day, id, requiredText, zone } from './fields';
 import { visitSchema } from './visits';
 
-export const MINUTES_IN_DAY = 24 * 60;
 const MAX_REST_MINUTES = 120;
 /** How far ahead one-off hours and time off can be set. */
 export const PLAN_AHEAD_DAYS = 365;
@@ -30,7 +30,7 @@ export type CancelDayInput = z.output<typeof cancelDayInput>;
 const minuteOfDay = z
   .int('Choose a time.')
   .min(0, 'Choose a time within the day.')
-  .max(MINUTES_IN_DAY, 'Choose a time within the day.')
+  .max(DAY_MINUTES, 'Choose a time within the day.')
   .multipleOf(SLOT_GRID_MINUTES, 'Choose a time on the quarter hour.');
 
 const ENDS_TOO_EARLY = {
@@ -76,7 +76,7 @@ export const timeOffInput = z
     from: day,
     to: day,
     startMinute: minuteOfDay.default(0),
-    endMinute: minuteOfDay.default(MINUTES_IN_DAY),
+    endMinute: minuteOfDay.default(DAY_MINUTES),
     keepsVisits,
   })
   .refine(off => off.from <= off.to, {

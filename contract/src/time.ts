@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 
 export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 24 * 60;
 export const DAY_FORMAT = 'YYYY-MM-DD';
 
 export interface Clock {
@@ -33,7 +34,7 @@ export const addDays = (day: string, days: number): string =>
     .slice(0, 10);
 
 export const daysBetween = (from: string, to: string): number =>
-  minutesBetween(from, to) / (24 * 60);
+  minutesBetween(from, to) / DAY_MINUTES;
 
 /** Monday is 1 and Sunday is 7. */
 export const weekdayOf = (day: string): number =>

@@ -1,8 +1,13 @@
-import { addDays, MINUTE_MS, weekdayOf } from '@andante/contract/time';
+import {
+  addDays,
+  MINUTE_MS,
+  weekdayOf,
+  DAY_MINUTES,
+} from '@andante/contract/time';
 import moment from 'moment-timezone';
 import { generateTimeslots } from 'timeslottr';
 import type { Calendar } from '../../server/src/slots/loadCalendars';
-import { DAY_MINUTES, toMinutes } from '../../server/src/slots/wallClock';
+import { toMinutes } from '../../server/src/slots/wallClock';
 
 const wallClock = (minutes: number) =>
   moment.utc(minutes * MINUTE_MS).format('HH:mm');

@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '@andante/contract/time';
 import { MINIMUM_AGE } from '@andante/contract/age';
 import type { OpenHours } from '@andante/contract/catalog';
 import {
@@ -157,7 +158,7 @@ const readTimes = (typed: string) => {
   const [startMinute, end] = ends.map(
     time => time.hours() * 60 + time.minutes(),
   );
-  const endMinute = end === 0 ? 24 * 60 : end;
+  const endMinute = end === 0 ? DAY_MINUTES : end;
 
   return ends.length === 2 && startMinute < endMinute
     ? { startMinute, endMinute }

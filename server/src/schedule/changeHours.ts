@@ -1,5 +1,6 @@
 import { type HoursOutcome, PLAN_AHEAD_DAYS } from '@andante/contract/schedule';
 import { sql } from 'kysely';
+import { DAY_MINUTES } from '@andante/contract/time';
 import { lookForOpenings } from '../alerts/matchAlerts';
 import type { Caller, Context } from '../context';
 import type { Tx } from '../database/connect';
@@ -7,7 +8,7 @@ import { afterCommit, transact } from '../database/transact';
 import { invalidField } from '../errors';
 import { announceChange, userRoom } from '../realtime/rooms';
 import type { Span } from '../slots/openStarts';
-import { DAY_MINUTES, toMinutes } from '../slots/wallClock';
+import { toMinutes } from '../slots/wallClock';
 import { lockProvider } from '../visits/lockVisit';
 import { auditVisitsRead } from './auditVisitsRead';
 import { type Hours, loadHours } from './loadHours';

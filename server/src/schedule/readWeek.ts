@@ -1,9 +1,9 @@
 import type { Shift, Week } from '@andante/contract/schedule';
-import { addDays, DAY_FORMAT } from '@andante/contract/time';
+import { addDays, DAY_FORMAT, DAY_MINUTES } from '@andante/contract/time';
 import moment from 'moment-timezone';
 import type { Caller, Context } from '../context';
 import type { Span } from '../slots/openStarts';
-import { DAY_MINUTES, spanOfDays, toMinutes } from '../slots/wallClock';
+import { spanOfDays, toMinutes } from '../slots/wallClock';
 import { auditVisitsRead } from './auditVisitsRead';
 import { loadHours, type ShiftSpan, shiftsDuring } from './loadHours';
 import { comingVisitsWhere, isWithinHours } from './outsideHours';

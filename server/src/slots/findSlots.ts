@@ -6,6 +6,7 @@ import {
 } from '@andante/contract/booking';
 import type { Service } from '@andante/contract/catalog';
 import type { Mode } from '@andante/contract/services';
+import { DAY_MINUTES } from '@andante/contract/time';
 import { memberActedFor } from '../access';
 import { findService } from '../catalog/findService';
 import type { Caller, Context } from '../context';
@@ -13,7 +14,7 @@ import type { Db } from '../database/connect';
 import { loadCalendars } from './loadCalendars';
 import type { Span } from './openStarts';
 import { schedulesOf, stretchesAhead, type Wish } from './schedulesOf';
-import { DAY_MINUTES, spanOfDays } from './wallClock';
+import { spanOfDays } from './wallClock';
 
 type Search = SlotQuery & { memberId: string };
 type Schedules = Slots['schedules'];

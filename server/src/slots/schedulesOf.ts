@@ -4,9 +4,10 @@ import {
   type Slots,
 } from '@andante/contract/booking';
 import type { Mode } from '@andante/contract/services';
+import { DAY_MINUTES } from '@andante/contract/time';
 import type { Calendar, Place } from './loadCalendars';
 import { openStarts, type Span } from './openStarts';
-import { DAY_MINUTES, toMinutes, weeklySpans } from './wallClock';
+import { toMinutes, weeklySpans } from './wallClock';
 
 export interface Wish {
   durationMin: number;

@@ -1,8 +1,7 @@
-import { MINUTE_MS } from '@andante/contract/time';
+import { MINUTE_MS, DAY_MINUTES } from '@andante/contract/time';
 import moment from 'moment-timezone';
 import type { Span } from './openStarts';
 
-export const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const WEEKDAY_OF_1970 = 4;
 

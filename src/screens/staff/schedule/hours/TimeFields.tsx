@@ -1,6 +1,6 @@
-import { MINUTES_IN_DAY } from '@andante/contract/schedule';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
+import { DAY_MINUTES } from '@andante/contract/time';
 import {
   Field,
   type FieldProps,
@@ -60,12 +60,12 @@ export const TimeFields = ({ zone }: { zone: string }) => {
   const moveStart = (minute: number) => {
     const length = end.value - start.value;
     if (minute >= end.value && length > 0) {
-      end.onChange(Math.min(MINUTES_IN_DAY, minute + length));
+      end.onChange(Math.min(DAY_MINUTES, minute + length));
     }
     start.onChange(minute);
   };
   // Until 12 AM means the midnight that ends the day.
-  const moveEnd = (minute: number) => end.onChange(minute || MINUTES_IN_DAY);
+  const moveEnd = (minute: number) => end.onChange(minute || DAY_MINUTES);
 
   return (
     <Column gap={6}>

@@ -1,9 +1,5 @@
-import {
-  MINUTES_IN_DAY,
-  PLAN_AHEAD_DAYS,
-  timeOffInput,
-} from '@andante/contract/schedule';
-import { addDays } from '@andante/contract/time';
+import { PLAN_AHEAD_DAYS, timeOffInput } from '@andante/contract/schedule';
+import { addDays, DAY_MINUTES } from '@andante/contract/time';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
@@ -26,7 +22,7 @@ export type TimeOffParams = {
 };
 
 const TIMES = {
-  whole: { startMinute: 0, endMinute: MINUTES_IN_DAY },
+  whole: { startMinute: 0, endMinute: DAY_MINUTES },
   part: { startMinute: 12 * 60, endMinute: 13 * 60 },
 };
 type Length = keyof typeof TIMES;

@@ -1,5 +1,5 @@
-import { MINUTES_IN_DAY } from '@andante/contract/schedule';
 import { useState } from 'react';
+import { DAY_MINUTES } from '@andante/contract/time';
 import { Button } from '../../../../components/Button';
 import { Field } from '../../../../components/fields/Field';
 import { Row } from '../../../../components/Layout';
@@ -11,7 +11,7 @@ import { radii } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
 import { formatWallClock } from '../../../../utils/dates';
 
-const NOON = MINUTES_IN_DAY / 2;
+const NOON = DAY_MINUTES / 2;
 const HALVES = ['AM', 'PM'].map(half => ({ value: half, label: half }));
 const HOURS = Array.from({ length: 12 }, (_, hour) => ({
   value: hour * 60,
@@ -70,7 +70,7 @@ interface Props {
 
 /** Picks a quarter hour on a wall clock. The phone's picker would give a moment in the phone's own zone. */
 export const TimeSheet = ({ title, value, onPick, onClose }: Props) => {
-  const [half, setHalf] = useState(value % MINUTES_IN_DAY < NOON ? 'AM' : 'PM');
+  const [half, setHalf] = useState(value % DAY_MINUTES < NOON ? 'AM' : 'PM');
   const [hour, setHour] = useState((value - (value % 60)) % NOON);
   const [quarter, setQuarter] = useState(value % 60);
   const minute = (half === 'PM' ? NOON : 0) + hour + quarter;

@@ -1,10 +1,9 @@
 import {
-  MINUTES_IN_DAY,
   type Shift,
   type TimeOff,
   type Week,
 } from '@andante/contract/schedule';
-import { addDays, dayIn } from '@andante/contract/time';
+import { addDays, dayIn, DAY_MINUTES } from '@andante/contract/time';
 import moment from 'moment-timezone';
 
 /** Minutes after midnight by the provider's clock. */
@@ -26,7 +25,7 @@ const MAX_AXIS_STEPS = 4;
 const minuteOn = (day: string, time: string, zone: string) => {
   const itsDay = dayIn(time, zone);
   if (itsDay !== day) {
-    return itsDay < day ? 0 : MINUTES_IN_DAY;
+    return itsDay < day ? 0 : DAY_MINUTES;
   }
 
   const clock = moment.tz(time, zone);
@@ -59,7 +58,7 @@ export const layOutWeek = (
       day,
       shifts: partsOn(day, week.shifts, week.zone),
       timeOff,
-      isOff: timeOff.some(({ from, to }) => to - from === MINUTES_IN_DAY),
+      isOff: timeOff.some(({ from, to }) => to - from === DAY_MINUTES),
     };
   });
 
