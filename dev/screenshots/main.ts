@@ -43,16 +43,18 @@ const addSystemBars = async (page: Page) => {
   });
 };
 
-/** An article is a page of its own, which loads its fonts again when the theme changes. */
+/** Runs in the page, since nothing can poll inside an article's frame, where scripts are off. */
+const haveArticlesLoaded = () =>
+  [...document.querySelectorAll('iframe')].every(
+    ({ contentDocument: article }) =>
+      article?.readyState === 'complete' && article.fonts.status === 'loaded',
+  );
+
+/** A page hears of a new theme with its next frame. An article then loads its fonts again. */
 const settle = async (page: Page) => {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(150);
-  for (const frame of page.mainFrame().childFrames()) {
-    await frame.waitForFunction(
-      () =>
-        document.readyState === 'complete' &&
-        document.fonts.status === 'loaded',
-    );
-  }
+  await page.waitForFunction(haveArticlesLoaded);
 };
 
 const reportFaults = async (page: Page, picture: string) => {
