@@ -1,7 +1,7 @@
 import type { DeletionInput } from '@andante/contract/deletion';
 import { isWaiting } from '@andante/contract/visitRules';
 import { lookForOpenings } from '../alerts/matchAlerts';
-import { disconnectSessions } from '../auth/sessions';
+import { deleteSessionsOf, disconnectSessions } from '../auth/sessions';
 import { cancelLockedVisit } from '../booking/cancelVisit';
 import type { Caller, Context } from '../context';
 import type { Tx } from '../database/connect';
@@ -30,17 +30,6 @@ const releaseHolds = async (tx: Tx, memberId: string, now: Date) => {
   }
 };
 
-/** Device tokens go with their sessions. */
-const endSessions = async (context: Context, tx: Tx, memberId: string) => {
-  const ended = await tx
-    .deleteFrom('sessions')
-    .where('userId', '=', memberId)
-    .returning('id')
-    .execute();
-
-  afterCommit(tx, () => disconnectSessions(context, ended));
-};
-
 export const deleteAccount = async (
   context: Context,
   caller: Caller,
@@ -64,7 +53,10 @@ export const deleteAccount = async (
       });
     }
     await releaseHolds(tx, caller.id, now);
-    await endSessions(context, tx, caller.id);
+
+    const ended = await deleteSessionsOf(tx, caller.id).execute();
+    afterCommit(tx, () => disconnectSessions(context, ended));
+
     await eraseMember(tx, caller.id, now);
     return booked.map(visit => visit.id);
   });

@@ -4,9 +4,16 @@ import type { Context } from '../context';
 import { afterCommit, transact } from '../database/transact';
 import { Refusal } from '../errors';
 import { countTry, forgetTries, type Limit } from '../limits';
-import { disconnectSessions, startSession } from './sessions';
+import { deleteSessionsOf, disconnectSessions, startSession } from './sessions';
 
 const PASSWORD_TRIES: Limit = { name: 'password', times: 10, minutes: 15 };
+
+const wrongPassword = () =>
+  new Refusal(
+    400,
+    'wrong_password',
+    'That email and password don’t match. Try again, or sign in with a code.',
+  );
 
 /** Takes as long without a stored hash as with one, so timing reveals no account. */
 export const passwordMatches = async (
@@ -34,15 +41,22 @@ export const logIn = async (
     .executeTakeFirst();
   const matches = await passwordMatches(user?.passwordHash, password);
   if (!user || !matches) {
-    throw new Refusal(
-      400,
-      'wrong_password',
-      'That email and password don’t match. Try again, or sign in with a code.',
-    );
+    throw wrongPassword();
   }
-
   await forgetTries(context, PASSWORD_TRIES, email);
-  return startSession(context, user, device);
+
+  return transact(context.db, async tx => {
+    // The password may have been replaced while it was being checked.
+    await tx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(wrongPassword);
+
+    return startSession({ ...context, db: tx }, user, device);
+  });
 };
 
 /** Sets a password and ends every sign-in but `keptSessionId`. */
@@ -55,19 +69,17 @@ export const replacePassword = async (
   const passwordHash = await hash(password);
 
   return transact(context.db, async tx => {
-    const ended = await tx
-      .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .where('id', 'is distinct from', keptSessionId)
-      .returning('id')
-      .execute();
-    afterCommit(tx, () => disconnectSessions(context, ended));
-
-    return tx
+    const user = await tx
       .updateTable('users')
       .set({ passwordHash })
       .where('id', '=', userId)
       .returningAll()
       .executeTakeFirstOrThrow();
+
+    const ended = await deleteSessionsOf(tx, userId)
+      .where('id', 'is distinct from', keptSessionId)
+      .execute();
+    afterCommit(tx, () => disconnectSessions(context, ended));
+    return user;
   });
 };

@@ -4,6 +4,7 @@ import { addHours } from '@andante/contract/time';
 import type { Selectable } from 'kysely';
 import { toUser } from '../account/toUser';
 import type { Context } from '../context';
+import type { Db } from '../database/connect';
 import { signedOut } from '../errors';
 import { sessionRoom } from '../realtime/rooms';
 import type { UsersTable } from './tables';
@@ -84,7 +85,11 @@ export const refreshSession = async (
   };
 };
 
-/** Closes the sockets of sessions that were just deleted, on every instance. */
+/** A user's sign-ins, with their device tokens. `closeSignedOutSockets` follows within seconds. */
+export const deleteSessionsOf = (db: Db, userId: string) =>
+  db.deleteFrom('sessions').where('userId', '=', userId).returning('id');
+
+/** Closes the sockets of sessions that were just deleted, at once and on every instance. */
 export const disconnectSessions = (
   { io }: Pick<Context, 'io'>,
   sessions: { id: string }[],

@@ -1,5 +1,5 @@
 import type { SignedInDevice } from '@andante/contract/privacy';
-import { disconnectSessions } from '../auth/sessions';
+import { deleteSessionsOf, disconnectSessions } from '../auth/sessions';
 import type { Caller, Context } from '../context';
 import { notFound } from '../errors';
 
@@ -30,15 +30,12 @@ export const listDevices = async (
   }));
 };
 
-const deleteOwnSessions = ({ db }: Context, caller: Caller) =>
-  db.deleteFrom('sessions').where('userId', '=', caller.id).returning('id');
-
 export const signOutDevice = async (
   context: Context,
   caller: Caller,
   sessionId: string,
 ): Promise<void> => {
-  const ended = await deleteOwnSessions(context, caller)
+  const ended = await deleteSessionsOf(context.db, caller.id)
     .where('id', '=', sessionId)
     .executeTakeFirstOrThrow(notFound);
 
@@ -49,7 +46,7 @@ export const signOutOtherDevices = async (
   context: Context,
   caller: Caller,
 ): Promise<void> => {
-  const ended = await deleteOwnSessions(context, caller)
+  const ended = await deleteSessionsOf(context.db, caller.id)
     .where('id', '!=', caller.sessionId)
     .execute();
 

@@ -12,6 +12,15 @@ const logIn = (password, address = email) =>
     device: DEVICE,
   });
 
+const untilALockIsAwaited = async () => {
+  const { rowCount } = await clinic.context.pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  if (rowCount === 0) {
+    await untilALockIsAwaited();
+  }
+};
+
 test('a password set with a code signs in', async () => {
   await signInByCode(clinic, email, { newPassword });
 
@@ -51,4 +60,16 @@ test('after ten wrong passwords even the right one waits', async () => {
   await Promise.all(Array.from({ length: 10 }, () => logIn('something else')));
 
   expect((await logIn(newPassword)).status).toBe(429);
+});
+
+test('a password that is replaced while it is being checked doesn’t sign in', async () => {
+  await signInByCode(clinic, email, { newPassword });
+  const change = await clinic.db.startTransaction().execute();
+  await change.updateTable('users').set({ passwordHash: 'new' }).execute();
+
+  const attempt = logIn(newPassword);
+  await Promise.race([attempt, untilALockIsAwaited()]);
+  await change.commit().execute();
+
+  expect((await attempt).body.code).toBe('wrong_password');
 });
