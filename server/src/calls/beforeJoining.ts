@@ -4,8 +4,8 @@ import { afterCommit, transact } from '../database/transact';
 import { announceVisit } from '../visits/announceVisit';
 import { lockVisit } from '../visits/lockVisit';
 import { findVisit } from '../visits/readVisits';
+import { updateVisit } from '../visits/updateVisit';
 import { lockOpenCall } from './lockOpenCall';
-import { updateVisit } from './updateVisit';
 
 /** Any state is accepted, so that nobody has a reason to give a false one. The visit then shows any mismatch. */
 export const correctMemberState = (

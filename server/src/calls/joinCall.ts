@@ -8,6 +8,7 @@ import { afterCommit, transact } from '../database/transact';
 import { conflict } from '../errors';
 import type { Connection } from '../realtime/answer';
 import { changeLockedStatus } from '../schedule/changeStatus';
+import { updateVisit } from '../visits/updateVisit';
 import { iceServersFor } from './iceServers';
 import { callClosed, lockOpenCall } from './lockOpenCall';
 import {
@@ -19,7 +20,6 @@ import {
   toSocket,
 } from './seats';
 import type { Seat } from './tables';
-import { updateVisit } from './updateVisit';
 
 interface Room {
   visit: Visit;

@@ -7,11 +7,11 @@ import {
 import type { Visit } from '@andante/contract/visits';
 import { audit } from '../audit';
 import type { Caller, Context } from '../context';
-import { afterCommit, transact } from '../database/transact';
+import { transact } from '../database/transact';
 import { conflict } from '../errors';
 import { notify } from '../notices/notify';
-import { announceVisit } from '../visits/announceVisit';
 import { lockVisit } from '../visits/lockVisit';
+import { updateVisit } from '../visits/updateVisit';
 
 /** Zero minutes means on time after all. Safe to repeat. */
 export const announceDelay = (
@@ -33,11 +33,7 @@ export const announceDelay = (
       return visit;
     }
 
-    await tx
-      .updateTable('appointments')
-      .set({ delayMinutes })
-      .where('id', '=', visitId)
-      .execute();
+    await updateVisit(context, tx, visit, { delayMinutes });
     await audit(tx, provider, {
       action: 'write',
       subject: 'bookings',
@@ -46,7 +42,6 @@ export const announceDelay = (
     });
     await notify(tx, visit.member.id, { kind: 'visit_changed', visitId }, now);
 
-    afterCommit(tx, () => announceVisit(context, visit));
     return { ...visit, delayMinutes };
   });
 
@@ -69,12 +64,7 @@ export const arrive = (
       return visit;
     }
 
-    await tx
-      .updateTable('appointments')
-      .set({ arrivedAt: now })
-      .where('id', '=', visitId)
-      .execute();
+    await updateVisit(context, tx, visit, { arrivedAt: now });
 
-    afterCommit(tx, () => announceVisit(context, visit));
     return { ...visit, arrivedAt: now.toISOString() };
   });

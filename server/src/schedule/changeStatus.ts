@@ -6,10 +6,10 @@ import {
 import { audit } from '../audit';
 import type { Caller, Context } from '../context';
 import type { Tx } from '../database/connect';
-import { afterCommit, transact } from '../database/transact';
+import { transact } from '../database/transact';
 import { conflict } from '../errors';
-import { announceVisit } from '../visits/announceVisit';
 import { lockVisit } from '../visits/lockVisit';
+import { updateVisit } from '../visits/updateVisit';
 
 /** Moves a visit from `lockVisit` one legal step on, and gives it as it now is. Safe to repeat. */
 export const changeLockedStatus = async (
@@ -31,11 +31,10 @@ export const changeLockedStatus = async (
 
   const arrivedAt =
     visit.arrivedAt ?? (status === 'checked_in' ? now.toISOString() : null);
-  await tx
-    .updateTable('appointments')
-    .set({ status, arrivedAt: arrivedAt ? new Date(arrivedAt) : null })
-    .where('id', '=', visit.id)
-    .execute();
+  await updateVisit(context, tx, visit, {
+    status,
+    arrivedAt: arrivedAt ? new Date(arrivedAt) : null,
+  });
   await audit(tx, caller, {
     action: 'write',
     subject: 'bookings',
@@ -43,7 +42,6 @@ export const changeLockedStatus = async (
     at: now,
   });
 
-  afterCommit(tx, () => announceVisit(context, visit));
   return { ...visit, status, arrivedAt };
 };
 

@@ -4,9 +4,9 @@ import type { AppointmentsTable } from '../booking/tables';
 import type { Context } from '../context';
 import type { Tx } from '../database/connect';
 import { afterCommit } from '../database/transact';
-import { announceVisit } from '../visits/announceVisit';
+import { announceVisit } from './announceVisit';
 
-/** Changes a visit from `lockOpenCall`, and refreshes the screens that show it. */
+/** Changes a visit from `lockVisit`, and refreshes the screens that show it. */
 export const updateVisit = async (
   context: Context,
   tx: Tx,
