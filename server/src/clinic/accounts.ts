@@ -1,7 +1,7 @@
 import { email, id } from '@andante/contract/fields';
+import { deleteSessionsOf } from '../auth/sessions';
 import type { Db } from '../database/connect';
 import { transact } from '../database/transact';
-import { endSignIns } from './jobs';
 
 /** Finds an account by its address or, as a deleted one has none, by its id. */
 export const findAccount = (db: Db, emailOrId: string) =>
@@ -22,7 +22,6 @@ export const restoreSignIn = (
   db: Db,
   emailOrId: string,
   newEmail: string | undefined,
-  now: Date,
 ): Promise<void> =>
   transact(db, async tx => {
     const user = await findAccount(tx, emailOrId);
@@ -46,5 +45,5 @@ export const restoreSignIn = (
       .where('deletedAt', 'is', null)
       .returning('id')
       .executeTakeFirstOrThrow(() => new Error('This account is closed.'));
-    await endSignIns(tx, user.id, now);
+    await deleteSessionsOf(tx, user.id).execute();
   });

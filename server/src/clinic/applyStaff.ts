@@ -1,11 +1,12 @@
 import type { Selectable } from 'kysely';
+import { deleteSessionsOf } from '../auth/sessions';
 import type { UsersTable } from '../auth/tables';
 import type { Tx } from '../database/connect';
 import { enqueue } from '../jobs/queue';
 import { applyPractice, closePractice } from './applyPractice';
 import type { ClinicFile } from './clinicFile';
 import { describeChange } from './describeChange';
-import { endSignIns, welcomeStaff } from './jobs';
+import { welcomeStaff } from './welcomeStaff';
 
 type Person = ClinicFile['staff'][number];
 
@@ -14,7 +15,7 @@ const leaveRole = async (tx: Tx, user: Selectable<UsersTable>, now: Date) => {
   if (user.role === 'provider') {
     await closePractice(tx, { id: user.id, name: user.preferredName }, now);
   }
-  await endSignIns(tx, user.id, now);
+  await deleteSessionsOf(tx, user.id).execute();
 };
 
 const applyPerson = async (

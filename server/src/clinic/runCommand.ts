@@ -74,7 +74,7 @@ export const runCommand = async (
     case 'audit':
       return exportAuditTrail(db, subject);
     case 'restore-sign-in':
-      await restoreSignIn(db, subject, values.email, now);
+      await restoreSignIn(db, subject, values.email);
       return `${values.email ?? subject} can now sign in with a mailed code.\n`;
     default:
       throw new Error(USAGE);

@@ -2,16 +2,25 @@ import { Logger, run, type RunnerOptions } from 'graphile-worker';
 import { forgetLapsedAlerts } from '../alerts/alerts';
 import { matchAlerts } from '../alerts/matchAlerts';
 import { forgetExpired } from '../auth/forgetExpired';
-import { closeSockets, welcomeStaff } from '../clinic/jobs';
+import { welcomeStaff } from '../clinic/welcomeStaff';
 import type { Context } from '../context';
-import { noticeJobs } from '../notices/jobs';
+import { forgetOldNotices } from '../notices/forgetOldNotices';
+import { mailUnread } from '../notices/mailUnread';
+import { pushNotice } from '../notices/pushNotice';
+import { sendReminder } from '../notices/reminders';
 import { sweepPayments } from '../payments/sweep';
 import { forgetUnsentPhotos } from '../photos/photos';
 import { closeSignedOutSockets } from '../realtime/closeSignedOutSockets';
 import type { AnyJob } from './queue';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs';
 
-const JOBS: AnyJob[] = [matchAlerts, welcomeStaff, closeSockets, ...noticeJobs];
+const JOBS: AnyJob[] = [
+  matchAlerts,
+  welcomeStaff,
+  pushNotice,
+  mailUnread,
+  sendReminder,
+];
 
 export const workerOptions = (context: Context): RunnerOptions => ({
   pgPool: context.pool,
@@ -86,6 +95,7 @@ export const startBackgroundWork = async (context: Context) => {
     repeat(context, forgetExpired, 600),
     repeat(context, forgetLapsedAlerts, 600),
     repeat(context, forgetUnsentPhotos, 3600),
+    repeat(context, forgetOldNotices, 3600),
   ];
 
   return async () => {

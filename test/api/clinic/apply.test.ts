@@ -1,5 +1,6 @@
 import { applyClinicFile } from '../../../server/src/clinic/applyClinicFile';
 import { readClinicFile } from '../../../server/src/clinic/readClinicFile';
+import { closeSignedOutSockets } from '../../../server/src/realtime/closeSignedOutSockets';
 import { ALDER_HOUSE, MILLPOND } from '../../builders/catalog';
 import { CLINIC_FILE } from '../../builders/clinicFile';
 import { decide, forward, reply, requestRefill } from '../../support/chat';
@@ -97,7 +98,7 @@ test('someone who is left out loses their socket', async () => {
   );
 
   await apply();
-  await clinic.runJobs();
+  await closeSignedOutSockets(clinic.context);
 
   expect(await closed).toBe('io server disconnect');
 });

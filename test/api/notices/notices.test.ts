@@ -1,4 +1,7 @@
+import { identify } from '../../../server/src/auth/identify';
 import { transact } from '../../../server/src/database/transact';
+import { saveDeviceToken } from '../../../server/src/notices/deviceTokens';
+import { forgetOldNotices } from '../../../server/src/notices/forgetOldNotices';
 import { notify } from '../../../server/src/notices/notify';
 import { createFakePushSender } from '../../fakes/pushSender';
 import { at, book, cancel, move } from '../../support/booking';
@@ -24,6 +27,24 @@ const memberWithPhone = async (details?) => {
   await register(member);
   return member;
 };
+
+const noticesKeptAfter = async days => {
+  clinic.clock.advance({ days });
+  await forgetOldNotices(clinic.context);
+  return clinic.db.selectFrom('notices').select('id').execute();
+};
+
+test('a device token is refused if its sign-in ends just as it arrives', async () => {
+  const member = await clinic.member();
+  const { tokens } = member.session;
+  const { caller } = await identify(clinic.context, tokens.accessToken);
+
+  await member.post('/auth/logout', tokens);
+
+  await expect(
+    saveDeviceToken(clinic.context, caller, { token: 'a', platform: 'iOS' }),
+  ).rejects.toMatchObject({ status: 401 });
+});
 
 describe('a notice', () => {
   test('is pushed to each signed-in device', async () => {
@@ -124,6 +145,23 @@ describe('a notice', () => {
     await member.post(`/appointments/${visit.id}/change-seen`);
 
     expect(await unreadOf(member)).toEqual([]);
+  });
+
+  test.each([
+    [30, 1],
+    [31, 0],
+  ])('that was read %i days ago leaves %i stored', async (days, count) => {
+    const member = await clinic.member();
+    await tell(clinic, member);
+    await member.post(`/notices/${(await unreadOf(member))[0].id}/read`);
+
+    expect(await noticesKeptAfter(days)).toHaveLength(count);
+  });
+
+  test('that is unread is still stored a year later', async () => {
+    await tell(clinic, await clinic.member());
+
+    expect(await noticesKeptAfter(365)).toHaveLength(1);
   });
 
   test('can’t be opened by anyone else', async () => {
@@ -232,6 +270,12 @@ describe('reminders of a visit on Saturday at 10', () => {
     await waitUntil(at('10:00', SATURDAY));
 
     expect(push.sent).toEqual([]);
+  });
+
+  test('that were never opened are deleted a month after it', async () => {
+    await waitForBoth();
+
+    expect(await noticesKeptAfter(31)).toEqual([]);
   });
 
   test('leave no badge once it is cancelled', async () => {
