@@ -3,7 +3,7 @@ import { see } from '../../browser/openPhone';
 import type { SampleName } from '../../sample/sample';
 import type { Stage } from '../stage';
 
-interface Case {
+export interface Case {
   screen: string;
   /** Matches the request that the screen waits for. */
   request: RegExp;
@@ -12,7 +12,6 @@ interface Case {
 }
 
 const PROFILE = /^Profile/;
-const ALL_THREADS = /^Search or see all/;
 
 const MEMBER_CASES: Case[] = [
   { screen: 'home', request: /\/appointments\?/, taps: [] },
@@ -42,41 +41,6 @@ const MEMBER_CASES: Case[] = [
   },
 ];
 
-const PROVIDER_CASES: Case[] = [
-  { screen: 'day', request: /\/schedule\/day/, taps: [] },
-  { screen: 'week', request: /\/schedule\/week/, taps: [/^Availability/] },
-  { screen: 'brief', request: /\/brief/, taps: [/3 topics/] },
-  {
-    screen: 'write-summary',
-    request: /\/draft/,
-    taps: [/Camille/, /^Summary and note/],
-  },
-  { screen: 'members', request: /\/charts/, taps: [/^Your members/] },
-  {
-    screen: 'refill-queue',
-    request: /\/refill-queue(?!\/)/,
-    taps: [/refill/i],
-  },
-];
-
-const COORDINATOR_CASES: Case[] = [
-  { screen: 'inbox', request: /\/inbox|\/refills/, taps: [] },
-  { screen: 'thread', request: /\/thread\?/, taps: [/^Camille/] },
-  { screen: 'assignment', request: /\/inbox\/[\da-f]{8}/, taps: [/^Camille/] },
-  { screen: 'threads', request: /view=mine/, taps: [ALL_THREADS, /^Mine/] },
-  { screen: 'book-for-member', request: /\/inbox\?/, taps: [/^Book for/] },
-  { screen: 'to-phone', request: /\/to-phone/, taps: [/^Members to phone/] },
-];
-
-const EDITOR_CASES: Case[] = [
-  { screen: 'articles', request: /\/editor\/articles/, taps: [] },
-  {
-    screen: 'edit-article',
-    request: /\/editor\/articles\//,
-    taps: [/^When is period pain/],
-  },
-];
-
 const tapButtonOrTab = (page: Page, name: RegExp) =>
   page
     .getByRole('button', { name })
@@ -84,7 +48,7 @@ const tapButtonOrTab = (page: Page, name: RegExp) =>
     .first()
     .click();
 
-const shootCases = async (
+export const shootCases = async (
   { phoneOf, shoot }: Stage,
   person: SampleName,
   cases: Case[],
@@ -112,7 +76,4 @@ const shootCases = async (
 /** Screens with no saved copy to fall back on, after a failed request and then offline. */
 export const scene = async (stage: Stage) => {
   await shootCases(stage, 'noa', MEMBER_CASES);
-  await shootCases(stage, 'okafor', PROVIDER_CASES);
-  await shootCases(stage, 'tess', COORDINATOR_CASES);
-  await shootCases(stage, 'ines', EDITOR_CASES);
 };
