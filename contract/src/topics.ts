@@ -18,9 +18,9 @@ export type Topic = z.infer<typeof topicSchema>;
 
 export const topicsSchema = z.array(topicSchema);
 
-/** By visit id. An upcoming visit without topics is left out. */
-export const topicCountsSchema = z.record(z.string(), z.number());
-export type TopicCounts = z.infer<typeof topicCountsSchema>;
+/** By visit id. */
+export const upcomingTopicsSchema = z.record(z.string(), topicsSchema);
+export type UpcomingTopics = z.infer<typeof upcomingTopicsSchema>;
 
 export const topicParams = z.object({ id, topicId: id });
 

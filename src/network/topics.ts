@@ -1,28 +1,32 @@
-import type { Topic, TopicCounts } from '@andante/contract/topics';
+import type { Topic, UpcomingTopics } from '@andante/contract/topics';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useClient, useHttp } from './client';
 import { savedOnPhone, useSavedIfMember } from './savedCopies';
 
+const UPCOMING_KEY = ['visits', 'upcomingTopics'];
 const topicsKey = (visitId: string) => ['visits', 'topics', visitId];
 
-/** A visit's topics in order, kept live for its member and its provider. */
-export const useTopics = (visitId: string) => {
+export const useUpcomingTopics = () => {
   const http = useHttp();
+
+  return useQuery({
+    queryKey: UPCOMING_KEY,
+    queryFn: () => http.get<UpcomingTopics>('/upcoming-topics'),
+    ...savedOnPhone,
+  });
+};
+
+/** A visit's topics in order, kept live. A member's start from Home's copy, so that they open at once and offline. */
+export const useTopics = (visitId: string) => {
+  const { http, queryClient } = useClient();
 
   return useQuery({
     queryKey: topicsKey(visitId),
     queryFn: () => http.get<Topic[]>(`/appointments/${visitId}/topics`),
+    initialDataUpdatedAt: 0,
+    initialData: () =>
+      queryClient.getQueryData<UpcomingTopics>(UPCOMING_KEY)?.[visitId],
     ...useSavedIfMember(),
-  });
-};
-
-export const useTopicCounts = () => {
-  const http = useHttp();
-
-  return useQuery({
-    queryKey: ['visits', 'topicCounts'],
-    queryFn: () => http.get<TopicCounts>('/topic-counts'),
-    ...savedOnPhone,
   });
 };
 
@@ -37,7 +41,7 @@ const useListChange = <Input>(
     mutationFn: send,
     onSuccess: topics => {
       queryClient.setQueryData(topicsKey(visitId), topics);
-      queryClient.invalidateQueries({ queryKey: ['visits', 'topicCounts'] });
+      queryClient.invalidateQueries({ queryKey: UPCOMING_KEY });
     },
   });
 };

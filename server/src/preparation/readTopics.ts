@@ -1,5 +1,6 @@
-import type { Topic, TopicCounts } from '@andante/contract/topics';
-import { sql } from 'kysely';
+import type { Topic, UpcomingTopics } from '@andante/contract/topics';
+import { type Expression, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { canSeeVisitContent } from '../access';
 import { audit } from '../audit';
 import type { Caller, Context } from '../context';
@@ -8,21 +9,23 @@ import { notFound } from '../errors';
 import { isUpcomingAt } from '../visits/readVisits';
 import { selectVisitContent } from './visitContent';
 
-/** The topics of a visit whose reach has been checked, in the member's order. */
-export const topicsOf = (db: Db, visitId: string): Promise<Topic[]> =>
+const selectTopics = (db: Db, visitId: string | Expression<string>) =>
   db
     .selectFrom('visitTopics')
-    .innerJoin('appointments', 'appointments.id', 'appointmentId')
+    .innerJoin('appointments as visit', 'visit.id', 'appointmentId')
     .select([
       'visitTopics.id',
       'text',
       'isTicked',
       'isCarriedOver',
-      sql<boolean>`read_by is not distinct from provider_id`.as('isRead'),
+      sql<boolean>`read_by is not distinct from visit.provider_id`.as('isRead'),
     ])
     .where('appointmentId', '=', visitId)
-    .orderBy('position')
-    .execute();
+    .orderBy('position');
+
+/** The topics of a visit whose reach has been checked, in the member's order. */
+export const topicsOf = (db: Db, visitId: string): Promise<Topic[]> =>
+  selectTopics(db, visitId).execute();
 
 export const readTopics = async (
   { db, clock }: Context,
@@ -42,18 +45,19 @@ export const readTopics = async (
   return topicsOf(db, visitId);
 };
 
-export const countTopics = async (
+export const readUpcomingTopics = async (
   { db, clock }: Context,
   member: Caller,
-): Promise<TopicCounts> => {
-  const rows = await db
+): Promise<UpcomingTopics> => {
+  const visits = await db
     .selectFrom('appointments')
-    .innerJoin('visitTopics', 'appointmentId', 'appointments.id')
-    .select(['appointmentId', sql<number>`count(*)::int`.as('count')])
+    .select(({ ref }) => [
+      'id',
+      jsonArrayFrom(selectTopics(db, ref('appointments.id'))).as('topics'),
+    ])
     .where(canSeeVisitContent(member))
     .where(isUpcomingAt(clock.now()))
-    .groupBy('appointmentId')
     .execute();
 
-  return Object.fromEntries(rows.map(row => [row.appointmentId, row.count]));
+  return Object.fromEntries(visits.map(({ id, topics }) => [id, topics]));
 };

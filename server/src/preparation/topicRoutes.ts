@@ -1,11 +1,11 @@
 import { idParams } from '@andante/contract/fields';
 import {
   tickInput,
-  topicCountsSchema,
   topicInput,
   topicParams,
   topicsReadInput,
   topicsSchema,
+  upcomingTopicsSchema,
 } from '@andante/contract/topics';
 import type { Api } from '../api';
 import type { Context } from '../context';
@@ -16,19 +16,19 @@ import {
   saveTopic,
   tickTopic,
 } from './changeTopics';
-import { countTopics, readTopics } from './readTopics';
+import { readTopics, readUpcomingTopics } from './readTopics';
 
 export const topicRoutes = (api: Api, context: Context) => {
   api.get(
-    '/topic-counts',
+    '/upcoming-topics',
     {
       config: { allow: ['member'] },
       schema: {
-        summary: 'How many topics each upcoming visit has',
-        response: { 200: topicCountsSchema },
+        summary: 'The topics of each upcoming visit',
+        response: { 200: upcomingTopicsSchema },
       },
     },
-    ({ caller }) => countTopics(context, caller),
+    ({ caller }) => readUpcomingTopics(context, caller),
   );
 
   api.get(

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useFeed } from '../../network/community';
-import { useTopicCounts } from '../../network/topics';
+import { useUpcomingTopics } from '../../network/topics';
 import { BookVisitButton } from '../common/booking/BookVisitButton';
 import { useMyVisits } from '../common/visit/useMyVisits';
 import { BookAgain } from './BookAgain';
@@ -22,7 +22,7 @@ export const HomeScreen = () => {
   const navigation = useNavigation();
   const feed = useFeed();
   // The next visit shows these, and would ask only once it had loaded itself.
-  const topicCounts = useTopicCounts();
+  const topics = useUpcomingTopics();
   const { upcoming, past } = useMyVisits();
   const next = upcoming.visits.at(0);
   const cancelled = past.visits.filter(({ status }) => status === 'cancelled');
@@ -33,7 +33,7 @@ export const HomeScreen = () => {
 
   return (
     <Screen
-      queries={[upcoming.query, past.query, topicCounts, feed]}
+      queries={[upcoming.query, past.query, topics, feed]}
       hero={
         <HomeHero>
           {changed.map(visit => (

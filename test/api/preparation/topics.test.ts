@@ -104,12 +104,17 @@ describe('the list', () => {
     expect((await save('Changed', theirs.id)).status).toBe(404);
   });
 
-  test('is counted for its own member only', async () => {
+  test('is among the upcoming topics of its own member only', async () => {
     const other = await clinic.bookedVisit();
     await insertTopics(clinic.context, other.visit, ['Theirs']);
     await listed(...'ab');
 
-    expect((await member.get('/topic-counts')).body).toEqual({ [visit.id]: 2 });
+    expect((await member.get('/upcoming-topics')).body).toEqual({
+      [visit.id]: [
+        expect.objectContaining({ text: 'a', isRead: false }),
+        expect.objectContaining({ text: 'b', isRead: false }),
+      ],
+    });
   });
 });
 

@@ -33,6 +33,18 @@ test('a topic that could not be saved is there when the sheet reopens', async ()
   );
 });
 
+test('topics can be read offline, though their visit was never opened', async () => {
+  ({ member, visit } = await clinic.bookedVisit());
+  await insertTopics(clinic.context, visit, ['Cramps']);
+  const app = await openApp(clinic, { as: member });
+  await screen.findByText('1 topic');
+  await app.goOffline();
+
+  await tap('1 topic');
+
+  expect(await screen.findByText('Cramps')).toBeOnTheScreen();
+});
+
 test('a full list says why nothing can be added', async () => {
   await openPreparation({ topics: [...'abcde'] });
 

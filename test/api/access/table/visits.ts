@@ -24,9 +24,9 @@ const SUMMARY = {
 
 export const VISITS: Row[] = [
   {
-    call: 'GET /topic-counts',
+    call: 'GET /upcoming-topics',
     allowed: [MEMBER],
-    shows: ':visit',
+    shows: DETAILS.topic.words,
     ownOnly: [OTHER_MEMBER],
   },
   {
