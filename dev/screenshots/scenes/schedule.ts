@@ -8,6 +8,10 @@ const scrollTo = (page: Page, text: string) =>
     .last()
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 
+/** The middle of a day's row may lie under one of its blocks. */
+const tapDate = (page: Page, weekday: string) =>
+  page.getByText(weekday, { exact: true }).click();
+
 const shootDay = async (page: Page, { shoot }: Stage) => {
   await see(page, 'Later');
   await shoot(page, 'today');
@@ -30,12 +34,6 @@ const shootDay = async (page: Page, { shoot }: Stage) => {
   await see(page, 'No visits on this day');
   await scrollTo(page, 'Availability');
   await shoot(page, 'day-empty');
-
-  await page.route('**/schedule/day?*', route => route.abort());
-  await tap(page, 'Next day');
-  await see(page, 'That didn’t load');
-  await shoot(page, 'day-failed');
-  await page.unrouteAll();
 };
 
 const shootHours = async (page: Page, { shoot }: Stage) => {
@@ -44,7 +42,7 @@ const shootHours = async (page: Page, { shoot }: Stage) => {
   await shoot(page, 'week');
 
   await tap(page, 'Next week');
-  await tap(page, 'Tuesday, January 12');
+  await tapDate(page, 'Tue');
   await shoot(page, 'day-hours');
   await tap(page, /Alder House · Every Tuesday/);
   await shoot(page, 'change-hours');
@@ -83,6 +81,9 @@ const shootTimeOff = async (page: Page, { shoot }: Stage) => {
   await see(page, 'Booked outside your hours');
   await scrollTo(page, 'Availability');
   await shoot(page, 'week-changed');
+  await tapDate(page, 'Mon');
+  await shoot(page, 'day-with-time-off');
+  await tap(page, 'Close');
   await scrollTo(page, 'Remove');
   await shoot(page, 'week-end');
   await tap(page, /^Remove time off/);
@@ -91,11 +92,6 @@ const shootTimeOff = async (page: Page, { shoot }: Stage) => {
   await tap(page, /^Rest between visits/);
   await shoot(page, 'rest');
   await tap(page, 'Close');
-
-  await page.context().setOffline(true);
-  await tap(page, 'Next week');
-  await scrollTo(page, 'Availability');
-  await shoot(page, 'week-offline');
 };
 
 const shootArrivals = async ({ clinic, sample, phoneOf, shoot }: Stage) => {
@@ -114,6 +110,9 @@ const shootArrivals = async ({ clinic, sample, phoneOf, shoot }: Stage) => {
   await tap(onTuesday, 'Change status or cancel');
   await see(onTuesday, /^Here$/);
   await shoot(onTuesday, 'member-here');
+  await tap(onTuesday, /3 topics/);
+  await see(onTuesday, 'has been here since');
+  await shoot(onTuesday, 'brief-member-here');
 };
 
 export const scene = async (stage: Stage) => {

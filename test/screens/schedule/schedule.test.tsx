@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ALDER_HOUSE } from '../../builders/catalog';
-import { at, book } from '../../support/booking';
+import { at, book, move } from '../../support/booking';
+import { forward, requestRefill } from '../../support/chat';
 import { openApp, openTab, pickDate, tap, type } from '../../support/openApp';
 import { readVault } from '../../support/savedPhone';
 import { setUpClinic } from '../../support/setUpClinic';
@@ -37,6 +38,35 @@ describe('Today', () => {
     await tap('Start visit');
 
     expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  });
+
+  test('an in-person visit can be started from its brief', async () => {
+    const { provider } = await clinic.bookedVisit({
+      startsInHours: 0,
+      locationId: ALDER_HOUSE,
+    });
+    await openApp(clinic, { as: provider });
+    await tap(/No topics yet/);
+    await screen.findByText('Visit status');
+
+    await tap('Start visit');
+
+    expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  });
+
+  test('an open brief says when its visit goes to a colleague', async () => {
+    const { member, provider, visit } = await clinic.bookedVisit({
+      startsAt: new Date(at('15:00')),
+    });
+    const colleague = await clinic.provider({ hours: {} });
+    await openApp(clinic, { as: provider });
+    await tap('Next day');
+    await tap(/Noa/);
+    await screen.findByText('Visit status');
+
+    await move(member, visit, colleague, at('16:00'));
+
+    expect(await screen.findByText('This visit has moved')).toBeOnTheScreen();
   });
 
   test('a new booking appears by itself', async () => {
@@ -111,6 +141,30 @@ describe('Today', () => {
   });
 });
 
+describe('a refill that waits for the provider', () => {
+  beforeEach(async () => {
+    const provider = await clinic.provider();
+    const refill = await requestRefill(await clinic.member());
+    await forward(await clinic.coordinator(), refill, provider);
+    await openApp(clinic, { as: provider });
+  });
+
+  test('is counted at the top of Today', async () => {
+    expect(await screen.findByText(/0 visits, 1 refill$/)).toBeOnTheScreen();
+  });
+
+  test('is not declined without a next step', async () => {
+    await tap(/1 to decide/);
+    await tap('Decline');
+
+    await tap('Decline refill');
+
+    expect(
+      await screen.findByText('Tell the member what to do next.'),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('Availability', () => {
   beforeEach(async () => {
     await openWithVisitTomorrow();
@@ -129,6 +183,12 @@ describe('Availability', () => {
         name: 'Every Thursday, 9 AM to 11 AM, Alder House',
       }),
     ).toBeOnTheScreen();
+  });
+
+  test('a day’s row lists its hours', async () => {
+    await tap('Friday, January 8');
+
+    expect(await screen.findByText('Virtual · Every Friday')).toBeOnTheScreen();
   });
 
   test('overlapping hours are refused with the reason', async () => {

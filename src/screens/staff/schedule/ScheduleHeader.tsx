@@ -1,6 +1,6 @@
 import { HillHeader } from '../../../components/Header';
-import { useCatalog } from '../../../network/catalog';
 import { useUser } from '../../../shared/hooks/useUser';
+import { useOwnPractice } from './useOwnPractice';
 
 export const ScheduleHeader = ({
   title,
@@ -10,10 +10,7 @@ export const ScheduleHeader = ({
   summary?: string;
 }) => {
   const user = useUser();
-  const { data: catalog } = useCatalog();
-  const name =
-    catalog?.providers.find(({ id }) => id === user.id)?.shortName ??
-    user.preferredName;
+  const name = useOwnPractice()?.shortName ?? user.preferredName;
 
   return (
     <HillHeader

@@ -1,5 +1,3 @@
-import { dayIn } from '@andante/contract/time';
-import { zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -10,19 +8,9 @@ import { IconLine } from '../../../components/IconLine';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useDeviceZone } from '../../../shared/hooks/useDevice';
-import { formatDay, formatTime, zoneAbbreviation } from '../../../utils/dates';
-
-/** "2:30 PM", with the zone's name only where the location's clock differs from the phone's. */
-export const useStartTime = (visit: Visit): string => {
-  const deviceZone = useDeviceZone();
-  const zone = zoneOfVisit(visit, deviceZone);
-  const time = formatTime(visit.start, zone);
-
-  return time === formatTime(visit.start, deviceZone)
-    ? time
-    : `${time} ${zoneAbbreviation(visit.start, zone)}`;
-};
+import { formatDay } from '../../../utils/dates';
+import { useVisitDay } from '../../common/visit/useVisitDay';
+import { useStartTime } from '../visit/useStartTime';
 
 interface Props {
   visit: Visit;
@@ -33,7 +21,7 @@ interface Props {
 
 export const VisitRow = ({ visit, showsDay, trailing }: Props) => {
   const [clockTime, ...suffixes] = useStartTime(visit).split(/\s/);
-  const day = dayIn(visit.start, zoneOfVisit(visit, useDeviceZone()));
+  const day = useVisitDay().dayOf(visit);
   const { name, pronouns } = visit.member;
   const detail = showsDay ? formatDay(day) : pronouns;
 

@@ -81,7 +81,7 @@ export const RunningLateRow = ({ visit }: { visit: Visit }) => {
         <IconLine icon={Clock}>
           {isLate
             ? `${visit.member.name} knows you’re ${visit.delayMinutes} min late`
-            : 'No delay announced'}
+            : 'No delay'}
         </IconLine>
       </Column>
       <Link

@@ -10,7 +10,6 @@ import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/fields/Field';
 import { FormText, useFormField } from '../../../components/fields/FormFields';
-import { TextField } from '../../../components/fields/TextField';
 import { Column, Row } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Tag } from '../../../components/Tag';
@@ -25,7 +24,6 @@ const FOLLOW_UP_WEEKS = [null, 1, 2, 4, 6, 12, 26, 52];
 const FollowUpFields = ({ visit }: { visit: Visit }) => {
   const { dayOf } = useVisitDay();
   const field = useFormField<number | null>('followUpWeeks');
-  const reason = useFormField<string>('followUpReason');
   const chosen = field.value || null;
   const dueDay = chosen && followUpDay(dayOf(visit), chosen);
 
@@ -49,10 +47,8 @@ const FollowUpFields = ({ visit }: { visit: Visit }) => {
         </Row>
       </Field>
       {chosen !== null && (
-        <TextField
-          value={reason.value}
-          error={reason.error}
-          onChangeText={reason.onChange}
+        <FormText
+          name="followUpReason"
           label="What it’s for"
           note="Optional"
           placeholder="We’ll go over your results together."

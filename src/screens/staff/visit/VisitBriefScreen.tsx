@@ -1,26 +1,20 @@
 import { comfortOf } from '@andante/contract/preparation';
 import { MODE_NAMES } from '@andante/contract/services';
-import { canWriteSummary } from '@andante/contract/summaries';
 import { hasEnded, isWaiting, zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
-import {
-  type StaticScreenProps,
-  useNavigation,
-} from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Video from 'lucide-react-native/icons/video';
 import { Allergies } from '../../../components/Allergies';
 import { BandIdentity } from '../../../components/BandIdentity';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconLine } from '../../../components/IconLine';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
-import { NotLoaded } from '../../../components/QueryState';
+import { allOf, NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
@@ -34,13 +28,13 @@ import {
   StoryWords,
 } from '../../common/preparation/OwnWords';
 import { CallAlerts } from '../../common/visit/CallAlerts';
-import { JoinButton } from '../../common/visit/JoinButton';
 import { useVisitDay } from '../../common/visit/useVisitDay';
 import { Cautions } from '../chart/Cautions';
 import { BriefTopics } from './BriefTopics';
 import { LastSummary } from './LastSummary';
 import { RunningLateRow } from './RunningLateRow';
 import { useWholeBrief } from './useWholeBrief';
+import { VisitButtons } from './VisitButtons';
 import { VisitStatusActions } from './VisitStatusActions';
 
 const WhoAndWhen = ({ visit, age }: { visit: Visit; age?: number | null }) => {
@@ -78,40 +72,10 @@ const Arrival = ({ visit }: { visit: Visit }) =>
     </Note>
   );
 
-const Actions = ({ visit }: { visit: Visit }) => {
-  const navigation = useNavigation();
-
-  return (
-    <>
-      <Row align="stretch">
-        <Button
-          title="Open chart"
-          variant="outline"
-          fill
-          onPress={() =>
-            navigation.navigate('Chart', { memberId: visit.member.id })
-          }
-        />
-        <JoinButton visit={visit} />
-      </Row>
-      {canWriteSummary(visit) && (
-        <Button
-          title="Summary and note"
-          variant={visit.status === 'completed' ? 'primary' : 'soft'}
-          icon={NotebookPen}
-          onPress={() =>
-            navigation.navigate('WriteSummary', { visitId: visit.id })
-          }
-        />
-      )}
-    </>
-  );
-};
-
 export const VisitBriefScreen = ({
   route,
 }: StaticScreenProps<{ visitId: string }>) => {
-  const { visit, whole, queries, progress } = useWholeBrief(
+  const { visit, whole, hasMovedAway, queries } = useWholeBrief(
     route.params.visitId,
   );
   const frame = {
@@ -119,6 +83,16 @@ export const VisitBriefScreen = ({
     hero: visit && <WhoAndWhen visit={visit} age={whole?.age} />,
   };
 
+  if (hasMovedAway) {
+    return (
+      <Screen header={frame.header}>
+        <EmptyState
+          title="This visit has moved"
+          message="It’s no longer on your schedule."
+        />
+      </Screen>
+    );
+  }
   if (visit?.status === 'cancelled') {
     return (
       <Screen {...frame}>
@@ -132,14 +106,18 @@ export const VisitBriefScreen = ({
   if (!visit || !whole) {
     return (
       <Screen {...frame}>
-        <NotLoaded query={progress} />
+        <NotLoaded query={allOf(queries)} />
       </Screen>
     );
   }
 
   const { topics, preparation, allergies, lastVisit } = whole;
   return (
-    <Screen {...frame} queries={queries} footer={<Actions visit={visit} />}>
+    <Screen
+      {...frame}
+      queries={queries}
+      footer={<VisitButtons visit={visit} />}
+    >
       <CallAlerts visit={visit} />
       <Arrival visit={visit} />
       <RunningLateRow visit={visit} />

@@ -1,4 +1,3 @@
-import { allOf } from '../../../components/QueryState';
 import { usePreparation } from '../../../network/preparation';
 import { useBrief } from '../../../network/summaries';
 import { useTopics } from '../../../network/topics';
@@ -11,12 +10,11 @@ export const useWholeBrief = (visitId: string) => {
   const topics = useTopics(visitId);
   const preparation = usePreparation(visitId);
   const brief = useBrief(visitId);
-  const queries = [visit, topics, preparation, brief];
-  const hasMovedAway = hasCode(visit.error, 'not_found');
 
   return {
-    queries,
-    visit: hasMovedAway ? undefined : visit.data,
+    queries: [visit, topics, preparation, brief],
+    hasMovedAway: hasCode(visit.error, 'not_found'),
+    visit: visit.data,
     whole: brief.data &&
       topics.data &&
       preparation.data && {
@@ -24,6 +22,5 @@ export const useWholeBrief = (visitId: string) => {
         topics: topics.data,
         preparation: preparation.data,
       },
-    progress: allOf(queries),
   };
 };

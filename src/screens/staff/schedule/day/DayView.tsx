@@ -8,6 +8,7 @@ import { ListCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
 import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
+import { Tag } from '../../../../components/Tag';
 import { useWaitingVisitIds } from '../../../../network/calls';
 import { useRefillsToDecideCount } from '../../../../network/refills';
 import { useDay } from '../../../../network/schedule';
@@ -18,8 +19,20 @@ import { countOf } from '../../../../utils/words';
 import { UnfinishedSummaries } from '../../visit/UnfinishedSummaries';
 import { DateStepper } from '../DateStepper';
 import { ScheduleHeader } from '../ScheduleHeader';
+import { useOwnPractice } from '../useOwnPractice';
 import { CancelDaySheet } from './CancelDaySheet';
 import { DayVisits } from './DayVisits';
+
+/** A waiting refill is named here because its row is below the day's visits. */
+const describeDay = (visits: number, refills: number, isToday: boolean) => {
+  const visitCount = countOf(visits, 'visit');
+  if (!isToday) {
+    return visitCount;
+  }
+  return refills > 0
+    ? `${visitCount}, ${countOf(refills, 'refill')}`
+    : `${visitCount} today`;
+};
 
 interface Props {
   tabs: ReactNode;
@@ -35,15 +48,13 @@ export const DayView = ({ tabs, chosenDay, onChooseDay }: Props) => {
   const day = chosenDay ?? today;
   const query = useDay({ day, zone });
   const inWaitingRoom = useWaitingVisitIds();
-  const refills = useRefillsToDecideCount();
+  const refills = useRefillsToDecideCount() ?? 0;
+  const prescribes = useOwnPractice()?.prescribes;
   const [isCancelling, setIsCancelling] = useState(false);
 
   const isToday = day === today;
   const standing = query.data?.filter(visit => visit.status !== 'cancelled');
   const notBegun = standing?.filter(isWaiting) ?? [];
-  const summary =
-    standing &&
-    `${countOf(standing.length, 'visit')}${isToday ? ' today' : ''}`;
 
   return (
     <Screen
@@ -51,7 +62,7 @@ export const DayView = ({ tabs, chosenDay, onChooseDay }: Props) => {
       hero={
         <ScheduleHeader
           title={formatDay(day, 'dddd, MMM D')}
-          summary={summary}
+          summary={standing && describeDay(standing.length, refills, isToday)}
         />
       }
     >
@@ -73,12 +84,18 @@ export const DayView = ({ tabs, chosenDay, onChooseDay }: Props) => {
       </QueryState>
       {isToday && <UnfinishedSummaries />}
       <ListCard>
-        <ListRow
-          icon={Pill}
-          title="Refill requests"
-          value={refills ? `${refills} to decide` : undefined}
-          onPress={() => navigation.navigate('RefillQueue')}
-        />
+        {(prescribes || refills > 0) && (
+          <ListRow
+            icon={Pill}
+            title="Refill requests"
+            trailing={
+              refills > 0 ? (
+                <Tag title={`${refills} to decide`} tint="accent" />
+              ) : undefined
+            }
+            onPress={() => navigation.navigate('RefillQueue')}
+          />
+        )}
         <ListRow
           icon={UsersRound}
           title="Your members"

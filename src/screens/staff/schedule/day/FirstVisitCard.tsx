@@ -1,5 +1,4 @@
 import type { DayVisit } from '@andante/contract/schedule';
-import { earliestStart, statusProblem } from '@andante/contract/visitStatus';
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,24 +6,19 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { Avatar } from '../../../../components/Avatar';
-import { Button } from '../../../../components/Button';
 import { Card, Divider } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
 import { Column, Row } from '../../../../components/Layout';
-import { ErrorNote } from '../../../../components/Note';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import { useMarkStatus } from '../../../../network/schedule';
-import { useNow } from '../../../../shared/hooks/useNow';
 import { radii } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
-import { formatTime } from '../../../../utils/dates';
 import { countOf } from '../../../../utils/words';
 import { CallAlerts } from '../../../common/visit/CallAlerts';
-import { JoinButton } from '../../../common/visit/JoinButton';
 import { RunningLateRow } from '../../visit/RunningLateRow';
+import { useStartTime } from '../../visit/useStartTime';
+import { VisitButtons } from '../../visit/VisitButtons';
 import { VisitStatusActions } from '../../visit/VisitStatusActions';
-import { useStartTime } from '../VisitRow';
 import { ProgressTag } from './ProgressTag';
 
 const MAX_TOPICS_SHOWN = 3;
@@ -52,52 +46,6 @@ const Topics = ({ topics }: { topics: string[] }) => (
     </Column>
   </Row>
 );
-
-const Actions = ({ visit }: { visit: DayVisit }) => {
-  const navigation = useNavigation();
-  const mark = useMarkStatus(visit.id);
-  const canStart = !statusProblem(visit, 'in_progress', useNow());
-  const isUnderWay = visit.status === 'in_progress';
-
-  return (
-    <Column gap={8}>
-      <Row align="stretch">
-        <Button
-          title="Open chart"
-          variant="outline"
-          fill
-          onPress={() =>
-            navigation.navigate('Chart', { memberId: visit.member.id })
-          }
-        />
-        <JoinButton visit={visit} />
-        {visit.location && !isUnderWay && (
-          <Button
-            title={
-              canStart
-                ? 'Start visit'
-                : `Start at ${formatTime(earliestStart(visit), visit.location.timezone)}`
-            }
-            fill
-            disabled={!canStart}
-            busy={mark.isPending}
-            onPress={() => mark.mutate('in_progress')}
-          />
-        )}
-      </Row>
-      {isUnderWay && (
-        <Button
-          title="Write visit summary"
-          variant={visit.location ? 'primary' : 'soft'}
-          onPress={() =>
-            navigation.navigate('WriteSummary', { visitId: visit.id })
-          }
-        />
-      )}
-      <ErrorNote error={mark.error} />
-    </Column>
-  );
-};
 
 /** The person to see now, with what they want to talk about. */
 export const FirstVisitCard = ({
@@ -139,7 +87,7 @@ export const FirstVisitCard = ({
         <Topics topics={visit.topics} />
       </Touchable>
       <CallAlerts visit={visit} />
-      <Actions visit={visit} />
+      <VisitButtons visit={visit} />
       <RunningLateRow visit={visit} />
       <Divider />
       <Touchable

@@ -66,11 +66,7 @@ export const HoursScreen = ({ route }: StaticScreenProps<HoursParams>) => {
           onClose={() => setRemoval(null)}
         />
       )}
-      <AffectedSheet
-        visits={affected}
-
-        onClose={dismiss}
-      />
+      <AffectedSheet visits={affected} onClose={dismiss} />
     </FormScreen>
   );
 };

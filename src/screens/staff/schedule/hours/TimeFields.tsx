@@ -1,6 +1,6 @@
+import { DAY_MINUTES } from '@andante/contract/time';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { DAY_MINUTES } from '@andante/contract/time';
 import {
   Field,
   type FieldProps,

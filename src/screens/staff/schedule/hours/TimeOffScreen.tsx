@@ -101,11 +101,7 @@ export const TimeOffScreen = ({ route }: StaticScreenProps<TimeOffParams>) => {
         Nobody can book you during time off. If a visit is already booked,
         you’ll see it before saving.
       </Note>
-      <AffectedSheet
-        visits={affected}
-
-        onClose={dismiss}
-      />
+      <AffectedSheet visits={affected} onClose={dismiss} />
     </FormScreen>
   );
 };

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { DAY_MINUTES } from '@andante/contract/time';
+import { useState } from 'react';
 import { Button } from '../../../../components/Button';
 import { Field } from '../../../../components/fields/Field';
 import { Row } from '../../../../components/Layout';

@@ -1,36 +1,17 @@
 import type { Shift, Week } from '@andante/contract/schedule';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
-import Plus from 'lucide-react-native/icons/plus';
 import Video from 'lucide-react-native/icons/video';
-import { Button } from '../../../../components/Button';
 import { ListCard } from '../../../../components/Card';
 import { IconTile } from '../../../../components/Icon';
-import { Row } from '../../../../components/Layout';
 import { ListRow } from '../../../../components/ListRow';
+import { Note } from '../../../../components/Note';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { formatDay, formatTimeRange } from '../../../../utils/dates';
-import { describeDays, locationOf } from './describe';
-
-interface AddProps {
-  onAddHours(): void;
-  onAddTimeOff(): void;
-}
-
-export const AddButtons = ({ onAddHours, onAddTimeOff }: AddProps) => (
-  <Row align="stretch">
-    <Button
-      title="Time off"
-      label="Add time off"
-      variant="soft"
-      icon={Moon}
-      fill
-      onPress={onAddTimeOff}
-    />
-    <Button title="Add hours" icon={Plus} fill onPress={onAddHours} />
-  </Row>
-);
+import { AddButtons, type AddProps } from './AddButtons';
+import { describeDays, describeTimeOff, locationOf } from './describe';
+import { partsOn } from './layOutWeek';
 
 interface Props extends AddProps {
   week: Week;
@@ -54,6 +35,11 @@ export const DayHoursSheet = ({
       onClose={onClose}
       footer={<AddButtons {...add} />}
     >
+      {partsOn(day, week.timeOff, week.zone).map(timeOff => (
+        <Note key={timeOff.id} icon={Moon} tint="neutral" title="Time off">
+          {describeTimeOff(timeOff, week.zone).subtitle}
+        </Note>
+      ))}
       {shifts.length === 0 ? (
         <Text variant="reading" color="muted">
           You have no hours on this day.

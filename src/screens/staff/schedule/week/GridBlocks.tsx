@@ -8,26 +8,16 @@ import { Icon } from '../../../../components/Icon';
 import { Row } from '../../../../components/Layout';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { TOUCH_TARGET } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
 import { formatWallClock } from '../../../../utils/dates';
 import { describeDays } from './describe';
-import type { Stretch } from './layOutWeek';
+import type { Span, Stretch } from './layOutWeek';
 
-/** A block under this share of its row has room for its icon alone. */
-const NARROW_SHARE = 0.2;
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
-
-export const shareOf = (minute: number, axis: Stretch): number =>
-  Math.min(1, Math.max(0, (minute - axis.from) / (axis.to - axis.from)));
-
-const widthOf = ({ from, to }: Stretch, axis: Stretch) =>
-  shareOf(to, axis) - shareOf(from, axis);
-
-const positionOf = (stretch: Stretch, axis: Stretch) =>
-  ({
-    left: `${shareOf(stretch.from, axis) * 100}%`,
-    width: `${widthOf(stretch, axis) * 100}%`,
-  }) as const;
+const ICON_SIZE = 14;
+/** The width that a block needs for each thing that it can show. */
+const ROOM_FOR = { icon: 18, name: 76, iconAndName: 96 };
+const MAX_TEXT_SCALE = 1.2;
 
 const withoutHalfOfDay = (minute: number) =>
   formatWallClock(minute).split(' ')[0];
@@ -35,94 +25,85 @@ const withoutHalfOfDay = (minute: number) =>
 interface ShiftProps {
   shift: Shift & Stretch;
   location?: Location;
-  axis: Stretch;
+  span: Span;
   onPress(): void;
 }
 
-export const ShiftBlock = ({ shift, location, axis, onPress }: ShiftProps) => {
+/** Drawn to scale. One too short for a thumb passes its taps to the day's row beneath it. */
+export const ShiftBlock = ({ shift, location, span, onPress }: ShiftProps) => {
   const styles = useStyles();
   const tint = location ? 'accent' : 'primary';
   const place = location?.name ?? 'Virtual';
-  const isNarrow = widthOf(shift, axis) < NARROW_SHARE;
-  const icon = <Icon icon={location ? MapPin : Video} size={14} tint={tint} />;
+  const icon = (
+    <Icon icon={location ? MapPin : Video} size={ICON_SIZE} tint={tint} />
+  );
+  const look = [
+    styles.block,
+    location ? styles.inPerson : styles.virtual,
+    !shift.repeats && styles.oneOff,
+    span,
+  ];
+
+  if (span.width < TOUCH_TARGET) {
+    return (
+      <View style={[look, styles.mark]}>
+        {span.width >= ROOM_FOR.icon && icon}
+      </View>
+    );
+  }
+
+  const showsName = span.width >= ROOM_FOR.name;
+  const showsIcon = !showsName || span.width >= ROOM_FOR.iconAndName;
+  const words = { tint, maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
 
   return (
     <Touchable
       aria-label={`${describeDays(shift)}, ${formatWallClock(shift.from)} to ${formatWallClock(shift.to)}, ${place}`}
       onPress={onPress}
-      style={[
-        styles.block,
-        location ? styles.inPerson : styles.virtual,
-        !shift.repeats && styles.oneOff,
-        isNarrow && styles.iconOnly,
-        positionOf(shift, axis),
-      ]}
+      style={[look, styles.button]}
     >
-      {isNarrow ? (
-        icon
-      ) : (
-        <>
-          <Text variant="microStrong" tint={tint} {...ONE_LINE}>
+      <Row gap={4}>
+        {showsIcon && icon}
+        {showsName && (
+          <Text variant="microStrong" fill numberOfLines={1} {...words}>
             {place}
           </Text>
-          <Row gap={4}>
-            {icon}
-            <Text variant="micro" tint={tint} fill {...ONE_LINE}>
-              {`${withoutHalfOfDay(shift.from)}–${withoutHalfOfDay(shift.to)}`}
-            </Text>
-          </Row>
-        </>
-      )}
+        )}
+      </Row>
+      <Text variant="micro" numberOfLines={2} {...words}>
+        {`${withoutHalfOfDay(shift.from)}–${withoutHalfOfDay(shift.to)}`}
+      </Text>
     </Touchable>
   );
 };
 
 /** Part of a day off, drawn over the hours that it closes. */
-export const TimeOffBlock = ({
-  stretch,
-  axis,
-}: {
-  stretch: Stretch;
-  axis: Stretch;
-}) => {
+export const TimeOffBlock = ({ span }: { span: Span }) => {
   const styles = useStyles();
 
   return (
-    widthOf(stretch, axis) > 0 && (
-      <View
-        style={[
-          styles.block,
-          styles.iconOnly,
-          styles.timeOff,
-          positionOf(stretch, axis),
-        ]}
-      >
-        <Icon icon={Moon} size={14} />
+    span.width > 0 && (
+      <View style={[styles.block, styles.mark, styles.timeOff, span]}>
+        {span.width >= ROOM_FOR.icon && <Icon icon={Moon} size={ICON_SIZE} />}
       </View>
     )
   );
 };
 
 const useStyles = themedStyles(({ colors }) => ({
-  // Drawn to scale, however short. The date at the start of the row lists its hours at full size.
   block: {
     position: 'absolute',
     top: 7,
     bottom: 7,
-    minWidth: 0,
     justifyContent: 'center',
-    paddingLeft: 6,
     overflow: 'hidden',
     borderRadius: 10,
     borderWidth: 1,
   },
-  iconOnly: { paddingLeft: 0, alignItems: 'center' },
+  button: { paddingLeft: 6 },
+  mark: { alignItems: 'center', pointerEvents: 'none' },
   virtual: { backgroundColor: colors.primarySoft, borderColor: colors.brand },
   inPerson: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
   oneOff: { borderStyle: 'dashed' },
-  timeOff: {
-    pointerEvents: 'none',
-    backgroundColor: colors.neutral,
-    borderColor: colors.outline,
-  },
+  timeOff: { backgroundColor: colors.neutral, borderColor: colors.outline },
 }));

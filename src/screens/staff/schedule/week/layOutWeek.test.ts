@@ -1,4 +1,4 @@
-import { layOutWeek } from './layOutWeek';
+import { layOutWeek, scaleOf } from './layOutWeek';
 
 const layOut = (week: object) =>
   layOutWeek({ zone: 'UTC', shifts: [], timeOff: [], ...week }, '2027-01-11');
@@ -30,4 +30,13 @@ test('only a day that time off covers wholly is off', () => {
   expect(days.filter(day => day.isOff).map(({ day }) => day)).toEqual([
     '2027-01-12',
   ]);
+});
+
+test('time off that runs past the axis is drawn only as far as its end', () => {
+  const { spanOf } = scaleOf({ from: 9 * 60, to: 17 * 60 }, 200);
+
+  expect(spanOf({ from: 15 * 60, to: 24 * 60 })).toEqual({
+    left: 150,
+    width: 50,
+  });
 });

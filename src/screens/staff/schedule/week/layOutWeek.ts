@@ -1,8 +1,4 @@
-import {
-  type Shift,
-  type TimeOff,
-  type Week,
-} from '@andante/contract/schedule';
+import type { Shift, TimeOff, Week } from '@andante/contract/schedule';
 import { addDays, dayIn, DAY_MINUTES } from '@andante/contract/time';
 import moment from 'moment-timezone';
 
@@ -12,12 +8,13 @@ export interface Stretch {
   to: number;
 }
 
-export interface GridDay {
-  day: string;
-  shifts: (Stretch & Shift)[];
-  timeOff: (Stretch & TimeOff)[];
-  isOff: boolean;
+/** Where a stretch is drawn along its row, in points. */
+export interface Span {
+  left: number;
+  width: number;
 }
+
+type WeekHours = Pick<Week, 'zone' | 'shifts' | 'timeOff'>;
 
 const USUAL_DAY: Stretch = { from: 9 * 60, to: 17 * 60 };
 const MAX_AXIS_STEPS = 4;
@@ -32,7 +29,8 @@ const minuteOn = (day: string, time: string, zone: string) => {
   return clock.hours() * 60 + clock.minutes();
 };
 
-const partsOn = <Period extends TimeOff>(
+/** The periods that touch a day, each with its stretch of that day. */
+export const partsOn = <Period extends TimeOff>(
   day: string,
   periods: Period[],
   zone: string,
@@ -45,22 +43,22 @@ const partsOn = <Period extends TimeOff>(
     }))
     .filter(part => part.from < part.to);
 
-/** The seven rows of the grid, and an axis of whole hours that holds every shift. */
-export const layOutWeek = (
-  week: Pick<Week, 'zone' | 'shifts' | 'timeOff'>,
-  monday: string,
-) => {
-  const days = Array.from({ length: 7 }, (_, index): GridDay => {
-    const day = addDays(monday, index);
-    const timeOff = partsOn(day, week.timeOff, week.zone);
+const rowOf = (day: string, { shifts, timeOff, zone }: WeekHours) => {
+  const off = partsOn(day, timeOff, zone);
+  const isOff = off.some(({ from, to }) => to - from === DAY_MINUTES);
+  const open = isOff ? [] : partsOn(day, shifts, zone);
 
-    return {
-      day,
-      shifts: partsOn(day, week.shifts, week.zone),
-      timeOff,
-      isOff: timeOff.some(({ from, to }) => to - from === DAY_MINUTES),
-    };
-  });
+  // Time off is drawn only over hours.
+  return { day, isOff, shifts: open, timeOff: open.length > 0 ? off : [] };
+};
+
+export type GridDay = ReturnType<typeof rowOf>;
+
+/** The seven rows of the grid, and an axis of whole hours that holds every shift. */
+export const layOutWeek = (week: WeekHours, monday: string) => {
+  const days = Array.from({ length: 7 }, (_, index) =>
+    rowOf(addDays(monday, index), week),
+  );
 
   const stretches = [USUAL_DAY, ...days.flatMap(day => day.shifts)];
   const firstHour = Math.floor(
@@ -78,4 +76,18 @@ export const layOutWeek = (
       (_, index) => (firstHour + index * step) * 60,
     ),
   };
+};
+
+/** Places minutes along an axis that is `width` points long. */
+export const scaleOf = (axis: Stretch, width: number) => {
+  const leftOf = (minute: number) => {
+    const share = (minute - axis.from) / (axis.to - axis.from);
+    return Math.min(1, Math.max(0, share)) * width;
+  };
+  const spanOf = ({ from, to }: Stretch): Span => ({
+    left: leftOf(from),
+    width: leftOf(to) - leftOf(from),
+  });
+
+  return { leftOf, spanOf };
 };

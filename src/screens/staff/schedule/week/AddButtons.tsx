@@ -1,0 +1,23 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
+import { Button } from '../../../../components/Button';
+import { Row } from '../../../../components/Layout';
+
+export interface AddProps {
+  onAddHours(): void;
+  onAddTimeOff(): void;
+}
+
+export const AddButtons = ({ onAddHours, onAddTimeOff }: AddProps) => (
+  <Row align="stretch">
+    <Button
+      title="Time off"
+      label="Add time off"
+      variant="soft"
+      icon={Moon}
+      fill
+      onPress={onAddTimeOff}
+    />
+    <Button title="Add hours" icon={Plus} fill onPress={onAddHours} />
+  </Row>
+);
