@@ -93,14 +93,15 @@ export const scene = async (stage: Stage) => {
   await tap(page, /^Dee/);
   await see(page, 'No shared entries yet');
   await shoot(page, 'overview-empty');
+  await tap(page, 'Records', 'tab');
+  await shoot(page, 'records-empty');
+  await tap(page, 'Journal', 'tab');
+  await shoot(page, 'journal-empty');
   await tap(page, 'Plan', 'tab');
   await page.context().setOffline(true);
   await shoot(page, 'plan-empty-offline');
   await page.context().setOffline(false);
-  await tap(page, 'Back');
-
-  await page.route('**/charts/**', route => route.abort());
-  await tap(page, /^Ari/);
-  await see(page, 'That didn’t load');
-  await shoot(page, 'failed');
+  await tap(page, 'Add an action item');
+  await tap(page, 'Save action item');
+  await shoot(page, 'item-form-mistakes');
 };

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { ErrorNote } from '../../../components/Note';
 import { NotLoaded } from '../../../components/QueryState';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import {
   useAcknowledgeCaution,
@@ -37,7 +38,8 @@ const LiftLink = ({ memberId, caution }: Props) => {
       {isAsking && (
         <ConfirmSheet
           title="Lift this caution?"
-          message={`The care team will no longer see “${caution.text}”`}
+          subtitle={caution.text}
+          message="The care team will no longer see it."
           keepTitle="Keep caution"
           confirmTitle="Lift caution"
           busy={lift.isPending}
@@ -85,8 +87,15 @@ const CautionCard = ({ memberId, caution }: Props) => {
 /** What the care team asks every provider to know before adding to a member's plan. */
 export const Cautions = ({ memberId }: { memberId: string }) => {
   const cautions = useCautions(memberId);
-  if (cautions.isLoadingError) {
-    return <NotLoaded query={cautions} compact />;
+
+  // Drawing nothing would say that there are none.
+  if (!cautions.data && (cautions.isError || cautions.isPaused)) {
+    return (
+      <Card>
+        <SectionHeader title="Cautions" />
+        <NotLoaded query={cautions} compact />
+      </Card>
+    );
   }
 
   return cautions.data?.map(caution => (

@@ -38,10 +38,8 @@ export const MembersScreen = () => {
         <ListCard>
           <ListRow
             leading={<Avatar name={name} />}
-            title={name}
-            subtitle={[pronouns, `Born ${formatFullDay(dateOfBirth)}`]
-              .filter(Boolean)
-              .join(' · ')}
+            title={pronouns ? `${name} · ${pronouns}` : name}
+            subtitle={`Born ${formatFullDay(dateOfBirth)}`}
             onPress={() => navigation.navigate('Chart', { memberId: id })}
           />
         </ListCard>

@@ -1,11 +1,9 @@
 import type { ChartEntry } from '@andante/contract/chart';
 import type { UseMutationResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import {
   FormError,
@@ -13,64 +11,10 @@ import {
 } from '../../../../components/fields/FormFields';
 import { Header } from '../../../../components/Header';
 import { IconButton } from '../../../../components/IconButton';
-import { Note } from '../../../../components/Note';
 import { Screen } from '../../../../components/Screen';
-import { Sheet } from '../../../../components/Sheet';
-import { Text } from '../../../../components/Text';
 import { type SeenEntry, useChart } from '../../../../network/chart';
-import { useUser } from '../../../../shared/hooks/useUser';
+import { Conflict } from './Conflict';
 import type { EditedEntry } from './useEditedEntry';
-
-interface ConflictProps<Entry> {
-  newer: Entry;
-  renderEntry(entry: Entry): ReactNode;
-  onKeepTheirs(): void;
-  onKeepMine(newer: Entry): void;
-}
-
-/** Takes the place of Save until the provider has read what a colleague saved meanwhile. */
-const Conflict = <Entry extends ChartEntry>({
-  newer,
-  renderEntry,
-  onKeepTheirs,
-  onKeepMine,
-}: ConflictProps<Entry>) => {
-  const isOwn = useUser().id === newer.editor.id;
-  const [isReading, setIsReading] = useState(false);
-
-  return (
-    <>
-      <Note icon={UsersRound} tint="danger">
-        {isOwn ? 'You' : newer.editor.shortName} changed this while you had it
-        open. Nothing was overwritten.
-      </Note>
-      <Button title="See the change" onPress={() => setIsReading(true)} />
-      {isReading && (
-        <Sheet
-          title="The saved version"
-          subtitle={`By ${newer.editor.name}`}
-          onClose={() => setIsReading(false)}
-          footer={
-            <>
-              <Button title="Keep this version" onPress={onKeepTheirs} />
-              <Button
-                title="Go on with mine"
-                variant="outline"
-                onPress={() => onKeepMine(newer)}
-              />
-            </>
-          }
-        >
-          <Card>{renderEntry(newer)}</Card>
-          <Text color="muted">
-            Keeping it discards your edits. If you go on, your next save
-            replaces it.
-          </Text>
-        </Sheet>
-      )}
-    </>
-  );
-};
 
 interface Props<Entry> {
   memberId: string;
