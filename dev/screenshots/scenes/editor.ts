@@ -44,12 +44,7 @@ const shootQueue = async (page: Page, { shoot }: Stage) => {
   await see(page, 'All clear');
   await shoot(page, 'reported-empty');
 
-  await page.route(/status=reviewed/, route => route.abort());
   await tap(page, 'Reviewed', 'radio');
-  await see(page, 'That didn’t load');
-  await shoot(page, 'reviewed-failed');
-  await page.unrouteAll();
-  await tap(page, 'Try again');
   await see(page, 'detox tea');
   await shoot(page, 'reviewed');
 };

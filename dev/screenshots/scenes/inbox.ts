@@ -51,10 +51,6 @@ const lists = async (page: Page, { shoot }: Stage) => {
   await tap(page, 'See all refill requests');
   await tap(page, 'Declined', 'tab');
   await shoot(page, 'refills');
-  await page.route('**/refills?*', route => route.abort());
-  await tap(page, 'Approved', 'tab');
-  await see(page, 'That didn’t load');
-  await shoot(page, 'refills-failed');
   await tap(page, 'Back');
   await page.context().setOffline(true);
   await shoot(page, 'offline');

@@ -60,6 +60,7 @@ export const ManuscriptFields = ({
       </Field>
       <SelectField
         label="Byline"
+        searchable
         options={Array.from(bylines, ([value, { name }]) => ({
           value,
           label: name,
@@ -84,7 +85,6 @@ export const ManuscriptFields = ({
         hint={MARKDOWN_HINT}
         lines={8}
         limit={MAX_ARTICLE_LENGTH}
-        scrollEnabled={false}
         value={manuscript.body}
         error={errors.body}
         onChangeText={body => onChange({ body })}

@@ -9,9 +9,9 @@ import { Touchable } from '../../../components/Touchable';
 import { useTypists } from '../../../network/typing';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useToday } from '../../../shared/hooks/useNow';
-import { useUser } from '../../../shared/hooks/useUser';
 import { formatNearDay, formatTime } from '../../../utils/dates';
 import { firstNameOf } from '../../../utils/words';
+import { useHolderName } from './useHolderName';
 import { WaitTag } from './WaitTag';
 
 interface Props {
@@ -64,8 +64,8 @@ const Preview = ({ entry }: Props) => {
 
 export const InboxRow = ({ entry }: Props) => {
   const navigation = useNavigation();
-  const user = useUser();
-  const { id: memberId, name, coordinator } = entry;
+  const holderName = useHolderName(entry);
+  const { id: memberId, name } = entry;
 
   return (
     <Touchable
@@ -77,12 +77,9 @@ export const InboxRow = ({ entry }: Props) => {
           <Row>
             <Text variant="label" fill numberOfLines={2}>
               {name}
-              {coordinator && (
+              {holderName && (
                 <Text variant="caption" color="muted">
-                  {' · with '}
-                  {coordinator.id === user.id
-                    ? 'you'
-                    : firstNameOf(coordinator.name)}
+                  {` · with ${holderName}`}
                 </Text>
               )}
             </Text>

@@ -5,11 +5,12 @@ import {
 } from '@andante/contract/inbox';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Card, ListCard } from '../../../components/Card';
+import { ListCard } from '../../../components/Card';
 import { HillHeader } from '../../../components/Header';
 import { IconTile } from '../../../components/Icon';
 import { Link } from '../../../components/Link';
@@ -27,7 +28,7 @@ import { useUser } from '../../../shared/hooks/useUser';
 import { countOf, firstNameOf } from '../../../utils/words';
 import { RefillRow } from '../refills/RefillRow';
 import { InboxRow } from './InboxRow';
-import { VIEWS, WHEN_EMPTY } from './inboxViews';
+import { EmptyView, VIEWS } from './inboxViews';
 
 const THREADS_SHOWN = 3;
 
@@ -36,12 +37,6 @@ const cappedCountOf = (count: number, one: string, many: string) =>
 
 const describeWaiting = ({ waitingCount }: InboxSummary) =>
   `${waitingCount > 0 ? cappedCountOf(waitingCount, 'person', 'people') : 'nobody'} waiting`;
-
-const Nothing = ({ children }: { children: string }) => (
-  <Card>
-    <Text color="muted">{children}</Text>
-  </Card>
-);
 
 export const InboxScreen = () => {
   const navigation = useNavigation();
@@ -88,19 +83,17 @@ export const InboxScreen = () => {
       <Segmented<InboxView> options={VIEWS} value={view} onChange={setView} />
       <QueryState query={threads} compact>
         {() => (
-          <>
-            {entries.length === 0 && <Nothing>{WHEN_EMPTY[view]}</Nothing>}
-            <ListCard>
-              {entries.map(entry => (
-                <InboxRow key={entry.id} entry={entry} />
-              ))}
-              <ListRow
-                title="Search or see all threads"
-                icon={Search}
-                onPress={() => navigation.navigate('Threads', { view })}
-              />
-            </ListCard>
-          </>
+          <ListCard>
+            {entries.length === 0 && <EmptyView view={view} />}
+            {entries.map(entry => (
+              <InboxRow key={entry.id} entry={entry} />
+            ))}
+            <ListRow
+              title="Search or see all threads"
+              icon={Search}
+              onPress={() => navigation.navigate('Threads', { view })}
+            />
+          </ListCard>
         )}
       </QueryState>
 
@@ -118,17 +111,19 @@ export const InboxScreen = () => {
         />
       </SectionHeader>
       <QueryState query={summary} compact>
-        {({ refills }) =>
-          refills.length > 0 ? (
-            <ListCard>
-              {refills.map(refill => (
-                <RefillRow key={refill.id} refill={refill} />
-              ))}
-            </ListCard>
-          ) : (
-            <Nothing>No refill is waiting.</Nothing>
-          )
-        }
+        {({ refills }) => (
+          <ListCard>
+            {refills.length === 0 && (
+              <ListRow
+                title="No refill is waiting"
+                leading={<IconTile icon={Check} tint="success" />}
+              />
+            )}
+            {refills.map(refill => (
+              <RefillRow key={refill.id} refill={refill} />
+            ))}
+          </ListCard>
+        )}
       </QueryState>
 
       <Button

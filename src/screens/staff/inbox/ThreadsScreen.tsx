@@ -1,11 +1,9 @@
 import type { InboxView } from '@andante/contract/inbox';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { emptyAllClearArt } from '../../../assets/art/scenes';
-import { EmptyState } from '../../../components/EmptyState';
 import { Segmented } from '../../../components/Tabs';
 import { InboxRow } from './InboxRow';
-import { VIEWS, WHEN_EMPTY } from './inboxViews';
+import { EmptyView, VIEWS } from './inboxViews';
 import { MemberSearch } from './MemberSearch';
 
 export type ThreadsParams = { view: InboxView };
@@ -25,13 +23,7 @@ export const ThreadsScreen = ({ route }: StaticScreenProps<ThreadsParams>) => {
           onBand
         />
       }
-      empty={
-        <EmptyState
-          art={emptyAllClearArt}
-          title="All clear"
-          message={WHEN_EMPTY[view]}
-        />
-      }
+      empty={<EmptyView view={view} />}
       renderRow={entry => <InboxRow entry={entry} />}
     />
   );

@@ -16,7 +16,7 @@ import { useVisitsToPhone } from '../../../network/inbox';
 import { itemsOf } from '../../../network/queryClient';
 import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import { formatPhone } from '../../../utils/words';
-import { VisitRow } from './VisitRow';
+import { BookingRow } from './BookingRow';
 
 const CallCard = ({ visit }: { visit: VisitToPhone }) => {
   const navigation = useNavigation();
@@ -30,15 +30,12 @@ const CallCard = ({ visit }: { visit: VisitToPhone }) => {
           <Text variant="heading" fill>
             {name}
           </Text>
-          <Tag
-            title={visit.cancellation ? 'Cancelled' : 'Moved'}
-            tint="accent"
-          />
+          {!visit.cancellation && <Tag title="Moved" tint="accent" />}
         </Row>
         <Text color="muted" selectable>
           {visit.phone ? formatPhone(visit.phone) : 'No phone number given'}
         </Text>
-        <VisitRow visit={visit} />
+        <BookingRow visit={visit} />
         <Row>
           <Button
             title="Thread"

@@ -1,21 +1,32 @@
 import {
   type DecisionInput,
+  decisionInput,
   MAX_REFILL_NOTE_LENGTH,
   type QueuedRefill,
 } from '@andante/contract/refills';
 import Store from 'lucide-react-native/icons/store';
-import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/fields/TextField';
+import { FormText } from '../../../components/fields/FormFields';
+import { FormSheet } from '../../../components/fields/FormSheet';
 import { Note } from '../../../components/Note';
-import { Sheet } from '../../../components/Sheet';
 import { useDecideRefill } from '../../../network/refills';
-import { useDraft } from '../../../shared/hooks/useDraft';
-import { messageOf } from '../../../utils/apiError';
+import { useFormDraft } from '../../../shared/hooks/useFormDraft';
+import { formHandlers } from '../../../utils/forms';
 
 export interface Decision {
   refill: QueuedRefill;
   status: DecisionInput['status'];
 }
+
+const WORDS = {
+  approved: {
+    sheet: { title: 'Approve this refill?', saveTitle: 'Approve refill' },
+    field: { label: 'Note', note: 'Optional' },
+  },
+  declined: {
+    sheet: { title: 'Decline this refill?', saveTitle: 'Decline refill' },
+    field: { label: 'Next step' },
+  },
+};
 
 export const DecisionSheet = ({
   refill,
@@ -23,43 +34,34 @@ export const DecisionSheet = ({
   onClose,
 }: Decision & { onClose(): void }) => {
   const decide = useDecideRefill(refill.id);
-  const [note, setNote] = useDraft(`refillNote:${status}:${refill.id}`);
-  const approves = status === 'approved';
+  const draft = useFormDraft(`refillNote:${status}:${refill.id}`, { status });
 
-  const finish = () => {
-    setNote('');
+  const handlers = formHandlers(decisionInput, async decision => {
+    await decide.mutateAsync(decision);
+    draft.forget();
     onClose();
-  };
+  });
 
   return (
-    <Sheet
-      title={approves ? 'Approve this refill?' : 'Decline this refill?'}
+    <FormSheet
+      {...WORDS[status].sheet}
       subtitle={`${refill.medicationName} for ${refill.memberName}`}
+      draft={draft}
       onClose={onClose}
-      footer={
-        <Button
-          title={approves ? 'Approve refill' : 'Decline refill'}
-          variant={approves ? 'primary' : 'danger'}
-          busy={decide.isPending}
-          onPress={() => decide.mutate({ status, note }, { onSuccess: finish })}
-        />
-      }
+      {...handlers}
     >
-      {approves && (
+      {status === 'approved' && (
         <Note icon={Store} tint="accent" title="Send the prescription yourself">
           Andante tells the member, but sends nothing to {refill.pharmacy}.
         </Note>
       )}
-      <TextField
-        label={approves ? 'Note' : 'Next step'}
-        note={approves ? 'Optional' : undefined}
+      <FormText
+        {...WORDS[status].field}
+        name="note"
         hint={`${refill.memberName} and the coordinators read this.`}
         lines={3}
         limit={MAX_REFILL_NOTE_LENGTH}
-        value={note}
-        error={decide.error ? messageOf(decide.error) : undefined}
-        onChangeText={setNote}
       />
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -2,16 +2,14 @@ import type { Provider } from '@andante/contract/catalog';
 import { canPrescribeIn, type Refill } from '@andante/contract/refills';
 import { STATE_NAMES } from '@andante/contract/states';
 import { useState } from 'react';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { RadioRow } from '../../../components/Choices';
-import { Column } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
 import { QueryState } from '../../../components/QueryState';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useCatalog } from '../../../network/catalog';
 import { useForwardRefill } from '../../../network/refills';
+import { PrescriberChoices } from './PrescriberChoices';
 
 interface Props {
   refill: Refill;
@@ -53,29 +51,24 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
       }
     >
       <QueryState query={catalog} compact>
-        {() => (
-          <Column role="radiogroup">
-            <Text color="muted">
-              {prescribers.length > 0
-                ? `Licensed in ${stateName}`
-                : `No prescriber here is licensed in ${stateName}. Let the member know in their thread.`}
-            </Text>
-            {prescribers.map(provider => (
-              <RadioRow
-                key={provider.id}
-                title={provider.name}
-                subtitle={
-                  provider.id === refill.provider?.id
-                    ? 'Has it now'
-                    : provider.title
-                }
-                leading={<Avatar name={provider.name} size={40} />}
-                checked={provider.id === chosen?.id}
-                onChange={() => setChosen(provider)}
+        {() =>
+          prescribers.length > 0 ? (
+            <>
+              <Text color="muted">Licensed in {stateName}</Text>
+              <PrescriberChoices
+                prescribers={prescribers}
+                currentId={refill.provider?.id}
+                chosenId={chosen?.id}
+                onChoose={setChosen}
               />
-            ))}
-          </Column>
-        )}
+            </>
+          ) : (
+            <Text variant="reading">
+              No prescriber here is licensed in {stateName}. Let the member know
+              in their thread.
+            </Text>
+          )
+        }
       </QueryState>
     </Sheet>
   );

@@ -15,11 +15,14 @@ const TABS = refillStatus.options.map(value => ({
   label: STATUS_TAGS[value].title,
 }));
 
-const WHEN_EMPTY: Record<RefillStatus, string> = {
-  new: 'No request is waiting to be sent on.',
-  sent_to_provider: 'No request is waiting for a provider.',
-  approved: 'No refill has been approved yet.',
-  declined: 'No refill has been declined.',
+const WHEN_EMPTY = {
+  new: { title: 'All clear', message: 'No request is waiting to be sent on.' },
+  sent_to_provider: {
+    title: 'All clear',
+    message: 'No request is waiting for a provider.',
+  },
+  approved: { title: 'None yet', message: 'Approved refills appear here.' },
+  declined: { title: 'None yet', message: 'Declined refills appear here.' },
 };
 
 export const RefillsScreen = () => {
@@ -45,7 +48,7 @@ export const RefillsScreen = () => {
           <RefillRow refill={refill} />
         </ListCard>
       )}
-      empty={<EmptyState art={emptyAllClearArt} message={WHEN_EMPTY[status]} />}
+      empty={<EmptyState art={emptyAllClearArt} {...WHEN_EMPTY[status]} />}
     />
   );
 };

@@ -13,7 +13,7 @@ import { useAssignThread, useCoordinators } from '../../../../network/inbox';
 import { useUser } from '../../../../shared/hooks/useUser';
 import { GUTTER } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
-import { firstNameOf } from '../../../../utils/words';
+import { useHolderName } from '../useHolderName';
 import { WaitTag } from '../WaitTag';
 
 const HandOverSheet = (sheet: {
@@ -53,8 +53,7 @@ export const AssignmentBar = ({ entry }: { entry: InboxEntry }) => {
   const [isHandingOver, setIsHandingOver] = useState(false);
   const holder = entry.coordinator;
   const fromCoordinatorId = holder?.id ?? null;
-  const holderName =
-    holder && (holder.id === user.id ? 'you' : firstNameOf(holder.name));
+  const holderName = useHolderName(entry);
 
   const giveTo = (coordinatorId: string | null) =>
     assign.mutate({ coordinatorId, fromCoordinatorId });

@@ -19,8 +19,8 @@ import { useVisits } from '../../../../network/visits';
 import { useOpenUrl } from '../../../../shared/hooks/useOpenUrl';
 import { formatPhone } from '../../../../utils/words';
 import { RefillRow } from '../../refills/RefillRow';
+import { BookingRow } from '../BookingRow';
 import { useBookFor } from '../useBookFor';
-import { VisitRow } from '../VisitRow';
 import type { TabProps } from './tabProps';
 
 const Contact = ({ member: { email, phone } }: { member: InboxDetails }) => {
@@ -63,11 +63,7 @@ const Visits = ({
           visits.length > 0 && (
             <ListCard>
               {visits.map(visit => (
-                <VisitRow
-                  key={visit.id}
-                  visit={visit}
-                  withStatus={visit.status !== 'booked'}
-                />
+                <BookingRow key={visit.id} visit={visit} />
               ))}
             </ListCard>
           )

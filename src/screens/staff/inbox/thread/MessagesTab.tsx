@@ -1,4 +1,3 @@
-import type { Suggestion } from '@andante/contract/chat';
 import type { Refill } from '@andante/contract/refills';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
@@ -33,6 +32,7 @@ import { AssignmentBar } from './AssignmentBar';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
 import { SuggestSheet } from './SuggestSheet';
 import type { TabProps } from './tabProps';
+import { useSuggestion } from './useSuggestion';
 
 export const MessagesTab = ({ memberId, name, header }: TabProps) => {
   const thread = useThread(memberId);
@@ -42,13 +42,12 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
   const bookFor = useBookFor();
   const [sheet, setSheet] = useState<'replies' | 'suggest' | null>(null);
   const [forwarded, setForwarded] = useState<Refill>();
-  const [suggestion, setSuggestion] = useState<Suggestion>();
+  const { suggestion, suggest, dropSuggestion } = useSuggestion(memberId);
 
   const member = details.data;
   const answersUpTo = thread.data ? lastSequenceOf(thread.data) : 0;
   const newRefill = thread.data?.refills.find(({ status }) => status === 'new');
   const closeSheet = () => setSheet(null);
-  const dropSuggestion = () => setSuggestion(undefined);
 
   return (
     <ScreenFrame
@@ -98,7 +97,7 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
       />
       <TypingLine memberId={memberId} />
       <QuickChips>
-        {newRefill && (
+        {member && newRefill && (
           <Chip
             title="Forward refill"
             icon={Forward}
@@ -115,7 +114,7 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
           <Chip
             title="No reply needed"
             icon={Check}
-            disabled={noReply.isPending || !thread.data}
+            disabled={noReply.isPending}
             onPress={() => noReply.mutate(answersUpTo)}
           />
         )}
@@ -137,10 +136,7 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
         <SavedRepliesSheet onChoose={addToDraft} onClose={closeSheet} />
       )}
       {sheet === 'suggest' && (
-        <SuggestSheet
-          onChoose={serviceId => setSuggestion({ serviceId })}
-          onClose={closeSheet}
-        />
+        <SuggestSheet onChoose={suggest} onClose={closeSheet} />
       )}
       {forwarded && member && (
         <ForwardSheet

@@ -1,10 +1,11 @@
+import type { InboxEntry } from '@andante/contract/inbox';
+import { STATE_NAMES } from '@andante/contract/states';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { Header } from '../../../../components/Header';
 import { UnderlineTabs } from '../../../../components/Tabs';
 import { useInboxDetails, useThreadNotes } from '../../../../network/inbox';
 import { itemsOf } from '../../../../network/queryClient';
-import { describeMember } from '../describeMember';
 import { DetailsTab } from './DetailsTab';
 import { MessagesTab } from './MessagesTab';
 import { NotesTab } from './NotesTab';
@@ -14,6 +15,9 @@ export type ThreadParams = { memberId: string; name: string };
 // Notes have a tab and a field of their own, so that none is sent to the member by mistake.
 const TABS = { messages: MessagesTab, notes: NotesTab, details: DetailsTab };
 type TabName = keyof typeof TABS;
+
+const describeMember = ({ pronouns, state }: InboxEntry) =>
+  [pronouns, STATE_NAMES[state]].filter(Boolean).join(' · ');
 
 export const ThreadScreen = ({ route }: StaticScreenProps<ThreadParams>) => {
   const { memberId, name } = route.params;

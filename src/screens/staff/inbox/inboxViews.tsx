@@ -1,4 +1,6 @@
 import type { InboxView } from '@andante/contract/inbox';
+import { emptyAllClearArt } from '../../../assets/art/scenes';
+import { EmptyState } from '../../../components/EmptyState';
 import type { Option } from '../../../components/Tabs';
 
 export const VIEWS: Option<InboxView>[] = [
@@ -7,8 +9,16 @@ export const VIEWS: Option<InboxView>[] = [
   { value: 'unassigned', label: 'Unassigned' },
 ];
 
-export const WHEN_EMPTY: Record<InboxView, string> = {
+const WHEN_EMPTY: Record<InboxView, string> = {
   all: 'When a member writes, their thread appears here.',
   mine: 'Threads that you claim or answer appear here.',
   unassigned: 'Every thread has a coordinator.',
 };
+
+export const EmptyView = ({ view }: { view: InboxView }) => (
+  <EmptyState
+    art={emptyAllClearArt}
+    title="All clear"
+    message={WHEN_EMPTY[view]}
+  />
+);
