@@ -1,5 +1,11 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
+import Fastify, {
+  type ConnectionError,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -7,7 +13,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { Config } from './config';
-import { notFound, toRefusal } from './errors';
+import { notFound, Refusal, toRefusal, unreadable } from './errors';
 import { loggerOptions, type LogStream } from './logging';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -21,6 +27,34 @@ const refuse = (
   reply.status(status).send(body);
 };
 
+const headersTooLarge = () =>
+  new Refusal(
+    431,
+    'too_large',
+    'This request’s address and headers are too large to send.',
+  );
+
+/** What Node can't parse never becomes a request, so its refusal is written straight to the socket. */
+const refuseUnparsed = (error: ConnectionError, socket: Socket) => {
+  const { status, body } =
+    error.code === 'HPE_HEADER_OVERFLOW' ? headersTooLarge() : unreadable(400);
+  const json = JSON.stringify(body);
+
+  if (socket.writable) {
+    socket.write(
+      [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'Content-Type: application/json; charset=utf-8',
+        `Content-Length: ${Buffer.byteLength(json)}`,
+        'Connection: close',
+        '',
+        json,
+      ].join('\r\n'),
+    );
+  }
+  socket.destroy();
+};
+
 /** Fastify with our validation, error shape, logs and OpenAPI, and no routes yet. */
 export const createApi = (config: Config, logStream?: LogStream) => {
   const api = Fastify({
@@ -28,6 +62,7 @@ export const createApi = (config: Config, logStream?: LogStream) => {
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: refuse,
+    clientErrorHandler: refuseUnparsed,
   }).withTypeProvider<ZodTypeProvider>();
 
   // Passes zod's own error on, so that routes and socket events refuse alike.

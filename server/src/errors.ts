@@ -32,6 +32,13 @@ export const conflict = (code: string, message: string) =>
 export const invalidField = (field: string, message: string) =>
   new Refusal(400, 'invalid', message, { [field]: message });
 
+export const unreadable = (status: number) =>
+  new Refusal(
+    status,
+    'unreadable',
+    'We couldn’t read this request. Check its address, content type and body.',
+  );
+
 const statusOf = (error: unknown) =>
   error instanceof Object && 'statusCode' in error
     ? Number(error.statusCode)
@@ -56,11 +63,7 @@ export const toRefusal = (error: unknown, log: FastifyBaseLogger): Refusal => {
     return new Refusal(status, 'too_large', 'This is too large to send.');
   }
   if (status >= 400 && status < 500) {
-    return new Refusal(
-      status,
-      'unreadable',
-      'We couldn’t read this request. Check its address, content type and body.',
-    );
+    return unreadable(status);
   }
 
   log.error({ err: error }, 'request failed');

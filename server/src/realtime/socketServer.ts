@@ -7,7 +7,8 @@ import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
 export type SocketServer = Server<DefaultEventsMap, ServerEvents>;
 export type ClientSocket = Socket<DefaultEventsMap, ServerEvents>;
 
-const MAX_EVENT_BYTES = 200_000;
+// A larger event is never read, so it gets no answer. A smaller one is told which field is too long.
+const MAX_EVENT_BYTES = 1_000_000;
 // NOTIFY carries under 8,000 bytes, and the adapter's default loses an event right at that limit.
 const MAX_NOTIFY_BYTES = 7000;
 const GREET_EVERY_MS = 20;

@@ -147,12 +147,22 @@ describe('at the limits', () => {
     },
   );
 
-  test('an oversized event closes its own socket and no other', async () => {
+  test('an event far too long is told which field to shorten', async () => {
+    const socket = await world.people.member.connect();
+    const message = { clientId: world.things.newId, text: 'a'.repeat(900_000) };
+
+    expect(await socket.emitWithAck('message:send', message)).toMatchObject({
+      status: 400,
+      error: { fields: { text: 'Use 4,000 characters or fewer.' } },
+    });
+  });
+
+  test('an event over 1 MB closes its own socket and no other', async () => {
     const bystander = await world.people.otherMember.connect();
     const socket = await world.people.member.connect();
     const closed = nextEvent(socket, 'disconnect');
 
-    socket.emit('message:send', { text: 'a'.repeat(300_000) });
+    socket.emit('message:send', { text: 'a'.repeat(1_000_000) });
     await closed;
 
     expect(await bystander.emitWithAck('thread:typing', {})).toEqual({

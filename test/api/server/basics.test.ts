@@ -16,6 +16,11 @@ const postRaw = body =>
     body,
   });
 
+const overHttp = async options => {
+  const reply = await fetch(`${clinic.url}/health`, options);
+  return { status: reply.status, body: await reply.json() };
+};
+
 test('the health check needs no sign-in', async () => {
   expect((await clinic.visitor.get('/health')).body).toEqual({ status: 'ok' });
 });
@@ -48,6 +53,19 @@ test('an oversized body is refused', async () => {
   expect(
     await postRaw(JSON.stringify({ email: 'a'.repeat(300_000) })),
   ).toMatchObject({ status: 413, body: { code: 'too_large' } });
+});
+
+test('oversized headers get the same error shape', async () => {
+  expect(
+    await overHttp({ headers: { cookie: 'a'.repeat(17_000) } }),
+  ).toMatchObject({ status: 431, body: { code: 'too_large' } });
+});
+
+test('a method that HTTP doesn’t have gets the same error shape', async () => {
+  expect(await overHttp({ method: 'FETCH' })).toMatchObject({
+    status: 400,
+    body: { code: 'unreadable' },
+  });
 });
 
 test('an unknown address gets the same error shape', async () => {
