@@ -27,9 +27,7 @@ export const staffAccessSchema = z.object({
 });
 export type StaffAccess = z.infer<typeof staffAccessSchema>;
 
-export const dataCopySchema = z.object({
-  name: z.string(),
-  mimeType: z.string(),
-  text: z.string(),
-});
-export type DataCopy = z.infer<typeof dataCopySchema>;
+export const DATA_COPY_FILE = {
+  name: 'andante-data.html',
+  mimeType: 'text/html',
+};

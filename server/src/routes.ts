@@ -38,10 +38,14 @@ export const addRoutes = (api: Api, context: Context): void => {
     },
   );
 
+  let document: Buffer | undefined;
   api.get(
     '/openapi.json',
     { config: { allow: 'anyone' }, schema: { summary: 'This document' } },
-    async () => api.swagger(),
+    (_request, reply) => {
+      document ??= Buffer.from(JSON.stringify(api.swagger()));
+      return reply.type('application/json; charset=utf-8').send(document);
+    },
   );
 
   authRoutes(api, context);

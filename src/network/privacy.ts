@@ -1,9 +1,9 @@
 import type { DeletionInput, DeletionPlan } from '@andante/contract/deletion';
 import type { Page } from '@andante/contract/paging';
-import type {
-  DataCopy,
-  SignedInDevice,
-  StaffAccess,
+import {
+  DATA_COPY_FILE,
+  type SignedInDevice,
+  type StaffAccess,
 } from '@andante/contract/privacy';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useUser } from '../shared/hooks/useUser';
@@ -54,7 +54,10 @@ export const useShareDataCopy = () => {
 
   return useMutation({
     mutationFn: async () =>
-      sharing.shareFile(await http.get<DataCopy>('/me/data')),
+      sharing.shareFile({
+        ...DATA_COPY_FILE,
+        text: await http.get<string>('/me/data'),
+      }),
   });
 };
 

@@ -12,7 +12,7 @@ const toHtml = (part: Part): string => {
     return '';
   }
   if (Array.isArray(part)) {
-    return part.map(toHtml).join('');
+    return part.reduce<string>((html, item) => html + toHtml(item), '');
   }
   return typeof part === 'object' ? part.html : escapeUTF8(String(part));
 };
@@ -22,5 +22,7 @@ export const markup = (
   texts: TemplateStringsArray,
   ...parts: Part[]
 ): Markup => ({
-  html: String.raw({ raw: texts }, ...parts.map(toHtml)),
+  html: texts.reduce(
+    (html, text, index) => html + toHtml(parts[index - 1]) + text,
+  ),
 });

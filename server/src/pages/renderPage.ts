@@ -32,7 +32,7 @@ const STYLES = markup`
   button.danger { background: var(--danger) }
   [role=alert] { color: var(--danger); font-weight: 500 }`;
 
-/** A whole document in the app's colours. It has no script, and loads nothing. */
+/** A whole document in the app's colors. It has no script, and loads nothing. */
 export const renderPage = ({ title, body }: WebPage): string =>
   markup`<!doctype html>
 <html lang="en">

@@ -22,7 +22,8 @@ const redraw = (bytes: Buffer, size: PhotoSize) =>
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg()
+    // Optimizing takes a second pass over the pixels, to save about 3% of the bytes.
+    .jpeg({ optimizeCoding: false })
     .toBuffer();
 
 const redrawChecked = async (bytes: Buffer) => {
@@ -38,8 +39,11 @@ const redrawChecked = async (bytes: Buffer) => {
     );
   }
 
-  const large = await redraw(bytes, 'large');
-  return { large, small: await redraw(large, 'small') };
+  const [large, small] = await Promise.all([
+    redraw(bytes, 'large'),
+    redraw(bytes, 'small'),
+  ]);
+  return { large, small };
 };
 
 /** Judges an upload by its bytes, and redraws it so that nothing but its pixels is kept. */

@@ -3,7 +3,7 @@ import { idParams } from '@andante/contract/fields';
 import { pageOf } from '@andante/contract/paging';
 import {
   accessLogQuery,
-  dataCopySchema,
+  DATA_COPY_FILE,
   signedInDeviceSchema,
   staffAccessSchema,
 } from '@andante/contract/privacy';
@@ -125,10 +125,17 @@ export const profileRoutes = (api: Api, context: Context) => {
     {
       config: { allow: ['member'] },
       schema: {
-        summary: 'A copy of the member’s data, as one readable file',
-        response: { 200: dataCopySchema },
+        summary: 'A copy of the member’s data, as one HTML file',
       },
     },
-    ({ caller }) => copyData(context, caller),
+    async ({ caller }, reply) => {
+      const file = await copyData(context, caller);
+      const { name, mimeType } = DATA_COPY_FILE;
+
+      return reply
+        .type(`${mimeType}; charset=utf-8`)
+        .header('content-disposition', `attachment; filename="${name}"`)
+        .send(file);
+    },
   );
 };

@@ -172,7 +172,7 @@ describe('the account', () => {
       acceptsPrivacyTerms: true,
     });
 
-    expect((await returner.get('/me/data')).body.text).not.toMatch(
+    expect(String((await returner.get('/me/data')).body)).not.toMatch(
       /Low iron|Birth control/,
     );
   });

@@ -98,7 +98,7 @@ describe('who opened my chart', () => {
 });
 
 describe('a copy of my data', () => {
-  const copyOf = async member => (await member.get('/me/data')).body.text;
+  const copyOf = async member => String((await member.get('/me/data')).body);
 
   const fillWhatTheMemberSees = async () => {
     const { member, add } = care;
@@ -194,6 +194,25 @@ describe('a copy of my data', () => {
       .execute();
 
     expect(await copyOf(member)).not.toContain('Staff only');
+  });
+
+  test.each([
+    [
+      'America/New_York',
+      '2026-12-01T03:30:00Z',
+      'November 30, 2026 at 10:30 PM EST',
+    ],
+    [
+      'America/New_York',
+      '2026-07-01T04:05:00Z',
+      'July 1, 2026 at 12:05 AM EDT',
+    ],
+    ['Pacific/Guam', '2026-07-01T02:00:00Z', 'July 1, 2026 at 12:00 PM ChST'],
+  ])('in %s dates an entry of %s as %s', async (zone, time, words) => {
+    await care.member.put('/me/zone', { zone });
+    await care.addEntries({ createdAt: new Date(time) });
+
+    expect((await copyOf(care.member)).replace(/\s/g, ' ')).toContain(words);
   });
 
   test('keeps typed markup as text', async () => {

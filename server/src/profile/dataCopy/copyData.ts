@@ -1,4 +1,3 @@
-import type { DataCopy } from '@andante/contract/privacy';
 import { readMe } from '../../account/readMe';
 import type { Caller, Context } from '../../context';
 import { countTry, type Limit } from '../../limits';
@@ -59,7 +58,7 @@ const renderEntry = (
 export const copyData = async (
   context: Context,
   caller: Caller,
-): Promise<DataCopy> => {
+): Promise<Buffer> => {
   await countTry(context, DATA_COPIES, caller.id);
   const { timezone: zone } = await readMe(context, caller);
 
@@ -76,9 +75,5 @@ export const copyData = async (
     <p>Copied on ${inFull(context.clock.now(), zone)}. It holds your health details, so keep it somewhere private.</p>
     <p><small>Photos are small versions of your latest ${MAX_PHOTOS}. Staff’s own notes are left out. Ask the clinic for your full medical record.</small></p>
     ${sections}`;
-  return {
-    name: 'andante-data.html',
-    mimeType: 'text/html',
-    text: renderPage({ title: 'Your data', body }),
-  };
+  return Buffer.from(renderPage({ title: 'Your data', body }));
 };
