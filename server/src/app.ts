@@ -1,9 +1,11 @@
 import type { Clock } from '@andante/contract/time';
 import { type Api, createApi } from './api';
 import { guard } from './auth/guard';
+import { catalogSource } from './catalog/readCatalog';
 import type { Config } from './config';
 import type { Context } from './context';
 import { createDb, createPool, type Db } from './database/connect';
+import { keepInMemory } from './database/keepInMemory';
 import { migrate } from './database/migrate';
 import { startBackgroundWork } from './jobs/background';
 import type { LogStream } from './logging';
@@ -13,6 +15,7 @@ import type { PaymentGateway } from './payments/gateway';
 import { acceptSockets } from './realtime/acceptSockets';
 import { createSocketServer, type SocketServer } from './realtime/socketServer';
 import { addRoutes } from './routes';
+import { freeTimeSource } from './slots/loadFreeTime';
 
 /** What an entry point hands in. */
 export interface Parts {
@@ -56,6 +59,7 @@ export const createApp = async ({
     config.DATABASE_URL,
     logDatabaseError,
   );
+  const gateway = createGateway(db, clock);
   const context: Context = {
     config,
     db,
@@ -64,8 +68,10 @@ export const createApp = async ({
     mailer,
     io: sockets.io,
     log: api.log,
-    gateway: createGateway(db, clock),
+    gateway,
     push: createPush(sockets.io),
+    catalog: keepInMemory(db, clock, catalogSource(db, gateway.billing)),
+    freeTime: keepInMemory(db, clock, freeTimeSource(db)),
   };
 
   // The OpenAPI plugin must have loaded before it can see routes being added.

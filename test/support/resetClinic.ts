@@ -70,8 +70,11 @@ export const saveEveryTable = async ({ context: { pool } }: TestServer) => {
   );
 
   await pool.query(['create schema saved', ...saving].join(';\n'));
-  return () =>
-    pool.query(
+  return async () => {
+    await pool.query(
       withoutTriggers(tables, [...emptying(tables), allAtOnce(refilling)]),
     );
+    // The triggers would have told the server that its copies in memory are out of date.
+    await pool.query('insert into changes default values');
+  };
 };

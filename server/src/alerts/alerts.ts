@@ -1,17 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AlertInput, OpeningAlert } from '@andante/contract/booking';
+import type { Catalog } from '@andante/contract/catalog';
 import { addDays, startOfDay } from '@andante/contract/time';
 import {
   canChangeForFree,
   freeChangeDeadline,
 } from '@andante/contract/visitRules';
-import { findService } from '../catalog/findService';
-import { listLocations, listProviders } from '../catalog/readCatalog';
+import type { Visit } from '@andante/contract/visits';
 import type { Caller, Context } from '../context';
-import type { Db } from '../database/connect';
 import { transact } from '../database/transact';
 import { conflict, invalidField, notFound } from '../errors';
-import { firstOpening, schedulesOnDays } from '../slots/findSlots';
+import { findFirstOpening } from '../slots/findSlots';
 import { lockMember } from '../visits/lockVisit';
 import { findVisit } from '../visits/readVisits';
 
@@ -39,60 +38,61 @@ export const listAlerts = (
     .orderBy('createdAt')
     .execute();
 
-const checkFilters = async (db: Db, { providerId, locationId }: AlertInput) => {
-  const providers = await listProviders(db);
+const checkFilters = (
+  { providers, locations }: Catalog,
+  { providerId, locationId }: AlertInput,
+) => {
   if (providerId && !providers.some(({ id }) => id === providerId)) {
     throw invalidField('providerId', 'Choose one of the clinic’s providers.');
   }
-
-  const locations = await listLocations(db);
   if (locationId && !locations.some(({ id }) => id === locationId)) {
     throw invalidField('locationId', 'Choose one of the clinic’s locations.');
   }
 };
 
 /** An alert lapses after its last day, or when the visit that it would move can no longer be moved. */
-export const createAlert = (
-  { db, clock }: Context,
+const lapseOf = (input: AlertInput, visit: Visit | null, now: Date) => {
+  if (visit && !canChangeForFree(visit, now)) {
+    throw conflict(
+      'too_late_to_move',
+      'Free changes have ended for this visit.',
+    );
+  }
+
+  const lastMoment = startOfDay(addDays(input.to, 1), input.zone);
+  const lapsesAt =
+    visit && freeChangeDeadline(visit.start) < lastMoment
+      ? freeChangeDeadline(visit.start)
+      : lastMoment;
+  if (lapsesAt <= now) {
+    throw invalidField('to', 'These dates have passed. Choose later ones.');
+  }
+  return lapsesAt;
+};
+
+export const createAlert = async (
+  context: Context,
   caller: Caller,
   input: AlertInput,
-): Promise<OpeningAlert> =>
-  transact(db, async tx => {
-    const now = clock.now();
-    await checkFilters(tx, input);
+): Promise<OpeningAlert> => {
+  const { db, clock } = context;
+  const now = clock.now();
+  const { catalog } = await context.catalog();
+  checkFilters(catalog, input);
+  const opening = await findFirstOpening(context, {
+    ...input,
+    memberId: caller.id,
+  });
+
+  return transact(db, async tx => {
     await lockMember(tx, caller.id);
 
     const visit = input.movingVisitId
       ? await findVisit(tx, caller, input.movingVisitId)
       : null;
-    if (visit && !canChangeForFree(visit, now)) {
-      throw conflict(
-        'too_late_to_move',
-        'Free changes have ended for this visit.',
-      );
-    }
-    const lastMoment = startOfDay(addDays(input.to, 1), input.zone);
-    const lapsesAt =
-      visit && freeChangeDeadline(visit.start) < lastMoment
-        ? freeChangeDeadline(visit.start)
-        : lastMoment;
-    if (lapsesAt <= now) {
-      throw invalidField('to', 'These dates have passed. Choose later ones.');
-    }
-
+    const lapsesAt = lapseOf(input, visit, now);
     // Only a time before any that the member could take today is news.
-    const schedules = await schedulesOnDays(
-      tx,
-      { ...input, memberId: caller.id },
-      await findService(tx, input),
-      now,
-    );
-    const [earlierThan] = [
-      firstOpening(schedules, input.mode)?.start,
-      visit?.start,
-    ]
-      .filter(Boolean)
-      .sort();
+    const [earlierThan] = [opening?.start, visit?.start].filter(Boolean).sort();
 
     const {
       serviceId,
@@ -136,6 +136,7 @@ export const createAlert = (
       .returning(COLUMNS)
       .executeTakeFirstOrThrow();
   });
+};
 
 export const stopAlert = async (
   { db }: Context,

@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { findService } from '../catalog/findService';
 import type { Context } from '../context';
 import type { Db, Tx } from '../database/connect';
 import { afterCommit, transact } from '../database/transact';
 import { enqueue, type Job } from '../jobs/queue';
 import { notify } from '../notices/notify';
 import { announceChange, userRoom } from '../realtime/rooms';
-import { firstOpening, schedulesOnDays } from '../slots/findSlots';
+import { findFirstOpening } from '../slots/findSlots';
 
 const alertsFor = (db: Db, providerId: string, now: Date) =>
   db
@@ -24,10 +23,11 @@ const alertsFor = (db: Db, providerId: string, now: Date) =>
 type Alert = Awaited<ReturnType<typeof alertsFor>>[number];
 
 const matchAlert = async (
-  { db, io, clock }: Context,
+  context: Context,
   alert: Alert,
   providerId: string,
 ) => {
+  const { db, io, clock } = context;
   const now = clock.now();
   const { memberId, serviceId, mode, state, zone, movingVisitId } = alert;
   const search = {
@@ -43,10 +43,7 @@ const matchAlert = async (
     movingVisitId: movingVisitId ?? undefined,
   };
 
-  const opening = firstOpening(
-    await schedulesOnDays(db, search, await findService(db, alert), now),
-    mode,
-  );
+  const opening = await findFirstOpening(context, search);
   if (
     !opening ||
     (alert.earlierThan && new Date(opening.start) >= alert.earlierThan)

@@ -4,7 +4,9 @@ import { STATE_NAMES } from '@andante/contract/states';
 import { addMinutes } from '@andante/contract/time';
 import type { Tx } from '../database/connect';
 import { conflict, invalidField } from '../errors';
+import { freeTimeOf } from '../slots/freeTimeOf';
 import { type Calendar, loadCalendars } from '../slots/loadCalendars';
+import { loadOwnVisits } from '../slots/loadOwnVisits';
 import type { Span } from '../slots/openStarts';
 import { schedulesOf } from '../slots/schedulesOf';
 import { toMinutes } from '../slots/wallClock';
@@ -46,7 +48,7 @@ const releaseHoldsInTheWay = (
 const whyNotOpen = (
   calendar: Calendar | undefined,
   claim: Claim,
-  isOpenIn: (calendar: Calendar) => boolean,
+  isOpenIn: (calendar: Calendar, busy: Span[]) => boolean,
 ) => {
   if (
     calendar &&
@@ -60,8 +62,8 @@ const whyNotOpen = (
   }
 
   const isWithinHours =
-    calendar && isOpenIn({ ...calendar, visits: [], unavailable: [] });
-  if (isWithinHours && !isOpenIn({ ...calendar, unavailable: [] })) {
+    calendar && isOpenIn({ ...calendar, visits: [], timeOff: [] }, []);
+  if (isWithinHours && !isOpenIn({ ...calendar, timeOff: [] }, [])) {
     return conflict('time_taken', 'This time was just taken.');
   }
   return conflict(
@@ -85,18 +87,24 @@ export const claimTime = async (tx: Tx, claim: Claim, now: Date) => {
 
   const start = toMinutes(claim.start);
   const period: Span = [start, start + 1];
-  const isOpenIn = (calendar: Calendar) =>
-    schedulesOf(calendar, { ...claim, periodIn: () => period }, now).some(
+  const wish = {
+    ...claim,
+    locationIds: claim.locationId ? [claim.locationId] : [],
+    periodIn: () => period,
+  };
+  const isOpenIn = (calendar: Calendar, busy: Span[]) =>
+    schedulesOf([freeTimeOf(calendar, period)], { ...wish, busy }, now).some(
       ({ starts }) => starts.includes(start),
     );
 
+  const { replaced, busy } = await loadOwnVisits(tx, claim, now);
   const [calendar] = await loadCalendars(tx, {
-    ...claim,
-    serviceIds: [claim.serviceId],
+    providerIds: [claim.providerId],
+    ignoredVisitIds: replaced.map(visit => visit.id),
     period,
     now,
   });
-  if (!calendar || !isOpenIn(calendar)) {
+  if (!calendar || !isOpenIn(calendar, busy)) {
     throw whyNotOpen(calendar, claim, isOpenIn);
   }
 

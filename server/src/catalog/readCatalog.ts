@@ -1,13 +1,15 @@
-import type {
-  Catalog,
-  Clinic,
-  Location,
-  Provider,
-  Service,
+import {
+  type Billing,
+  type Catalog,
+  catalogSchema,
+  type Clinic,
+  type Location,
+  type Provider,
+  type Service,
 } from '@andante/contract/catalog';
 import { serviceId, SERVICES } from '@andante/contract/services';
-import type { Context } from '../context';
 import type { Db } from '../database/connect';
+import type { Source } from '../database/keepInMemory';
 import { Refusal } from '../errors';
 import { selectOfferedServices } from './findService';
 
@@ -33,7 +35,7 @@ export const listServices = async (db: Db): Promise<Service[]> => {
     .sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 };
 
-export const listProviders = (db: Db): Promise<Provider[]> =>
+const listProviders = (db: Db): Promise<Provider[]> =>
   db
     .selectFrom('providers')
     .innerJoin('users', 'users.id', 'providers.userId')
@@ -62,16 +64,31 @@ export const listLocations = (db: Db): Promise<Location[]> =>
     .orderBy('name')
     .execute();
 
-export const readCatalog = async ({
-  db,
-  gateway,
-}: Context): Promise<Catalog> => {
-  const [clinic, services, providers, locations] = await Promise.all([
-    readClinic(db),
-    listServices(db),
-    listProviders(db),
-    listLocations(db),
-  ]);
+export interface CatalogCopy {
+  catalog: Catalog;
+  /** Everyone is sent the same, so it is written out once. */
+  json: Buffer;
+}
 
-  return { clinic, billing: gateway.billing, services, providers, locations };
-};
+export const catalogSource = (
+  db: Db,
+  billing: Billing,
+): Source<CatalogCopy> => ({
+  load: async () => {
+    const [clinic, services, providers, locations] = await Promise.all([
+      readClinic(db),
+      listServices(db),
+      listProviders(db),
+      listLocations(db),
+    ]);
+    const catalog = catalogSchema.encode({
+      clinic,
+      billing,
+      services,
+      providers,
+      locations,
+    });
+
+    return { catalog, json: Buffer.from(JSON.stringify(catalog)) };
+  },
+});

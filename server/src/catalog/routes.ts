@@ -1,7 +1,8 @@
 import { catalogSchema, serviceSchema } from '@andante/contract/catalog';
+import type { FastifyReply } from 'fastify';
 import type { Api } from '../api';
 import type { Context } from '../context';
-import { listServices, readCatalog } from './readCatalog';
+import { listServices } from './readCatalog';
 
 export const catalogRoutes = (api: Api, context: Context) => {
   api.get(
@@ -12,7 +13,10 @@ export const catalogRoutes = (api: Api, context: Context) => {
         response: { 200: catalogSchema },
       },
     },
-    () => readCatalog(context),
+    async (_request, reply: FastifyReply) => {
+      const { json } = await context.catalog();
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   );
 
   api.get(

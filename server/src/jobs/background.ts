@@ -8,6 +8,8 @@ import { forgetOldNotices } from '../notices/forgetOldNotices';
 import { mailUnread } from '../notices/mailUnread';
 import { pushNotice } from '../notices/pushNotice';
 import { sendReminder } from '../notices/reminders';
+import { forgetOldChanges } from '../database/changes';
+import { noticeJobs } from '../notices/jobs';
 import { sweepPayments } from '../payments/sweep';
 import { forgetUnsentPhotos } from '../photos/photos';
 import { closeSignedOutSockets } from '../realtime/closeSignedOutSockets';
@@ -94,6 +96,7 @@ export const startBackgroundWork = async (context: Context) => {
     repeat(context, unlockAbandonedJobs, 15),
     repeat(context, forgetExpired, 600),
     repeat(context, forgetLapsedAlerts, 600),
+    repeat(context, forgetOldChanges, 600),
     repeat(context, forgetUnsentPhotos, 3600),
     repeat(context, forgetOldNotices, 3600),
   ];

@@ -5,8 +5,10 @@ import type { Db } from '../database/connect';
 import type { Span } from './openStarts';
 import type { WeeklyTime } from './wallClock';
 
-/** The longest visit and the longest rest that the database allows. */
-const REACH_MINUTES = 240 + 120;
+/** The most that the database allows. */
+export const LONGEST_VISIT_MINUTES = 240;
+const LONGEST_REST_MINUTES = 120;
+const REACH_MINUTES = LONGEST_VISIT_MINUTES + LONGEST_REST_MINUTES;
 
 export interface Place {
   /** Null for virtual hours. */
@@ -14,7 +16,7 @@ export interface Place {
   zone: string;
 }
 
-/** All that decides one provider's openings for one member. */
+/** All that decides when one provider is free. */
 export interface Calendar {
   providerId: string;
   restMinutes: number;
@@ -22,16 +24,18 @@ export interface Calendar {
   licensedStates: string[];
   weekly: (Place & WeeklyTime)[];
   blocks: (Place & { span: Span })[];
+  /** With the holds that haven't lapsed. */
   visits: Span[];
-  /** Time off, and the member's own visits with anyone. */
-  unavailable: Span[];
+  timeOff: Span[];
+  /** When the first of those holds lapses. */
+  nextLapseAt: Date | null;
 }
 
 export interface CalendarFilter {
-  memberId: string;
-  serviceIds: ServiceId[];
-  providerId?: string;
-  movingVisitId?: string;
+  /** Everyone, if left out. */
+  providerIds?: string[];
+  /** Visits whose time counts as free. */
+  ignoredVisitIds?: string[];
   period: Span;
   now: Date;
 }
@@ -41,21 +45,13 @@ const PLACE = sql`'locationId', location_id, 'zone', coalesce(locations.timezone
 const AT_OWN_PLACE = sql`(location_id is null or location_id = any(providers.location_ids))`;
 
 const calendarQuery = ({
-  memberId,
-  serviceIds,
-  providerId,
-  movingVisitId,
+  providerIds,
+  ignoredVisitIds = [],
   period,
   now,
 }: CalendarFilter) => {
   const from = new Date((period[0] - REACH_MINUTES) * MINUTE_MS);
   const to = new Date((period[1] + REACH_MINUTES) * MINUTE_MS);
-
-  // The member's own hold takes no time from them, since their next hold replaces it.
-  const takesTime = sql`status not in ('cancelled', 'released')
-    and starts_at >= ${from} and starts_at < ${to}
-    and (status != 'held' or (hold_expires_at > ${now} and member_id != ${memberId}))
-    and id is distinct from ${movingVisitId ?? null}::uuid`;
 
   return sql<Calendar>`
     select user_id as "providerId", rest_minutes as "restMinutes",
@@ -71,15 +67,21 @@ const calendarQuery = ({
         where provider_id = user_id and ends_at > ${from} and starts_at < ${to} and ${AT_OWN_PLACE}
       )) as blocks,
       to_json(array(
-        select ${SPAN} from appointments where provider_id = user_id and ${takesTime}
+        select ${SPAN} from appointments
+        where provider_id = user_id and status not in ('cancelled', 'released')
+          and starts_at >= ${from} and starts_at < ${to}
+          and (status != 'held' or hold_expires_at > ${now})
+          and id != all(${ignoredVisitIds})
       )) as visits,
-      to_json(
-        array(select ${SPAN} from time_off where provider_id = user_id and ends_at > ${from} and starts_at < ${to})
-        || array(select ${SPAN} from appointments where member_id = ${memberId} and ${takesTime})
-      ) as unavailable
+      to_json(array(
+        select ${SPAN} from time_off where provider_id = user_id and ends_at > ${from} and starts_at < ${to}
+      )) as "timeOff",
+      (
+        select min(hold_expires_at) from appointments
+        where provider_id = user_id and status = 'held' and hold_expires_at > ${now}
+      ) as "nextLapseAt"
     from providers
-    where service_ids && ${serviceIds}::text[]
-      and ${providerId ? sql`user_id = ${providerId}` : sql`true`}
+    where ${providerIds ? sql`user_id = any(${providerIds})` : sql`true`}
       and (select deleted_at is null from users where users.id = user_id)`;
 };
 

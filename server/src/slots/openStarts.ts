@@ -23,29 +23,57 @@ const merge = (spans: Span[]): Span[] => {
   return merged;
 };
 
-/** Each start on the grid at which a visit fits inside `hours` and clear of `taken`. */
-export const openStarts = (
-  hours: Span[],
-  taken: Span[],
-  duration: number,
-): number[] => {
+/** What is left of `hours` around everything `taken`, in order. */
+export const gapsIn = (hours: Span[], taken: Span[]): Span[] => {
   const obstacles = merge(taken);
-  const starts: number[] = [];
+  const gaps: Span[] = [];
   let next = 0;
 
   for (const [opens, closes] of merge(hours)) {
-    let start = nextOnGrid(opens);
+    let start = opens;
 
-    while (start + duration <= closes) {
-      const obstacle = obstacles.at(next);
-      if (!obstacle || start + duration <= obstacle[0]) {
-        starts.push(start);
-        start += SLOT_GRID_MINUTES;
-      } else if (obstacle[1] <= start) {
+    while (start < closes) {
+      const [takenFrom, takenUntil] = obstacles.at(next) ?? [closes, closes];
+      if (takenUntil <= start) {
         next += 1;
-      } else {
-        start = nextOnGrid(obstacle[1]);
+        continue;
       }
+      if (start < takenFrom) {
+        gaps.push([start, Math.min(takenFrom, closes)]);
+      }
+      start = takenUntil;
+    }
+  }
+  return gaps;
+};
+
+const overlapsAny = (spans: Span[], start: number, end: number) =>
+  spans.some(span => span[0] < end && start < span[1]);
+
+/** The first starts on the grid during a period at which a visit fits in a gap, clear of `busy`. */
+export const openStarts = (
+  gaps: Span[],
+  { durationMin, busy }: { durationMin: number; busy: Span[] },
+  [from, to]: Span,
+  limit = Infinity,
+): number[] => {
+  const starts: number[] = [];
+
+  for (const [opens, closes] of gaps) {
+    if (opens >= to || starts.length >= limit) {
+      break;
+    }
+
+    let start = nextOnGrid(Math.max(opens, from));
+    while (
+      start < to &&
+      start + durationMin <= closes &&
+      starts.length < limit
+    ) {
+      if (!overlapsAny(busy, start, start + durationMin)) {
+        starts.push(start);
+      }
+      start += SLOT_GRID_MINUTES;
     }
   }
   return starts;

@@ -1,6 +1,7 @@
 import { addDays } from '@andante/contract/time';
 import fc from 'fast-check';
 import { timeslottrStarts } from '../../../test/support/timeslottrStarts';
+import { freeTimeOf } from './freeTimeOf';
 import { schedulesOf } from './schedulesOf';
 import { spanOfDays, toMinutes } from './wallClock';
 
@@ -40,6 +41,7 @@ test.each([
       ({ zone, hours, visits, restMinutes, durationMin }) => {
         const calendar = {
           restMinutes,
+          serviceIds: ['uti'],
           licensedStates: ['NY'],
           weekly: hours.map(each => ({ ...each, zone, locationId: null })),
           visits: visits.map(([offset, length]) => [
@@ -47,17 +49,20 @@ test.each([
             toMinutes(friday) + offset + length,
           ]),
           blocks: [],
-          unavailable: [],
+          timeOff: [],
         };
+        const period = spanOfDays(friday, addDays(friday, 3), zone);
         const wish = {
+          serviceId: 'uti',
           durationMin,
           mode: 'virtual',
           state: 'NY',
-          periodIn: () => spanOfDays(friday, addDays(friday, 3), zone),
+          busy: [],
+          periodIn: () => period,
         };
 
         const schedules = schedulesOf(
-          calendar,
+          [freeTimeOf(calendar, period)],
           wish,
           new Date(addDays(friday, -7)),
         );

@@ -1,85 +1,105 @@
 import {
   BOOK_AHEAD_DAYS,
   LEAD_HOURS,
+  type Opening,
+  slotInstant,
   type Slots,
 } from '@andante/contract/booking';
-import type { Mode } from '@andante/contract/services';
+import type { Mode, ServiceId } from '@andante/contract/services';
 import { DAY_MINUTES } from '@andante/contract/time';
-import type { Calendar, Place } from './loadCalendars';
+import type { FreePlace, FreeTime } from './freeTimeOf';
 import { openStarts, type Span } from './openStarts';
-import { toMinutes, weeklySpans } from './wallClock';
+import { toMinutes } from './wallClock';
 
 export interface Wish {
+  serviceId: ServiceId;
   durationMin: number;
   mode: Mode;
-  locationId?: string | null;
+  /** Where the member will be during a virtual visit. */
   state: string;
-  /** When the visit may start, at a place in this zone. */
-  periodIn(zone: string): Span;
+  /** Anyone, if left out. */
+  providerId?: string;
+  /** Anywhere, if left out. */
+  locationIds?: string[];
+  /** The member's other visits. */
+  busy: Span[];
+  /** When the visit may start, at a place in this zone. Any time, if left out. */
+  periodIn?(zone: string): Span;
 }
 
 /** The starts that can be booked at all right now. */
-export const bookablePeriod = (now: Date): Span => [
+const bookablePeriod = (now: Date): Span => [
   Math.ceil(toMinutes(now)) + LEAD_HOURS * 60,
   Math.floor(toMinutes(now)) + BOOK_AHEAD_DAYS * DAY_MINUTES + 1,
 ];
 
-const STRETCHES_IN_DAYS = [
-  [0, 2],
-  [2, 9],
-  [9, BOOK_AHEAD_DAYS],
-];
+const suitablePlaces = (provider: FreeTime, wish: Wish): FreePlace[] => {
+  const isWanted = !wish.providerId || wish.providerId === provider.providerId;
+  if (!isWanted || !provider.serviceIds.has(wish.serviceId)) {
+    return [];
+  }
 
-/** Where to look for a first opening, in turn. Most are within days, so few searches go further. */
-export const stretchesAhead = (now: Date): Span[] => {
-  const [earliest] = bookablePeriod(now);
-
-  return STRETCHES_IN_DAYS.map(([firstDay, lastDay]) => [
-    earliest + firstDay * DAY_MINUTES,
-    earliest + lastDay * DAY_MINUTES,
-  ]);
-};
-
-const placesOf = (calendar: Calendar, wish: Wish): Place[] => {
-  const suits = ({ locationId }: Place) =>
+  return provider.places.filter(({ locationId }) =>
     wish.mode === 'virtual'
-      ? locationId === null && calendar.licensedStates.includes(wish.state)
-      : locationId !== null && locationId === (wish.locationId ?? locationId);
-
-  const hours = [...calendar.weekly, ...calendar.blocks].filter(suits);
-  return [...new Map(hours.map(place => [place.locationId, place])).values()];
+      ? locationId === null && provider.licensedStates.includes(wish.state)
+      : locationId !== null && (wish.locationIds?.includes(locationId) ?? true),
+  );
 };
 
-/** Every slot rule, in one place: listing, holding and moving all ask this. */
+const periodAt = (
+  place: FreePlace,
+  wish: Wish,
+  [earliest, latest]: Span,
+): Span => {
+  const [first, last] = wish.periodIn?.(place.zone) ?? [earliest, latest];
+
+  return [Math.max(first, earliest), Math.min(last, latest)];
+};
+
+/** Every opening that meets a wish, soonest first. Listing, holding and moving all ask this. */
 export const schedulesOf = (
-  calendar: Calendar,
+  providers: FreeTime[],
   wish: Wish,
   now: Date,
 ): Slots['schedules'] => {
-  const { providerId, restMinutes } = calendar;
+  const bookable = bookablePeriod(now);
+
+  return providers
+    .flatMap(provider =>
+      suitablePlaces(provider, wish).map(place => ({
+        providerId: provider.providerId,
+        locationId: place.locationId,
+        starts: openStarts(place.gaps, wish, periodAt(place, wish, bookable)),
+      })),
+    )
+    .filter(({ starts }) => starts.length > 0)
+    .sort((a, b) => a.starts[0] - b.starts[0]);
+};
+
+/** The first of those openings, found without listing the rest. */
+export const firstOpening = (
+  providers: FreeTime[],
+  wish: Wish,
+  now: Date,
+): Opening | null => {
   const [earliest, latest] = bookablePeriod(now);
-  // Rest follows the booked visit, and must also fit after a new one that comes before it.
-  const withRest = calendar.visits.map(([start, end]): Span => [
-    start - restMinutes,
-    end + restMinutes,
-  ]);
-  const taken = [...withRest, ...calendar.unavailable];
+  let timeToBeat = latest;
+  let first: Opening | null = null;
 
-  return placesOf(calendar, wish).flatMap(({ locationId, zone }) => {
-    const [first, last] = wish.periodIn(zone);
-    const period: Span = [Math.max(first, earliest), Math.min(last, latest)];
-    const isHere = (place: Place) => place.locationId === locationId;
-
-    const hours = [
-      ...calendar.weekly
-        .filter(isHere)
-        .flatMap(weekly => weeklySpans(weekly, zone, period)),
-      ...calendar.blocks.filter(isHere).map(block => block.span),
-    ];
-    const starts = openStarts(hours, taken, wish.durationMin).filter(
-      start => start >= period[0] && start < period[1],
-    );
-
-    return starts.length > 0 ? [{ providerId, locationId, starts }] : [];
-  });
+  for (const provider of providers) {
+    for (const place of suitablePlaces(provider, wish)) {
+      const period = periodAt(place, wish, [earliest, timeToBeat]);
+      const [start] = openStarts(place.gaps, wish, period, 1);
+      if (start !== undefined) {
+        timeToBeat = start;
+        first = {
+          providerId: provider.providerId,
+          locationId: place.locationId,
+          mode: wish.mode,
+          start: slotInstant(start),
+        };
+      }
+    }
+  }
+  return first;
 };

@@ -141,6 +141,23 @@ test('a member still sees the time that they hold', async () => {
   expect(await openStarts(member)).toContain(at('10:00'));
 });
 
+test('a member’s own visit with someone else takes its times away', async () => {
+  await clinic.provider({ hours: { from: 9, to: 10 } });
+  await clinic.bookedVisit({ member, startsAt: at('09:00') });
+
+  expect(await openStarts(member)).toEqual(times('09:30'));
+});
+
+test('naming someone else’s visit as the one to move frees no time', async () => {
+  const provider = await clinic.provider({ hours: { from: 9, to: 9.5 } });
+  const { visit } = await clinic.bookedVisit({
+    provider,
+    startsAt: at('09:00'),
+  });
+
+  expect(await openStarts(member, { movingVisitId: visit.id })).toEqual([]);
+});
+
 test('an empty search gives the next opening', async () => {
   await clinic.provider({ hours: { weekdays: [3] } });
 
@@ -191,6 +208,18 @@ test('a longer service has no next opening in a gap that fits a shorter one', as
 
   expect((await member.get('/slots/next', { state: 'NY' })).body).toMatchObject(
     [{ serviceId: 'sleep' }],
+  );
+});
+
+test('a service’s next opening is the soonest of any provider’s', async () => {
+  const sleep = from =>
+    clinic.provider({ serviceIds: ['sleep'], hours: { from, to: 17 } });
+  await sleep(14);
+  const soonest = await sleep(12);
+  await sleep(13);
+
+  expect((await member.get('/slots/next', { state: 'NY' })).body).toMatchObject(
+    [{ providerId: soonest.id }],
   );
 });
 
