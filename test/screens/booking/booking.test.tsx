@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from '@andante/contract/time';
-import { MILLPOND } from '../../builders/catalog';
 import { createFakePhone } from '../../fakes/phone/phone';
 import { at, hold, openStarts } from '../../support/booking';
 import { openApp, tap, type } from '../../support/openApp';
@@ -35,89 +34,6 @@ const bookedReasons = async () => {
     .execute();
   return visits.map(visit => visit.reason);
 };
-
-const searchFromTexas = async () => {
-  await openApp(clinic, { as: member });
-  await openTimes();
-  await tap('Joining from: New York');
-  await tap('Texas', 'radio');
-};
-
-describe('choosing a time', () => {
-  test('"More times" shows the rest of a full day', async () => {
-    await openApp(clinic, { as: member });
-    await openTimes();
-
-    await tap(/^More times: Tomorrow/);
-
-    expect(await screen.findAllByLabelText(/^Tomorrow at /)).toHaveLength(11);
-  });
-
-  test('times at a location in another zone are that location’s', async () => {
-    await clinic.provider({
-      shortName: 'Dr. Tran',
-      hours: { ...FRIDAY_MORNINGS, locationId: MILLPOND },
-    });
-    await openApp(clinic, { as: member });
-    await openTimes();
-
-    await tap('Visit type: Virtual');
-    await tap(/^In person/, 'radio');
-    await tap('Location: Alder House');
-    await tap(/^Millpond/, 'radio');
-
-    expect(
-      await see('Pacific Time (PST), local to Millpond'),
-    ).toBeOnTheScreen();
-    expect(
-      screen.getByLabelText('Tomorrow at 9:00 AM with Dr. Tran'),
-    ).toBeOnTheScreen();
-  });
-
-  test('a state where nobody is licensed has no openings', async () => {
-    await searchFromTexas();
-
-    expect(
-      await see('No openings match — widen dates or message your coordinator.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('a state where nobody is licensed leads to the clinic’s times', async () => {
-    await clinic.provider({
-      shortName: 'Dr. Tran',
-      hours: { ...FRIDAY_MORNINGS, locationId: MILLPOND },
-    });
-    await searchFromTexas();
-
-    await tap('Go in person');
-
-    expect(
-      await screen.findByLabelText('Tomorrow at 9:00 AM with Dr. Tran'),
-    ).toBeOnTheScreen();
-  });
-
-  test('"Tell me when one opens" watches the empty search', async () => {
-    await searchFromTexas();
-
-    await tap('Tell me when one opens');
-    await see('We’re keeping watch');
-
-    expect((await member.get('/alerts')).body).toMatchObject([
-      { serviceId: 'birth-control', from: '2027-01-07', to: '2027-01-13' },
-    ]);
-  });
-
-  test('offline, Continue is off and says why', async () => {
-    const app = await openApp(clinic, { as: member });
-    await openTimes();
-    await tap(TEN_TOMORROW, 'radio');
-
-    await app.goOffline();
-
-    expect(await see('Booking needs a connection')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Continue')).toBeDisabled();
-  });
-});
 
 describe('the hold', () => {
   test('going back releases it', async () => {

@@ -1,11 +1,10 @@
-import { addDays } from '@andante/contract/time';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { arch, GUTTER, radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatDay } from '../../../utils/dates';
-import { type DayRange, lengthOf } from './filters';
+import { type DayRange, daysOf } from './filters';
 
 interface DayProps {
   day: string;
@@ -53,9 +52,6 @@ interface Props {
 
 export const DayStrip = ({ range, openDays, chosenDay, onChoose }: Props) => {
   const styles = useStyles();
-  const days = Array.from({ length: lengthOf(range) }, (_, index) =>
-    addDays(range.from, index),
-  );
 
   return (
     <ScrollView
@@ -66,7 +62,7 @@ export const DayStrip = ({ range, openDays, chosenDay, onChoose }: Props) => {
       style={styles.strip}
       contentContainerStyle={styles.days}
     >
-      {days.map(day => {
+      {daysOf(range).map(day => {
         const isOpen = openDays.includes(day);
         return (
           <DayArch

@@ -23,8 +23,14 @@ import { FilterChips } from './FilterChips';
 import { type Filters, firstFilters, modesFor, reconcile } from './filters';
 import { LaterDates } from './LaterDates';
 import { NoOpenings } from './NoOpenings';
-import { fromDay, type Schedule, toSchedules } from './openDays';
-import { ProviderCard } from './ProviderCard';
+import {
+  type Choice,
+  fromDay,
+  keyOf,
+  type Schedule,
+  toSchedules,
+} from './openDays';
+import { ProviderCards } from './ProviderCards';
 import { ZoneLine } from './ZoneLine';
 
 const titleOf = ({ movingVisitId, forMember }: SlotsParams) => {
@@ -32,10 +38,7 @@ const titleOf = ({ movingVisitId, forMember }: SlotsParams) => {
   return forMember ? `${title} for ${forMember.name}` : title;
 };
 
-const keyOf = ({ provider, location }: Schedule) =>
-  `${provider.id} ${location?.id ?? 'virtual'}`;
-
-const soonestOf = ([first]: Schedule[]) =>
+const soonestOf = ([first]: Schedule[]): Choice | null =>
   first ? { key: keyOf(first), start: first.days[0].starts[0] } : null;
 
 const SlotSearch = ({
@@ -53,10 +56,7 @@ const SlotSearch = ({
     firstFilters(booking, params, { today, zone }),
   );
   const [tappedDay, setTappedDay] = useState<string | null>(null);
-  const [tappedTime, setTappedTime] = useState<{
-    key: string;
-    start: number;
-  } | null>(null);
+  const [tappedTime, setTappedTime] = useState<Choice | null>(null);
 
   const search: SlotQuery = {
     ...filters,
@@ -67,8 +67,8 @@ const SlotSearch = ({
   };
   const slots = useSlots(search);
   const schedules = useMemo(
-    () => (slots.data ? toSchedules(slots.data, catalog, zone) : []),
-    [slots.data, catalog, zone],
+    () => (slots.data ? toSchedules(slots.data, catalog, filters, zone) : []),
+    [slots.data, catalog, filters, zone],
   );
 
   const openDays = schedules
@@ -146,20 +146,13 @@ const SlotSearch = ({
             ) : (
               <>
                 <ZoneLine schedules={schedules} day={firstDay} />
-                {shown.map(schedule => (
-                  <ProviderCard
-                    key={keyOf(schedule)}
-                    catalog={catalog}
-                    schedule={schedule}
-                    namesPlace={!filters.locationId}
-                    chosenStart={
-                      keyOf(schedule) === choice?.key ? choice.start : null
-                    }
-                    onChoose={start =>
-                      setTappedTime({ key: keyOf(schedule), start })
-                    }
-                  />
-                ))}
+                <ProviderCards
+                  catalog={catalog}
+                  schedules={shown}
+                  namesPlace={!filters.locationId}
+                  choice={choice}
+                  onChoose={setTappedTime}
+                />
                 <LaterDates range={filters} onChange={changeFilters} />
               </>
             )}

@@ -29,6 +29,11 @@ export const lastBookableDay = (today: string): string =>
 export const lengthOf = ({ from, to }: DayRange): number =>
   daysBetween(from, to) + 1;
 
+export const daysOf = (range: DayRange): string[] =>
+  Array.from({ length: lengthOf(range) }, (_, index) =>
+    addDays(range.from, index),
+  );
+
 /** So many days from a first one, cut to what can be searched and booked. */
 export const rangeFrom = (
   firstDay: string,

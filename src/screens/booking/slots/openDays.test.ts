@@ -1,11 +1,11 @@
-import { aFewOf, groupByDay } from './openDays';
+import { aFewOf, groupByDay, localDays } from './openDays';
 
 const minutesAt = time => Date.parse(time) / 60_000;
 
 test('an evening opening stays on its local day', () => {
   const days = groupByDay(
     [minutesAt('2027-01-09T03:00Z')],
-    'America/Los_Angeles',
+    localDays({ from: '2027-01-08', to: '2027-01-09' }, 'America/Los_Angeles'),
   );
 
   expect(days).toMatchObject([{ day: '2027-01-08' }]);
@@ -21,7 +21,7 @@ test.each([
 
     const [firstDay] = groupByDay(
       [...starts, minutesAt(last) + 15],
-      'America/New_York',
+      localDays({ from: day, to: day }, 'America/New_York'),
     );
 
     expect(firstDay).toEqual({ day, starts });

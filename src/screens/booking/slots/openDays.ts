@@ -1,8 +1,9 @@
-import { slotInstant, type Slots } from '@andante/contract/booking';
+import type { Slots } from '@andante/contract/booking';
 import type { Catalog, Location, Provider } from '@andante/contract/catalog';
-import { addDays, dayIn, MINUTE_MS, startOfDay } from '@andante/contract/time';
+import { addDays, MINUTE_MS, startOfDay } from '@andante/contract/time';
 import { zoneOfVisit } from '@andante/contract/visitRules';
 import { whoAndWhere } from '../../common/booking/whoAndWhere';
+import { type DayRange, daysOf } from './filters';
 
 export interface OpenDay {
   day: string;
@@ -18,35 +19,58 @@ export interface Schedule {
   days: OpenDay[];
 }
 
-/** Asks the zone once a day rather than once a start, as a search can return thousands. */
-export const groupByDay = (starts: number[], zone: string): OpenDay[] => {
-  const days: OpenDay[] = [];
-  let nextMidnight = -Infinity;
+/** A start in the schedule with this key. */
+export interface Choice {
+  key: string;
+  start: number;
+}
 
-  for (const start of starts) {
-    if (start >= nextMidnight) {
-      const day = dayIn(slotInstant(start), zone);
-      nextMidnight = startOfDay(addDays(day, 1), zone).getTime() / MINUTE_MS;
-      days.push({ day, starts: [] });
-    }
-    days[days.length - 1].starts.push(start);
-  }
-  return days;
-};
+export const keyOf = ({ provider, location }: Schedule): string =>
+  `${provider.id} ${location?.id ?? 'virtual'}`;
+
+interface LocalDay {
+  day: string;
+  /** Its two midnights, in minutes since 1970. */
+  from: number;
+  to: number;
+}
+
+const midnightOf = (day: string, zone: string) =>
+  startOfDay(day, zone).getTime() / MINUTE_MS;
+
+export const localDays = (range: DayRange, zone: string): LocalDay[] =>
+  daysOf(range).map(day => ({
+    day,
+    from: midnightOf(day, zone),
+    to: midnightOf(addDays(day, 1), zone),
+  }));
+
+export const groupByDay = (starts: number[], days: LocalDay[]): OpenDay[] =>
+  days
+    .map(({ day, from, to }) => ({
+      day,
+      starts: starts.filter(start => start >= from && start < to),
+    }))
+    .filter(day => day.starts.length > 0);
 
 export const toSchedules = (
   slots: Slots,
   catalog: Catalog,
+  range: DayRange,
   deviceZone: string,
-): Schedule[] =>
-  slots.schedules.flatMap(({ starts, ...ids }) => {
+): Schedule[] => {
+  // Zones are slow to ask, and many providers share one.
+  const daysByZone: Record<string, LocalDay[]> = {};
+
+  return slots.schedules.flatMap(({ starts, ...ids }) => {
     const { provider, location } = whoAndWhere(catalog, ids);
     const zone = zoneOfVisit({ location }, deviceZone);
+    daysByZone[zone] ??= localDays(range, zone);
+    const days = groupByDay(starts, daysByZone[zone]);
 
-    return provider
-      ? [{ provider, location, zone, days: groupByDay(starts, zone) }]
-      : [];
+    return provider ? [{ provider, location, zone, days }] : [];
   });
+};
 
 /** What is left from a day onward, soonest first. */
 export const fromDay = (schedules: Schedule[], firstDay: string): Schedule[] =>
