@@ -9,7 +9,6 @@ import { mailUnread } from '../notices/mailUnread';
 import { pushNotice } from '../notices/pushNotice';
 import { sendReminder } from '../notices/reminders';
 import { forgetOldChanges } from '../database/changes';
-import { noticeJobs } from '../notices/jobs';
 import { sweepPayments } from '../payments/sweep';
 import { forgetUnsentPhotos } from '../photos/photos';
 import { closeSignedOutSockets } from '../realtime/closeSignedOutSockets';
