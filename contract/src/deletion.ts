@@ -5,7 +5,8 @@ const MAX_CENTS = 100_000_000;
 const CENTS_MESSAGE = 'Give the amount in whole cents.';
 
 export const ERASED_WITH_ACCOUNT = [
-  'Your email, phone number and password',
+  'Your phone number and password',
+  'Your email, unless you have a clinic bill',
   'Every sign-in, on every device',
   'Saved cards, alerts and notifications',
   'Journal entries you didn’t share',
@@ -16,7 +17,8 @@ export const KEPT_BY_CLINIC = [
   'Your name, birth date and chart',
   'Visits, summaries and shared journal entries',
   'Messages, photos and refill requests',
-  'Payments, and the log of who opened your chart',
+  'Payments, and any clinic bill with your email',
+  'The log of who opened your chart',
 ];
 
 export const WHY_RECORDS_ARE_KEPT =

@@ -9,6 +9,8 @@ create table users (
   role text not null check (role in ('member', 'provider', 'coordinator', 'editor')),
   -- Erased with the account, so that the address can sign up afresh.
   email text unique check (email = lower(email)),
+  -- Where a deleted member's clinic bill goes, if they have one.
+  billing_email text,
   password_hash text,
   password_required boolean not null default false,
   preferred_name text not null default '',

@@ -1,6 +1,17 @@
 import { eraseFromCommunity } from '../community/eraseFromCommunity';
 import type { Tx } from '../database/connect';
 
+/** The clinic collects outside the app, so any charge that is not being credited may still be owed. */
+const addressIfBilled = (tx: Tx, memberId: string) =>
+  tx
+    .selectFrom('billEntries')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .innerJoin('users as member', 'member.id', 'memberId')
+    .select('member.email')
+    .where('memberId', '=', memberId)
+    .where('payments.status', '=', 'succeeded')
+    .limit(1);
+
 /** Erases all of a member's data that is not a medical or payment record, and closes the account. */
 export const eraseMember = async (
   tx: Tx,
@@ -38,6 +49,7 @@ export const eraseMember = async (
     .updateTable('users')
     .set({
       email: null,
+      billingEmail: addressIfBilled(tx, memberId),
       phone: null,
       passwordHash: null,
       passwordRequired: false,

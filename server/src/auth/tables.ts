@@ -5,6 +5,7 @@ export interface UsersTable {
   id: Generated<string>;
   role: Role;
   email: string | null;
+  billingEmail: string | null;
   passwordHash: string | null;
   passwordRequired: Generated<boolean>;
   preferredName: Generated<string>;

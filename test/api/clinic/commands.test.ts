@@ -42,6 +42,23 @@ test.each([
   expect(rowsOf(await run('bill', option, day))).toHaveLength(count);
 });
 
+test('the bill still has the address of a member who deleted their account', async () => {
+  const { member } = await billedVisit();
+  clinic.clock.advance({ days: 2 });
+
+  await member.delete('/me');
+
+  expect(await run('bill')).toContain(member.email);
+});
+
+test('the bill loses the address of a deleted member who owes nothing', async () => {
+  const { member } = await billedVisit();
+
+  await member.delete('/me');
+
+  expect(await run('bill')).not.toContain(member.email);
+});
+
 test('a day that could be read two ways is refused', async () => {
   await expect(run('bill', '--from', '01/02/2027')).rejects.toThrow(
     'year-month-day',
