@@ -1,4 +1,6 @@
+import { birthDateOn } from '@andante/contract/account';
 import { email, id } from '@andante/contract/fields';
+import { dayIn } from '@andante/contract/time';
 import { deleteSessionsOf } from '../auth/sessions';
 import type { Db } from '../database/connect';
 import { transact } from '../database/transact';
@@ -7,7 +9,7 @@ import { transact } from '../database/transact';
 export const findAccount = (db: Db, emailOrId: string) =>
   db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'timezone'])
     .where(
       id.safeParse(emailOrId).success ? 'id' : 'email',
       '=',
@@ -47,3 +49,24 @@ export const restoreSignIn = (
       .executeTakeFirstOrThrow(() => new Error('This account is closed.'));
     await deleteSessionsOf(tx, user.id).execute();
   });
+
+/** A minor can't make their own birth date earlier. */
+export const correctBirthDate = async (
+  db: Db,
+  emailOrId: string,
+  day: string,
+  now: Date,
+): Promise<void> => {
+  const user = await findAccount(db, emailOrId);
+  const dateOfBirth = birthDateOn(dayIn(now, user.timezone)).parse(day);
+
+  await db
+    .updateTable('users')
+    .set({ dateOfBirth })
+    .where('id', '=', user.id)
+    .where('role', '=', 'member')
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () => new Error('Only a member has a birth date.'),
+    );
+};

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { day } from '@andante/contract/fields';
 import type { Db } from '../database/connect';
-import { restoreSignIn } from './accounts';
+import { correctBirthDate, restoreSignIn } from './accounts';
 import { applyClinicFile } from './applyClinicFile';
 import { exportAuditTrail, exportBill } from './exports';
 import { readClinicFile } from './readClinicFile';
@@ -12,6 +12,7 @@ const USAGE = `Usage: npm run -s clinic -- COMMAND
   apply FILE [--dry-run]               Make the clinic match a clinic file
   bill [--from DAY] [--to DAY]         Print the clinic's bill as CSV
   audit EMAIL                          Print a member's audit trail as CSV
+  birth-date EMAIL --to DAY            Correct a member's birth date
   restore-sign-in EMAIL [--email NEW]  Let someone who is locked out sign in by code`;
 
 const OPTIONS = {
@@ -73,6 +74,12 @@ export const runCommand = async (
       return exportBill(db, values);
     case 'audit':
       return exportAuditTrail(db, subject);
+    case 'birth-date':
+      if (!values.to) {
+        throw new Error(USAGE);
+      }
+      await correctBirthDate(db, subject, values.to, now);
+      return `The birth date of ${subject} is now ${values.to}.\n`;
     case 'restore-sign-in':
       await restoreSignIn(db, subject, values.email);
       return `${values.email ?? subject} can now sign in with a mailed code.\n`;

@@ -1,5 +1,7 @@
 import type { ProfileInput, User } from '@andante/contract/account';
+import { ADULT_AGE, ageOn } from '@andante/contract/age';
 import type { SavedProfile } from '@andante/contract/profile';
+import { dayIn } from '@andante/contract/time';
 import { WAITING_STATUSES } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { profileColumns } from '../account/profileColumns';
@@ -7,6 +9,7 @@ import { readMe } from '../account/readMe';
 import type { Caller, Context } from '../context';
 import type { Tx } from '../database/connect';
 import { transact } from '../database/transact';
+import { invalidField } from '../errors';
 import { announceChange, userRoom } from '../realtime/rooms';
 import { announceVisit } from '../visits/announceVisit';
 import { lockMember } from '../visits/lockVisit';
@@ -41,6 +44,24 @@ const moveVisitsTo = async (
   return visits.sort((a, b) => a.start.localeCompare(b.start));
 };
 
+/** Some services have a minimum age, so only the clinic makes a minor older. */
+const refuseAgingUp = (
+  { dateOfBirth, timezone }: Pick<User, 'dateOfBirth' | 'timezone'>,
+  newDateOfBirth: string,
+  now: Date,
+) => {
+  if (!dateOfBirth || newDateOfBirth >= dateOfBirth) {
+    return;
+  }
+
+  if (ageOn(dateOfBirth, dayIn(now, timezone)) < ADULT_AGE) {
+    throw invalidField(
+      'dateOfBirth',
+      'Only the clinic can change this to an earlier date. Message your coordinator.',
+    );
+  }
+};
+
 export const saveProfile = async (
   context: Context,
   caller: Caller,
@@ -50,7 +71,9 @@ export const saveProfile = async (
   const columns = profileColumns(input, now);
 
   const movedVisits = await transact(context.db, async tx => {
-    await lockMember(tx, caller.id);
+    const member = await lockMember(tx, caller.id);
+    refuseAgingUp(member, input.dateOfBirth, now);
+
     const visits = await moveVisitsTo(tx, caller, input.state, now);
     await tx
       .updateTable('users')

@@ -104,6 +104,22 @@ test('a member who lost their mailbox can be given a new address', async () => {
   );
 });
 
+test('a minor’s birth date can be corrected', async () => {
+  const member = await clinic.member({ dateOfBirth: '2013-03-14' });
+
+  await run('birth-date', member.email, '--to', '2003-03-14');
+
+  expect((await member.get('/me')).body.dateOfBirth).toBe('2003-03-14');
+});
+
+test('a birth date can’t be corrected to under 13', async () => {
+  const { email } = await clinic.member();
+
+  await expect(run('birth-date', email, '--to', '2023-03-14')).rejects.toThrow(
+    'at least 13',
+  );
+});
+
 test('an unknown command shows the usage', async () => {
   await expect(run('export', 'everything')).rejects.toThrow('Usage:');
 });

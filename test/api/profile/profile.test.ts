@@ -39,6 +39,16 @@ describe('saving a profile', () => {
     expect(body.fields.dateOfBirth).toMatch(/at least 13/);
   });
 
+  test.each([
+    ['a minor can’t make it earlier', '2009-01-08', '2009-01-07', 400],
+    ['a minor can make it later', '2009-01-08', '2010-01-08', 200],
+    ['an adult can make it earlier', '2009-01-07', '2003-01-07', 200],
+  ])('of a birth date, %s', async (_rule, before, dateOfBirth, status) => {
+    const member = await clinic.member({ dateOfBirth: before });
+
+    expect((await save(member, { dateOfBirth })).status).toBe(status);
+  });
+
   test.each(['Pacific/Guam', 'America/Los_Angeles'])(
     'a birth date saved twice from %s stays the same day',
     async zone => {
