@@ -23,6 +23,7 @@ import { type HealthRoutes, healthScreens } from './areas/healthRoutes';
 import { type ProfileRoutes, profileScreens } from './areas/profileRoutes';
 import { type ScheduleRoutes, scheduleScreens } from './areas/scheduleRoutes';
 import {
+  accountDeletedScreen,
   onboardingScreen,
   type SignInRoutes,
   signInScreens,
@@ -96,7 +97,11 @@ const SignedInRoutes = ({ role }: { role: Role }) => {
 
 export const Routes = () => {
   const user = useAppSelector(state => state.session.user);
+  const wasJustDeleted = useAppSelector(state => state.session.wasJustDeleted);
 
+  if (wasJustDeleted) {
+    return <RootStack key="deleted">{accountDeletedScreen}</RootStack>;
+  }
   if (!user) {
     return <RootStack key="signed out">{signInScreens}</RootStack>;
   }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountDeletedScreen } from '../../screens/signIn/AccountDeletedScreen';
 import {
   type EmailCodeParams,
   EmailCodeScreen,
@@ -18,6 +19,7 @@ export type SignInRoutes = {
   Password: { email?: string };
   ForgotPassword: { email?: string };
   Onboarding: undefined;
+  AccountDeleted: undefined;
   Terms: TermsParams;
 };
 
@@ -34,6 +36,10 @@ export const signInScreens = (
 
 export const onboardingScreen = (
   <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+);
+
+export const accountDeletedScreen = (
+  <Stack.Screen name="AccountDeleted" component={AccountDeletedScreen} />
 );
 
 export const termsScreen = (

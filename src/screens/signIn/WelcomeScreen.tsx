@@ -17,7 +17,6 @@ import { useIsShortPhone } from '../../shared/hooks/useIsShortPhone';
 import { useAppSelector } from '../../shared/redux/store';
 import { themedStyles } from '../../styles/theme';
 import { formHandlers } from '../../utils/forms';
-import { AccountDeletedSheet } from './AccountDeletedSheet';
 import { EmailField } from './EmailField';
 
 export const WelcomeScreen = () => {
@@ -108,7 +107,6 @@ export const WelcomeScreen = () => {
           )}
         </Form>
       </ScrollView>
-      <AccountDeletedSheet />
     </ScreenFrame>
   );
 };
