@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useRef } from 'react';
 import { StatusBar } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseWhenInterrupted } from '../../shared/hooks/useCloseWhenInterrupted';
 import { useIsCovered } from '../../shared/hooks/useIsCovered';
 import { fonts } from '../../styles/fonts';
@@ -18,6 +19,8 @@ export interface SelectFieldProps extends FieldProps {
   searchable?: boolean;
 }
 
+const MAX_LIST_HEIGHT = 280;
+
 const renderChevron = () => <Icon icon={ChevronDown} />;
 
 export const SelectField = ({
@@ -30,6 +33,7 @@ export const SelectField = ({
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
   const dropdown = useRef<IDropdownRef>(null);
   useCloseWhenInterrupted(() => dropdown.current?.close());
@@ -52,12 +56,14 @@ export const SelectField = ({
         value={value}
         onChange={option => onChange(option.value)}
         placeholder="Choose"
+        mode={searchable ? 'modal' : 'default'}
+        backgroundColor={searchable ? colors.scrim : undefined}
         search={searchable}
         searchPlaceholder="Search"
         searchPlaceholderTextColor={colors.muted}
         autoScroll={false}
         inverted={false}
-        maxHeight={280}
+        maxHeight={MAX_LIST_HEIGHT}
         fontFamily={fonts.regular}
         activeColor={colors.primarySoft}
         iconColor={colors.muted}
@@ -68,7 +74,10 @@ export const SelectField = ({
           styles.box,
           field.error ? fieldStyles.invalid : null,
         ]}
-        containerStyle={styles.list}
+        containerStyle={[
+          styles.list,
+          searchable && [styles.atTop, { marginTop: insets.top }],
+        ]}
         placeholderStyle={[styles.value, styles.placeholder]}
         selectedTextStyle={[styles.value, styles.text]}
         itemTextStyle={styles.text}
@@ -93,6 +102,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Under its field, a list that is being searched would be behind the keyboard.
+  atTop: { maxHeight: MAX_LIST_HEIGHT, marginBottom: 'auto' },
   // Only the text takes taps, so it fills the box.
   value: { paddingVertical: 14 },
   placeholder: { color: colors.muted },
