@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useIsCovered } from '../shared/hooks/useIsCovered';
 
@@ -8,11 +7,8 @@ import { useIsCovered } from '../shared/hooks/useIsCovered';
  * `aria-live` can't: iOS ignores it, and so does Android on a Text or a View that draws nothing.
  */
 export const useAnnouncement = (words: string | null | undefined): void => {
-  const navigation = useContext(NavigationContext);
   const isCovered = useIsCovered();
-  const isInView = useEffectEvent(
-    () => !isCovered && (navigation?.isFocused() ?? true),
-  );
+  const isInView = useEffectEvent(() => !isCovered);
 
   useEffect(() => {
     if (words && isInView()) {

@@ -35,6 +35,7 @@ import { Navigation } from './Navigation';
 import { NoticeListener } from './NoticeListener';
 import { PinGate } from './PinGate';
 import { SavedCopiesListener } from './SavedCopiesListener';
+import { screenLayout } from './screenLayout';
 import { type TabRoutes, Tabs } from './Tabs';
 
 type AllRoutes = {
@@ -61,7 +62,10 @@ const Stack = createNativeStackNavigator<AllRoutes>();
 /** The terms and urgent help are within reach whether or not anyone is signed in. */
 const RootStack = ({ children }: { children: ReactNode }) => (
   <Navigation>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {children}
       {termsScreen}
       {urgentHelpScreens}

@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { useUnreadMessageCount } from '../network/chat';
 import { useNoticeBadges } from '../network/notices';
 import { ChatScreen } from '../screens/chat/ChatScreen';
@@ -14,6 +15,7 @@ import { InboxScreen } from '../screens/staff/inbox/InboxScreen';
 import { ScheduleScreen } from '../screens/staff/schedule/ScheduleScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import { useUser } from '../shared/hooks/useUser';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 export type TabRoutes = {
@@ -30,6 +32,16 @@ export type TabRoutes = {
 const Tab = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
+const TabNavigator = ({ children }: { children: ReactNode }) => (
+  <Tab.Navigator
+    tabBar={renderTabBar}
+    screenLayout={screenLayout}
+    screenOptions={{ headerShown: false }}
+  >
+    {children}
+  </Tab.Navigator>
+);
+
 const STAFF_SCREENS = {
   provider: ScheduleScreen,
   coordinator: InboxScreen,
@@ -41,7 +53,7 @@ const MemberTabs = () => {
   const badges = useNoticeBadges();
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <TabNavigator>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen
         name="Visits"
@@ -59,7 +71,7 @@ const MemberTabs = () => {
         options={{ title: 'My Health', tabBarBadge: badges.myHealth }}
       />
       <Tab.Screen name="Community" component={CommunityScreen} />
-    </Tab.Navigator>
+    </TabNavigator>
   );
 };
 
@@ -70,7 +82,7 @@ export const Tabs = () => {
   }
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <TabNavigator>
       <Tab.Screen name="Staff" component={STAFF_SCREENS[role]} />
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen
@@ -78,6 +90,6 @@ export const Tabs = () => {
         component={ProfileScreen}
         options={{ title: 'Profile' }}
       />
-    </Tab.Navigator>
+    </TabNavigator>
   );
 };

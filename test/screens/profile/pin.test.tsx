@@ -1,30 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { openPinLock, PIN_TRIES } from '../../../src/shared/pin/pinLock';
-import { createFakePhone } from '../../fakes/phone/phone';
+import { PIN_TRIES } from '../../../src/shared/pin/pinLock';
 import { IN_FIVE_MINUTES } from '../../support/calls';
 import { openApp, tap, type } from '../../support/openApp';
+import { enterPin, openLocked } from '../../support/pin';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
-const PIN = '2718';
-
-const enter = async pin => {
-  for (const digit of pin) {
-    await tap(digit);
-  }
-};
-
-const openLocked = async member => {
-  const phone = createFakePhone(clinic);
-  await (await openPinLock(phone, member.id)).choose(PIN);
-
-  return openApp(clinic, { as: member, phone });
-};
 
 const openProfile = async () => {
-  const app = await openLocked(await clinic.member());
-  await enter(PIN);
+  const app = await openLocked(clinic, await clinic.member());
+  await enterPin();
   await tap('Profile and settings');
   return app;
 };
@@ -39,14 +25,14 @@ const hasPin = phone => phone.keychain.items.has('pin');
 afterEach(() => jest.restoreAllMocks());
 
 test('a screen reader finds only the lock', async () => {
-  await openLocked(await clinic.member());
+  await openLocked(clinic, await clinic.member());
 
   expect(screen.getByRole('heading')).toHaveTextContent('Enter your PIN');
 });
 
 test('the back button doesn’t reach the screens under the lock', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
-  await openLocked(await clinic.member());
+  await openLocked(clinic, await clinic.member());
 
   const [, firstAsked] = listen.mock.lastCall;
 
@@ -59,7 +45,7 @@ test('typing survives the lock', async () => {
   await type('Preferred name', 'Noa Lee');
   await leaveAndReturn(app);
 
-  await enter(PIN);
+  await enterPin();
 
   expect(await screen.findByDisplayValue('Noa Lee')).toBeOnTheScreen();
 });
@@ -79,9 +65,10 @@ test('an open list doesn’t show over the lock', async () => {
 
 test('the lock doesn’t interrupt a call', async () => {
   const app = await openLocked(
+    clinic,
     (await clinic.bookedVisit(IN_FIVE_MINUTES)).member,
   );
-  await enter(PIN);
+  await enterPin();
   await tap('Join');
   await tap('Join visit');
   await screen.findByText('Waiting for Dr. Okafor');
@@ -92,15 +79,15 @@ test('the lock doesn’t interrupt a call', async () => {
 });
 
 test('too many wrong tries sign out', async () => {
-  await openLocked(await clinic.member());
+  await openLocked(clinic, await clinic.member());
 
-  await enter('1234'.repeat(PIN_TRIES));
+  await enterPin('1234'.repeat(PIN_TRIES));
 
   expect(await screen.findByText('Email me a code')).toBeOnTheScreen();
 });
 
 test('Forgot PIN signs out, which erases the PIN', async () => {
-  const { phone } = await openLocked(await clinic.member());
+  const { phone } = await openLocked(clinic, await clinic.member());
   await tap('Forgot PIN');
 
   await tap('Sign out now');
@@ -114,7 +101,7 @@ test('the current PIN turns the lock off', async () => {
   await tap('PIN, password and devices');
   await tap(/^Lock with a PIN/, 'switch');
 
-  await enter(PIN);
+  await enterPin();
 
   await waitFor(() => expect(hasPin(phone)).toBe(false));
 });
@@ -123,10 +110,10 @@ test('a new PIN must be entered the same way twice', async () => {
   await openProfile();
   await tap('PIN, password and devices');
   await tap('Change PIN');
-  await enter(PIN);
-  await enter('1618');
+  await enterPin();
+  await enterPin('1618');
 
-  await enter('1619');
+  await enterPin('1619');
 
   expect(await screen.findByText(/didn’t match/)).toBeOnTheScreen();
 });

@@ -211,3 +211,32 @@ describe('on a phone that has not allowed notifications', () => {
     expect(phone.permissions.openSettings).toHaveBeenCalled();
   });
 });
+
+describe('in Profile, after declining the phone’s question', () => {
+  const OFF = /^Notifications are off on this phone/;
+  let app;
+
+  beforeEach(async () => {
+    app = await openApp(clinic, { as: await clinic.member() });
+    app.phone.notifications.permission.answer = false;
+    await tap('Profile and settings');
+    await tap('Turn on notifications');
+  });
+
+  test('a link opens the phone’s settings', async () => {
+    await tap('Open Settings');
+
+    expect(app.phone.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  test('allowing notifications there takes the warning away', async () => {
+    await tap('Open Settings');
+    await screen.findByText(OFF);
+    await app.putAway();
+    app.phone.notifications.permission.isAllowed = true;
+
+    await app.bringBack();
+
+    await waitFor(() => expect(screen.queryAllByText(OFF).length).toBe(0));
+  });
+});

@@ -1,8 +1,6 @@
 import type { Devices } from '@andante/contract/calls';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useIsAppInFront } from '../../../shared/hooks/useDevice';
-import { useIsCovered } from '../../../shared/hooks/useIsCovered';
+import { useIsInView } from '../../../shared/hooks/useIsInView';
 import { trackOf } from './openDevices';
 import { useOpenDevices } from './useOpenDevices';
 
@@ -13,10 +11,7 @@ export const useOwnMedia = () => {
   const [wantsCamera, setWantsCamera] = useState(true);
   const [isFrontCamera, setIsFrontCamera] = useState(true);
 
-  const isInFront = useIsAppInFront();
-  const isFocused = useIsFocused();
-  const isCovered = useIsCovered();
-  const isPaused = !isInFront || !isFocused || isCovered;
+  const isPaused = !useIsInView();
   const isCameraOff = !wantsCamera || opened?.camera !== 'ready';
   const stream = opened?.stream ?? null;
 

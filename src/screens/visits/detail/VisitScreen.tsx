@@ -23,12 +23,10 @@ import {
 import { WaiveFeeSheet } from './WaiveFeeSheet';
 
 /** A booking, for its member or a coordinator. Only the member sees the parts that belong to the chart. */
-export const VisitScreen = ({
-  route,
-}: StaticScreenProps<{ visitId: string }>) => {
+const VisitDetail = ({ visitId }: { visitId: string }) => {
   const now = useNow();
   const isMember = useIsMember();
-  const query = useVisit(route.params.visitId);
+  const query = useVisit(visitId);
   const [sheet, setSheet] = useState<'cancel' | 'waive' | null>(null);
   const closeSheet = () => setSheet(null);
 
@@ -90,3 +88,10 @@ export const VisitScreen = ({
     </Screen>
   );
 };
+
+// A notice can point this screen at another visit while it is open, hence the key.
+export const VisitScreen = ({
+  route: { params },
+}: StaticScreenProps<{ visitId: string }>) => (
+  <VisitDetail key={params.visitId} visitId={params.visitId} />
+);
