@@ -41,7 +41,9 @@ export const freeTimeOf = (calendar: Calendar, period: Span): FreeTime => {
       ...calendar.blocks.filter(isHere).map(block => block.span),
     ];
 
-    return { locationId, zone, gaps: gapsIn(hours, taken) };
+    const gaps = gapsIn(hours, taken).filter(([, end]) => end > period[0]);
+
+    return { locationId, zone, gaps };
   });
 
   return { providerId, serviceIds, licensedStates, nextLapseAt, places };
