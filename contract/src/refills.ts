@@ -30,6 +30,7 @@ export const refillSchema = z.object({
   status: refillStatus,
   /** The id of a photo of the label. */
   drugLabelRef: z.string().nullable(),
+  /** Null while it is new, and if a coordinator closed it for want of a prescriber. */
   provider: z.object({ id: z.string(), shortName: z.string() }).nullable(),
   /** The provider's words to the member. After a decline, the next step. */
   note: z.string().nullable(),

@@ -18,7 +18,8 @@ create table refill_requests (
   note text,
   created_at timestamptz not null,
   updated_at timestamptz not null,
-  check ((status = 'new') = (provider_id is null)),
+  -- One that a coordinator closed is declined, with no provider.
+  check (status = 'declined' or (status = 'new') = (provider_id is null)),
   check (status <> 'declined' or note is not null)
 );
 create index on refill_requests (member_id, created_at);

@@ -27,18 +27,34 @@ export const useInboxRefills = (status: RefillStatus) => {
   });
 };
 
+const useShowChangedRefill = () => {
+  const { queryClient } = useClient();
+
+  return (refill: Refill) => {
+    updateThread(queryClient, refill.memberId, thread =>
+      withRefill(thread, refill),
+    );
+    return queryClient.invalidateQueries({ queryKey: ['inbox'] });
+  };
+};
+
 export const useForwardRefill = (refillId: string) => {
-  const { http, queryClient } = useClient();
+  const http = useHttp();
 
   return useMutation({
     mutationFn: (providerId: string) =>
       http.post<Refill>(`/refills/${refillId}/forward`, { providerId }),
-    onSuccess: refill => {
-      updateThread(queryClient, refill.memberId, thread =>
-        withRefill(thread, refill),
-      );
-      return queryClient.invalidateQueries({ queryKey: ['inbox'] });
-    },
+    onSuccess: useShowChangedRefill(),
+  });
+};
+
+/** For a request that no prescriber is licensed to decide. */
+export const useCloseRefill = (refillId: string) => {
+  const http = useHttp();
+
+  return useMutation({
+    mutationFn: () => http.post<Refill>(`/refills/${refillId}/close`),
+    onSuccess: useShowChangedRefill(),
   });
 };
 

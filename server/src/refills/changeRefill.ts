@@ -1,9 +1,9 @@
 import {
-  canPrescribeIn,
   type DecisionInput,
   type Refill,
   UNDECIDED_STATUSES,
 } from '@andante/contract/refills';
+import { STATE_NAMES } from '@andante/contract/states';
 import type { NotNull, Updateable } from 'kysely';
 import { canSeeRefill } from '../access';
 import { audit } from '../audit';
@@ -30,16 +30,22 @@ const lockRefill = (tx: Tx, caller: Caller, refillId: string) =>
 
 type LockedRefill = Awaited<ReturnType<typeof lockRefill>>;
 
-const mayDecide = async (tx: Tx, providerId: string, state: string) => {
-  const provider = await tx
+/** The contract's `canPrescribeIn`, as a query. */
+const selectPrescribers = (tx: Tx, state: string) =>
+  tx
     .selectFrom('providers')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['prescribes', 'licensedStates'])
-    .where('userId', '=', providerId)
+    .select('userId')
     .where('deletedAt', 'is', null)
+    .where('prescribes', '=', true)
+    .where(eb => eb(eb.val(state), '=', eb.fn.any('licensedStates')));
+
+const mayDecide = async (tx: Tx, providerId: string, state: string) => {
+  const prescriber = await selectPrescribers(tx, state)
+    .where('userId', '=', providerId)
     .executeTakeFirst();
 
-  return provider !== undefined && canPrescribeIn(provider, state);
+  return prescriber !== undefined;
 };
 
 const saveChange = async (
@@ -133,4 +139,31 @@ export const decideRefill = (
     }
 
     return saveChange(context, tx, caller, refill, decision);
+  });
+
+/** Ends a request that nobody at the clinic may decide. Safe to repeat. */
+export const closeRefill = (
+  context: Context,
+  caller: Caller,
+  refillId: string,
+): Promise<Refill> =>
+  transact(context.db, async tx => {
+    const refill = await lockRefill(tx, caller, refillId);
+    if (refill.status === 'declined') {
+      return rereadRefill(tx, refillId);
+    }
+
+    const stateName = STATE_NAMES[refill.state];
+    if (await selectPrescribers(tx, refill.state).executeTakeFirst()) {
+      throw conflict(
+        'has_prescriber',
+        `A prescriber here is licensed in ${stateName}. Send the request to them.`,
+      );
+    }
+
+    return saveChange(context, tx, caller, refill, {
+      status: 'declined',
+      providerId: null,
+      note: `No prescriber here is licensed in ${stateName}. Ask your pharmacy or a local clinic, or message us about other options.`,
+    });
   });

@@ -11,7 +11,7 @@ import {
 import { z } from 'zod';
 import type { Api } from '../api';
 import type { Context } from '../context';
-import { decideRefill, forwardRefill } from './changeRefill';
+import { closeRefill, decideRefill, forwardRefill } from './changeRefill';
 import {
   countRefillsToDecide,
   listInboxRefills,
@@ -46,6 +46,19 @@ export const refillsRoutes = (api: Api, context: Context) => {
     },
     ({ caller, params, body }) =>
       forwardRefill(context, caller, params.id, body.providerId),
+  );
+
+  api.post(
+    '/refills/:id/close',
+    {
+      config: { allow: ['coordinator'] },
+      schema: {
+        summary: 'Close a refill request that no prescriber is licensed for',
+        params: idParams,
+        response: { 200: refillSchema },
+      },
+    },
+    ({ caller, params }) => closeRefill(context, caller, params.id),
   );
 
   api.post(

@@ -29,6 +29,13 @@ const forwardedRefill = async () => {
   return refill;
 };
 
+const moveToTexas = () =>
+  clinic.db
+    .updateTable('users')
+    .set({ state: 'TX' })
+    .where('id', '=', member.id)
+    .execute();
+
 const listed = async (status: string) =>
   (await tess.get('/refills', { status })).body.items;
 const queueOf = async (provider: Person, status = 'sent_to_provider') =>
@@ -197,11 +204,7 @@ describe('deciding', () => {
   test('is refused once the member has moved out of the prescriber’s states', async () => {
     const refill = await forwardedRefill();
 
-    await clinic.db
-      .updateTable('users')
-      .set({ state: 'TX' })
-      .where('id', '=', member.id)
-      .execute();
+    await moveToTexas();
 
     expect((await decide(prescriber, refill, 'approved')).body.code).toBe(
       'not_licensed',
@@ -220,5 +223,46 @@ describe('deciding', () => {
     expect(await queueOf(prescriber, 'approved')).toMatchObject([
       { allergies: null },
     ]);
+  });
+});
+
+describe('closing', () => {
+  const close = refill => tess.post(`/refills/${refill.id}/close`);
+
+  test('from a state with no prescriber tells the member where to turn', async () => {
+    const texan = await clinic.member({ state: 'TX' });
+
+    await close(await requestRefill(texan));
+
+    expect((await ownThread(texan)).refills).toMatchObject([
+      {
+        status: 'declined',
+        note: expect.stringContaining('Texas. Ask your pharmacy'),
+      },
+    ]);
+  });
+
+  test('after the member has moved away names no prescriber', async () => {
+    const refill = await forwardedRefill();
+    await moveToTexas();
+
+    expect((await close(refill)).body).toMatchObject({
+      status: 'declined',
+      provider: null,
+    });
+  });
+
+  test('is refused while a prescriber could decide', async () => {
+    expect((await close(await requestRefill(member))).body.code).toBe(
+      'has_prescriber',
+    );
+  });
+
+  test('doesn’t undo an approval', async () => {
+    const refill = await forwardedRefill();
+    await decide(prescriber, refill, 'approved');
+    await moveToTexas();
+
+    expect((await close(refill)).body.code).toBe('already_decided');
   });
 });

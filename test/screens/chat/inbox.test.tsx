@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { insertProvider } from '../../builders/people';
-import { ownThread, requestRefill, say } from '../../support/chat';
+import { ownThread, REFILL, requestRefill, say } from '../../support/chat';
 import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
@@ -122,4 +122,17 @@ test('a refill goes to a prescriber who is found among many by search', async ()
   await tap('Send to Zoë Núñez');
 
   expect(await screen.findByText('With Zoë Núñez')).toBeOnTheScreen();
+});
+
+test('a refill that nobody is licensed to decide can be closed', async () => {
+  const member = await clinic.member({ state: 'TX' });
+  await requestRefill(member);
+  await openApp(clinic, { as: await clinic.coordinator() });
+  await tap('Send to a prescriber');
+
+  await tap('Close this request');
+
+  await waitFor(() =>
+    expect(screen.queryAllByText(REFILL.medicationName)).toHaveLength(0),
+  );
 });

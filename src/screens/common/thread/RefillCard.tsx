@@ -34,7 +34,11 @@ export const RefillOutcome = ({ refill }: { refill: Partial<Refill> }) => {
 
   if (refill.status === 'declined') {
     return (
-      <Note icon={ArrowRight} tint="accent" title={`Next step, from ${name}`}>
+      <Note
+        icon={ArrowRight}
+        tint="accent"
+        title={name ? `Next step, from ${name}` : 'Next step'}
+      >
         {refill.note}
       </Note>
     );
@@ -62,7 +66,7 @@ export const RefillCard = ({
         <Text color="muted">{refill.pharmacy}</Text>
       </Column>
     </Row>
-    <RefillSteps status={refill.status} />
+    <RefillSteps refill={refill} />
     <RefillOutcome refill={refill} />
   </Column>
 );

@@ -1,4 +1,4 @@
-import type { RefillStatus } from '@andante/contract/refills';
+import type { Refill, RefillStatus } from '@andante/contract/refills';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
@@ -15,17 +15,21 @@ const STEP_NAMES: Record<RefillStatus, string> = {
   declined: 'Declined',
 };
 
+const stepsOf = ({ status, provider }: Partial<Refill>): RefillStatus[] => {
+  if (status !== 'declined') {
+    return ['new', 'sent_to_provider', 'approved'];
+  }
+  // One that a coordinator closed is with no provider.
+  return provider ? ['new', 'sent_to_provider', status] : ['new', status];
+};
+
 /** How far a refill has come. Without a status, no step has been reached. */
-export const RefillSteps = ({ status }: { status?: RefillStatus }) => {
+export const RefillSteps = ({ refill = {} }: { refill?: Partial<Refill> }) => {
   const styles = useStyles();
-  const isDeclined = status === 'declined';
-  const steps: RefillStatus[] = [
-    'new',
-    'sent_to_provider',
-    isDeclined ? 'declined' : 'approved',
-  ];
+  const { status } = refill;
+  const steps = stepsOf(refill);
   const reached = steps.findIndex(step => step === status);
-  const currentInk = isDeclined ? 'danger' : 'primaryInk';
+  const currentInk = status === 'declined' ? 'danger' : 'primaryInk';
 
   const lineTo = (index: number) => [
     styles.line,

@@ -8,7 +8,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useCatalog } from '../../../network/catalog';
-import { useForwardRefill } from '../../../network/refills';
+import { useCloseRefill, useForwardRefill } from '../../../network/refills';
 import { PrescriberChoices } from './PrescriberChoices';
 
 interface Props {
@@ -16,6 +16,21 @@ interface Props {
   memberState: string;
   onClose(): void;
 }
+
+const CloseRequest = ({ refill, onClose }: Omit<Props, 'memberState'>) => {
+  const closing = useCloseRefill(refill.id);
+
+  return (
+    <>
+      <ErrorNote error={closing.error} />
+      <Button
+        title="Close this request"
+        busy={closing.isPending}
+        onPress={() => closing.mutate(undefined, { onSuccess: onClose })}
+      />
+    </>
+  );
+};
 
 export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
   const catalog = useCatalog();
@@ -33,7 +48,7 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
       subtitle={refill.medicationName}
       onClose={onClose}
       footer={
-        prescribers.length > 0 && (
+        prescribers.length > 0 ? (
           <>
             <ErrorNote error={forward.error} />
             <Button
@@ -47,6 +62,8 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
               }
             />
           </>
+        ) : (
+          catalog.data && <CloseRequest refill={refill} onClose={onClose} />
         )
       }
     >
@@ -64,8 +81,8 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
             </>
           ) : (
             <Text variant="reading">
-              No prescriber here is licensed in {stateName}. Let the member know
-              in their thread.
+              No prescriber here is licensed in {stateName}. Closing the request
+              tells the member so, and where else to ask.
             </Text>
           )
         }

@@ -176,6 +176,10 @@ export const CHAT: Row[] = [
     audit: 'write refills',
   },
   {
+    call: 'POST /refills/:strandedRefill/close',
+    allowed: [COORDINATOR],
+  },
+  {
     call: 'POST /refills/:refill/decision',
     body: { status: 'declined', note: 'Book a pressure check first' },
     allowed: [PROVIDER],

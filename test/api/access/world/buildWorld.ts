@@ -60,7 +60,12 @@ const addChart = async (
   };
 };
 
-const addThread = async ({ member, provider, coordinator }: People) => {
+const addThread = async ({
+  member,
+  provider,
+  coordinator,
+  stranger,
+}: People) => {
   const { photoId: chatPhoto } = await upload(member);
   await bodyOf(say(member, DETAILS.message.words, { photoId: chatPhoto }));
 
@@ -70,6 +75,11 @@ const addThread = async ({ member, provider, coordinator }: People) => {
     photoId: labelPhoto,
   });
   await bodyOf(forward(coordinator, refill, provider));
+
+  // Nobody is licensed in the stranger's state.
+  const stranded = await requestRefill(stranger, {
+    refill: { medicationName: 'Iron tablets', pharmacy: 'Fernhill' },
+  });
 
   await bodyOf(
     coordinator.post(`/inbox/${member.id}/notes`, {
@@ -88,6 +98,7 @@ const addThread = async ({ member, provider, coordinator }: People) => {
     chatPhoto,
     labelPhoto,
     refill: refill.id,
+    strandedRefill: stranded.id,
     savedReply: savedReply.id,
   };
 };

@@ -36,7 +36,7 @@ export const addPeople = async (clinic: TestClinic) => {
 
     // These two call nothing in the table.
     counselor: await clinic.provider({ preferredName: 'Leila Haddad' }),
-    stranger: await clinic.member({ preferredName: 'Kit' }),
+    stranger: await clinic.member({ preferredName: 'Kit', state: 'TX' }),
   };
 
   await clinic.db.updateTable('users').set({ passwordHash }).execute();
