@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { radii } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
+import { tabListProps } from './tabListProps';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,7 +26,10 @@ export const Segmented = <Value extends string>({
   const restingInk = onBand ? 'onBand' : 'muted';
 
   return (
-    <View role="tablist" style={[styles.track, onBand && styles.trackOnBand]}>
+    <View
+      {...tabListProps}
+      style={[styles.track, onBand && styles.trackOnBand]}
+    >
       {options.map(option => {
         const selected = option.value === value;
         return (
@@ -65,7 +69,7 @@ export const UnderlineTabs = <Value extends string>({
     <View style={styles.bar}>
       <ScrollView
         horizontal
-        role="tablist"
+        {...tabListProps}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}

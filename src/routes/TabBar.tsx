@@ -8,6 +8,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
 import { Icon, type IconShape } from '../components/Icon';
+import { tabListProps } from '../components/tabListProps';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { radii } from '../styles/spacing';
@@ -32,7 +33,10 @@ export const TabBar = ({
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...tabListProps}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const { title = route.name, tabBarBadge: count } =
           descriptors[route.key].options;

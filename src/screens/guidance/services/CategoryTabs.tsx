@@ -9,6 +9,7 @@ import { CATEGORY_ART } from '../../../components/Arches';
 import { Art } from '../../../components/Art';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
+import { tabListProps } from '../../../components/tabListProps';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radii } from '../../../styles/spacing';
@@ -23,7 +24,7 @@ export const CategoryTabs = ({ value, onChange }: Props) => {
   const { tints } = useTheme();
 
   return (
-    <Row role="tablist" align="stretch">
+    <Row {...tabListProps} align="stretch">
       {category.options.map(option => {
         const { soft, ink } = tints[option];
         const name = CATEGORY_NAMES[option];
