@@ -6,7 +6,7 @@ import type {
 } from '@andante/contract/chat';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useNewId } from '../shared/hooks/useDevice';
+import { useNewId } from '../shared/hooks/useNewId';
 import { useUser } from '../shared/hooks/useUser';
 import { firstNameOf } from '../utils/words';
 import { postReadMark } from './chatRequests';

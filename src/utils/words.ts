@@ -1,6 +1,4 @@
-import { formatMoney, formatPhone } from '@andante/contract/formats';
-
-export { formatMoney, formatPhone };
+import { formatMoney } from '@andante/contract/formats';
 
 /** "1,200" */
 export const formatCount = (count: number): string =>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useNewId } from '../../shared/hooks/useDevice';
+import { useNewId } from '../../shared/hooks/useNewId';
 import {
   type OutboxItem,
   type Work,

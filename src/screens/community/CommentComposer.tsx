@@ -11,7 +11,7 @@ import { Link } from '../../components/Link';
 import { ErrorNote } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { usePostComment } from '../../network/community';
-import { useNewId } from '../../shared/hooks/useDevice';
+import { useNewId } from '../../shared/hooks/useNewId';
 import { useDraft } from '../../shared/hooks/useDraft';
 import { useUser } from '../../shared/hooks/useUser';
 import { countOf } from '../../utils/words';

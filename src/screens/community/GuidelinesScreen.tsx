@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import { REPORTS_TO_HIDE } from '@andante/contract/comments';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
@@ -15,7 +16,6 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCatalog } from '../../network/catalog';
-import { formatPhone } from '../../utils/words';
 
 const GUIDELINES = [
   {

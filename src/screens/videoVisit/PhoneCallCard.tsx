@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import { phoneRequestInput } from '@andante/contract/calls';
 import type { Visit } from '@andante/contract/visits';
 import Phone from 'lucide-react-native/icons/phone';
@@ -18,7 +19,6 @@ import {
 } from '../../network/calls';
 import { useUser } from '../../shared/hooks/useUser';
 import { formHandlers } from '../../utils/forms';
-import { formatPhone } from '../../utils/words';
 
 // The number is confirmed first, since the one on file may be a phone that others answer.
 const PhoneSheet = ({ visit, onClose }: { visit: Visit; onClose(): void }) => {

@@ -5,7 +5,7 @@ import {
   useHoldSlot,
   useReleaseHold,
 } from '../../../network/booking';
-import { useNewId } from '../../../shared/hooks/useDevice';
+import { useNewId } from '../../../shared/hooks/useNewId';
 
 export type WantedTime = Omit<HoldInput, 'clientKey'>;
 

@@ -1,3 +1,4 @@
+import { formatMoney, formatPhone } from '@andante/contract/formats';
 import type { Clinic } from '@andante/contract/catalog';
 import type { Bill } from '@andante/contract/payments';
 import { dayIn } from '@andante/contract/time';
@@ -13,7 +14,6 @@ import { Text } from '../../../components/Text';
 import { useBill } from '../../../network/payments';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { formatFullDay } from '../../../utils/dates';
-import { formatMoney, formatPhone } from '../../../utils/words';
 import { AmountLine } from '../../common/booking/AmountLine';
 
 const BillEntry = ({ entry }: { entry: Bill['entries'][number] }) => {

@@ -1,6 +1,6 @@
+import { formatMoney } from '@andante/contract/formats';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { formatMoney } from '../../../utils/words';
 
 interface Props {
   title: string;

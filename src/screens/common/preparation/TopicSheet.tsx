@@ -17,7 +17,7 @@ import {
   useRemoveTopic,
   useSaveTopic,
 } from '../../../network/topics';
-import { useFormId } from '../../../shared/hooks/useDevice';
+import { useFormId } from '../../../shared/hooks/useNewId';
 import { useDraft } from '../../../shared/hooks/useDraft';
 import { Readers } from './Readers';
 

@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import { STATE_NAMES } from '@andante/contract/states';
 import { hasEnded } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
@@ -8,7 +9,6 @@ import { Column } from '../../../components/Layout';
 import { ErrorNote, Note } from '../../../components/Note';
 import { usePhoneToCall } from '../../../network/calls';
 import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
-import { formatPhone } from '../../../utils/words';
 
 const PhoneRequest = ({ name, phone }: { name: string; phone: string }) => {
   const { openUrl, failure } = useOpenUrl();

@@ -8,7 +8,7 @@ import { ErrorNote, Note } from '../../../components/Note';
 import { Text } from '../../../components/Text';
 import { useChangeJournal, useMyJournal } from '../../../network/journal';
 import { useOutbox } from '../../../network/outbox/useOutbox';
-import { useNewId } from '../../../shared/hooks/useDevice';
+import { useNewId } from '../../../shared/hooks/useNewId';
 import type { OutboxItem } from '../../../shared/redux/reducers/outboxReducer';
 import {
   holdsWords,

@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import {
   birthDateOn,
   profileInput,
@@ -13,7 +14,6 @@ import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useToday } from '../../../shared/hooks/useNow';
 import { useUser } from '../../../shared/hooks/useUser';
 import { formHandlers } from '../../../utils/forms';
-import { formatPhone } from '../../../utils/words';
 import { FlaggedVisits } from './FlaggedVisits';
 
 const formOn = (today: string) =>

@@ -1,5 +1,5 @@
 import type { EditableArticle } from '@andante/contract/articles';
-import { useFormId } from '../../../shared/hooks/useDevice';
+import { useFormId } from '../../../shared/hooks/useNewId';
 import { useDraft } from '../../../shared/hooks/useDraft';
 import { useUser } from '../../../shared/hooks/useUser';
 

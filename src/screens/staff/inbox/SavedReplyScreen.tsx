@@ -10,7 +10,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormText } from '../../../components/fields/FormFields';
 import { FormScreen } from '../../../components/fields/FormScreen';
 import { useDeleteSavedReply, useSaveReply } from '../../../network/inbox';
-import { useFormId } from '../../../shared/hooks/useDevice';
+import { useFormId } from '../../../shared/hooks/useNewId';
 import { formHandlers } from '../../../utils/forms';
 
 export type SavedReplyParams = { reply?: SavedReply };

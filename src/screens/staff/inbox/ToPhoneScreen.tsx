@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import type { VisitToPhone } from '@andante/contract/inbox';
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -15,7 +16,6 @@ import { Text } from '../../../components/Text';
 import { useVisitsToPhone } from '../../../network/inbox';
 import { itemsOf } from '../../../network/queryClient';
 import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
-import { formatPhone } from '../../../utils/words';
 import { BookingRow } from './BookingRow';
 
 const CallCard = ({ visit }: { visit: VisitToPhone }) => {

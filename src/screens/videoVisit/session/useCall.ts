@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useClient } from '../../../network/client';
 import { useSocket } from '../../../network/SocketProvider';
-import { useNewId } from '../../../shared/hooks/useDevice';
+import { useNewId } from '../../../shared/hooks/useNewId';
 import { useUser } from '../../../shared/hooks/useUser';
 import type { Stream } from '../../../shared/services/calls.service';
 import { useServices } from '../../../shared/services/services';

@@ -26,7 +26,8 @@ import {
   useSaveActionItem,
   useSaveGoal,
 } from '../../../../network/plan';
-import { useDeviceZone, useFormId } from '../../../../shared/hooks/useDevice';
+import { useDeviceZone } from '../../../../shared/hooks/useDevice';
+import { useFormId } from '../../../../shared/hooks/useNewId';
 import { useToday } from '../../../../shared/hooks/useNow';
 import { formatMoment } from '../../../../utils/dates';
 import { formHandlers } from '../../../../utils/forms';

@@ -1,7 +1,7 @@
 import { type ChartEntry, UNSAVED_VERSION } from '@andante/contract/chart';
 import { useState } from 'react';
 import type { SeenEntry } from '../../../../network/chart';
-import { useNewId } from '../../../../shared/hooks/useDevice';
+import { useNewId } from '../../../../shared/hooks/useNewId';
 
 export interface EditedEntry<Entry> {
   isNew: boolean;

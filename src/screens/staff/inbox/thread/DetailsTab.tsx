@@ -1,3 +1,4 @@
+import { formatPhone } from '@andante/contract/formats';
 import type { InboxDetails } from '@andante/contract/inbox';
 import type { Refill } from '@andante/contract/refills';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -17,7 +18,6 @@ import { useInboxDetails } from '../../../../network/inbox';
 import { itemsOf } from '../../../../network/queryClient';
 import { useVisits } from '../../../../network/visits';
 import { useOpenUrl } from '../../../../shared/hooks/useOpenUrl';
-import { formatPhone } from '../../../../utils/words';
 import { RefillRow } from '../../refills/RefillRow';
 import { BookingRow } from '../BookingRow';
 import { useBookFor } from '../useBookFor';
