@@ -5,6 +5,8 @@ import { email, exactText, requiredText } from './fields';
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 10;
+/** Counted from signing in. */
+export const STAFF_SESSION_HOURS = 12;
 const MAX_PASSWORD_LENGTH = 200;
 
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from your email.`;

@@ -1,5 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import type { SignIn, SignInDevice, Tokens } from '@andante/contract/auth';
+import {
+  type SignIn,
+  type SignInDevice,
+  STAFF_SESSION_HOURS,
+  type Tokens,
+} from '@andante/contract/auth';
 import { addHours } from '@andante/contract/time';
 import type { Selectable } from 'kysely';
 import { toUser } from '../account/toUser';
@@ -10,8 +15,6 @@ import { sessionRoom } from '../realtime/rooms';
 import type { UsersTable } from './tables';
 import { keyedHash, signAccessToken } from './tokens';
 
-/** Counted from signing in. */
-const STAFF_SESSION_HOURS = 12;
 /** Counted from the last use. */
 const MEMBER_SESSION_HOURS = 60 * 24;
 

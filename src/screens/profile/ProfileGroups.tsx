@@ -1,4 +1,5 @@
 import { ADULT_AGE } from '@andante/contract/age';
+import { STAFF_SESSION_HOURS } from '@andante/contract/auth';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -9,7 +10,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageSquareLock from 'lucide-react-native/icons/message-square-lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import UserX from 'lucide-react-native/icons/user-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -90,7 +91,8 @@ export const StaffAccountGroup = () => {
         <SecurityRow />
       </ListCard>
       <Text variant="caption" color="muted">
-        The clinic sets your name and role. A staff sign-in ends after 12 hours.
+        The clinic sets your name and role. A staff sign-in ends after{' '}
+        {STAFF_SESSION_HOURS} hours.
       </Text>
     </Group>
   );
@@ -139,7 +141,7 @@ export const SafetyGroup = () => {
           onPress={() => navigate('Guidelines')}
         />
         <ListRow
-          icon={UserRoundX}
+          icon={UserX}
           title="Blocked people"
           onPress={() => navigate('BlockedPeople')}
         />
