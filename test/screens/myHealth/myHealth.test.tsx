@@ -1,11 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { conflict } from '../../../server/src/errors';
 import { memberInCare } from '../../support/chart';
 import { openApp, openTab, tap, type } from '../../support/openApp';
 import { readVault } from '../../support/savedPhone';
 import { setUpClinic } from '../../support/setUpClinic';
-import { openMyHealth } from './steps';
+import { openMyHealth, writeEntry } from './steps';
 
-const clinic = setUpClinic();
+/** Requests whose path matches are refused. */
+let failingPaths;
+
+const clinic = setUpClinic({
+  extend: api =>
+    api.addHook('preHandler', async request => {
+      if (failingPaths?.test(request.url)) {
+        throw conflict('unavailable', 'That isn’t available.');
+      }
+    }),
+});
 
 /** Runs the effects of what was just drawn, which may draw it once more. */
 const finishMounting = () => act(() => Promise.resolve());
@@ -13,6 +24,7 @@ const finishMounting = () => act(() => Promise.resolve());
 let care;
 
 beforeEach(async () => {
+  failingPaths = null;
   care = await memberInCare(clinic);
 });
 
@@ -26,6 +38,7 @@ describe('the Care Plan', () => {
       text: 'Get a blood test',
       dueDate: '2027-01-06',
     });
+    await care.addEntries({ text: 'Felt heard today.' });
     app = await openMyHealth(clinic, care.member);
   });
 
@@ -55,11 +68,16 @@ describe('the Care Plan', () => {
     expect(await screen.findByText('1 to do')).toBeOnTheScreen();
   });
 
-  test('a tick redraws neither its goal nor the other items', async () => {
+  test('a tick redraws its own row and no list', async () => {
     await finishMounting();
     // An element keeps its props object until it is drawn again.
     const drawingOf = text => screen.getByText(text).props;
-    const texts = ['Easier periods', 'Keep a pain diary', 'Get a blood test'];
+    const texts = [
+      'Easier periods',
+      'Keep a pain diary',
+      'Get a blood test',
+      'Felt heard today.',
+    ];
     const before = texts.map(drawingOf);
 
     await tap(/^Keep a pain diary/, 'checkbox');
@@ -69,6 +87,43 @@ describe('the Care Plan', () => {
 
     const redrawn = texts.filter(text => !before.includes(drawingOf(text)));
     expect(redrawn).toEqual(['Keep a pain diary']);
+  });
+});
+
+describe('with part of the chart not loaded', () => {
+  beforeEach(() => care.addEntries({ text: 'Felt heard today.' }));
+
+  test('one retry loads all that failed', async () => {
+    failingPaths = /^\/charts/;
+    await openMyHealth(clinic, care.member);
+    failingPaths = null;
+
+    await tap('Try again');
+
+    expect(await screen.findByText('No action items yet')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Mood chart.*Good/)).toBeOnTheScreen();
+  });
+
+  test('missing moods aren’t shown as a week with no entries', async () => {
+    failingPaths = /moods$/;
+
+    await openMyHealth(clinic, care.member);
+
+    await screen.findByText('Felt heard today.');
+    expect(screen.queryByText('No entries')).not.toBeOnTheScreen();
+  });
+
+  test('an unsent entry doesn’t pass for the whole journal', async () => {
+    failingPaths = /journal/;
+    const app = await openMyHealth(clinic, care.member);
+    await app.goOffline();
+    await writeEntry('A new day.');
+
+    await tap('See all entries');
+
+    expect(
+      await screen.findByText(/^This will load as soon/),
+    ).toBeOnTheScreen();
   });
 });
 

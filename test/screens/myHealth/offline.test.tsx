@@ -151,7 +151,7 @@ describe('the outbox', () => {
     expect(screen.getByText('Second thoughts.')).toBeOnTheScreen();
   });
 
-  test('a failed edit is sent once and holds nothing up', async () => {
+  test('a failed edit is not tried again before the next entry', async () => {
     await queueEditUntilTooLate();
     await writeEntry('A new day.', { isShared: false });
 
@@ -162,6 +162,15 @@ describe('the outbox', () => {
       'PUT',
       'POST',
     ]);
+  });
+
+  test('an entry behind a failed edit is saved once', async () => {
+    await queueEditUntilTooLate();
+    await writeEntry('A new day.', { isShared: false });
+
+    await app.goOnline();
+
+    await screen.findByText('Just for you');
     expect(await savedTexts()).toEqual(['A new day.', 'Felt heard today.']);
   });
 
@@ -205,6 +214,16 @@ describe('the outbox', () => {
       { method: 'POST', body: { sharedWithCareTeam: false } },
       { method: 'PUT', body: { sharedWithCareTeam: false } },
     ]);
+  });
+
+  test('the journal says that a deletion is pending', async () => {
+    await tap('See all entries');
+    await tap(/^Felt heard today/);
+    await tap('Delete');
+
+    await tap('Delete entry');
+
+    expect(await screen.findByText('Deletion pending')).toBeOnTheScreen();
   });
 
   test('an entry deleted before it left the phone is never sent', async () => {

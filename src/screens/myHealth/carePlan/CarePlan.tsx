@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryState } from '../../../components/QueryState';
+import { allOf, NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useJournal, useMoods } from '../../../network/journal';
 import { useReadNotices } from '../../../network/notices';
@@ -16,11 +16,15 @@ export const CarePlan = ({ band }: { band: ReactNode }) => {
   const moods = useMoods(id);
   useReadNotices(['action_item']);
 
+  const queries = [goals, journal, moods];
+  const missing = queries.filter(query => !query.data);
+
   return (
-    <Screen header={band} queries={[goals, journal, moods]}>
-      <QueryState query={goals} compact>
-        {loaded => <Goals goals={loaded} />}
-      </QueryState>
+    <Screen header={band} queries={queries}>
+      {goals.data && <Goals goals={goals.data} />}
+      {missing.length > 0 && (
+        <NotLoaded query={allOf(missing)} compact={Boolean(goals.data)} />
+      )}
       <JournalSection />
       <OwnWordsLinks />
     </Screen>

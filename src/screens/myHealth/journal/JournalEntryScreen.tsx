@@ -11,6 +11,7 @@ import {
 } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
+import { emptyAllClearArt } from '../../../assets/art/scenes';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
@@ -89,7 +90,11 @@ export const JournalEntryScreen = ({
   if (!entry) {
     return (
       <Screen header={<Header title="Journal entry" />}>
-        <EmptyState title="This entry was deleted" />
+        <EmptyState
+          art={emptyAllClearArt}
+          title="This entry was deleted"
+          message="It’s no longer in your journal."
+        />
         <ErrorNote error={change.error} />
       </Screen>
     );

@@ -7,13 +7,22 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { MoodMonthCard } from '../../../components/health/MoodTrends';
 import { ListScreen } from '../../../components/ListScreen';
+import { allOf, NotLoaded } from '../../../components/QueryState';
 import { useMyJournal } from '../../../network/journal';
 import { OwnEntryRow } from './OwnEntryRow';
+import { PendingDeletion } from './PendingDeletion';
 import { RefusedWork } from './RefusedWork';
 
 export const JournalScreen = () => {
   const navigation = useNavigation();
   const { entriesQuery, moodsQuery, entries, moods, waiting } = useMyJournal();
+
+  const overview =
+    entriesQuery.data && moodsQuery.data ? (
+      <MoodMonthCard moods={moods} />
+    ) : (
+      <NotLoaded query={allOf([entriesQuery, moodsQuery])} compact />
+    );
 
   return (
     <ListScreen
@@ -42,7 +51,8 @@ export const JournalScreen = () => {
       }
     >
       <RefusedWork />
-      {entries.length > 0 && <MoodMonthCard moods={moods} />}
+      <PendingDeletion waiting={waiting} />
+      {entries.length > 0 && overview}
     </ListScreen>
   );
 };

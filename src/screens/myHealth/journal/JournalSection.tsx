@@ -1,29 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment } from 'react';
+import { memo } from 'react';
 import { Button } from '../../../components/Button';
-import { Card, Divider } from '../../../components/Card';
+import { Card, Divided } from '../../../components/Card';
 import { MoodArch } from '../../../components/health/MoodArt';
 import { MoodWeek } from '../../../components/health/MoodTrends';
 import { Row } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
-import { Note } from '../../../components/Note';
-import { NotLoaded } from '../../../components/QueryState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useMyJournal } from '../../../network/journal';
-import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { OwnEntryRow } from './OwnEntryRow';
+import { PendingDeletion } from './PendingDeletion';
 import { RefusedWork } from './RefusedWork';
 
 const LATEST_ENTRIES = 3;
 
 /** The Care Plan's part of the journal: the week's mood and the latest entries. */
-export const JournalSection = () => {
+export const JournalSection = memo(() => {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { entriesQuery, entries, moods, waiting } = useMyJournal();
+  const { moodsQuery, entries, moods, waiting } = useMyJournal();
 
   return (
     <>
@@ -37,31 +33,23 @@ export const JournalSection = () => {
         />
       </SectionHeader>
       <RefusedWork />
-      {!isOnline && waiting.some(work => work.kind === 'delete') && (
-        <Note icon={Clock} tint="accent" title="Deletion pending">
-          An entry that you deleted stays with us until you’re back online.
-        </Note>
-      )}
-      {entries.length > 0 && (
+      <PendingDeletion waiting={waiting} />
+      {entries.length > 0 ? (
         <Card>
-          <MoodWeek moods={moods} />
-          {entries.slice(0, LATEST_ENTRIES).map(entry => (
-            <Fragment key={entry.id}>
-              <Divider />
-              <OwnEntryRow entry={entry} waiting={waiting} />
-            </Fragment>
-          ))}
-          <Divider />
-          <Row justify="center">
-            <Link
-              title="See all entries"
-              onPress={() => navigation.navigate('Journal')}
-            />
-          </Row>
+          <Divided>
+            {moodsQuery.data && <MoodWeek moods={moods} />}
+            {entries.slice(0, LATEST_ENTRIES).map(entry => (
+              <OwnEntryRow key={entry.id} entry={entry} waiting={waiting} />
+            ))}
+            <Row justify="center">
+              <Link
+                title="See all entries"
+                onPress={() => navigation.navigate('Journal')}
+              />
+            </Row>
+          </Divided>
         </Card>
-      )}
-      {!entriesQuery.data && <NotLoaded query={entriesQuery} compact />}
-      {entriesQuery.data && entries.length === 0 && (
+      ) : (
         <Card>
           <Row gap={12}>
             <MoodArch mood={4} />
@@ -74,4 +62,4 @@ export const JournalSection = () => {
       )}
     </>
   );
-};
+});

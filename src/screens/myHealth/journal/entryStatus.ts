@@ -5,7 +5,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { IconShape } from '../../../components/Icon';
 import type { JournalWork } from '../../../shared/redux/work/planWork';
 
-export interface EntryStatus {
+interface EntryStatus {
   icon: IconShape;
   title: string;
   /** Present while the server doesn't know yet. */
