@@ -1,11 +1,12 @@
-import type { Role } from '@andante/contract/account';
 import {
   MAIL_AFTER_MINUTES,
+  type SwitchChange,
   type SwitchName,
   switchName,
 } from '@andante/contract/notices';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Mail from 'lucide-react-native/icons/mail';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { SwitchRow } from '../../components/Choices';
@@ -17,7 +18,7 @@ import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { useNoticeSwitches, useSetNoticeSwitch } from '../../network/notices';
 import { useNotificationPermission } from '../../shared/hooks/useNotificationPermission';
-import { useUser } from '../../shared/hooks/useUser';
+import { useIsMember } from '../../shared/hooks/useUser';
 import { useServices } from '../../shared/services/services';
 import { NOTICE_KINDS } from '../common/notices/noticeKinds';
 
@@ -30,12 +31,7 @@ const ROWS: Record<SwitchName, RowContent> = {
   },
 };
 
-const SWITCHES_OF: Record<Role, SwitchName[]> = {
-  member: switchName.options,
-  provider: ['refill_update', 'mail'],
-  coordinator: [],
-  editor: [],
-};
+const PROVIDER_SWITCHES: SwitchName[] = ['refill_update', 'mail'];
 
 const PhonePermission = () => {
   const { permissions } = useServices();
@@ -68,39 +64,50 @@ const PhonePermission = () => {
   );
 };
 
-/** A switch for each kind of notification that the user's role gets, and one for mail. Coordinators and editors get none. */
-export const NotificationSettings = () => {
-  const { role } = useUser();
-  const query = useNoticeSwitches();
+const NoticeSwitch = ({ name, isOn }: SwitchChange) => {
   const change = useSetNoticeSwitch();
-  const saving = change.isPending ? change.variables : undefined;
 
-  if (SWITCHES_OF[role].length === 0) {
-    return null;
-  }
+  return (
+    <>
+      <SwitchRow
+        {...ROWS[name]}
+        checked={change.isPending ? change.variables.isOn : isOn}
+        onChange={checked => change.mutate({ name, isOn: checked })}
+      />
+      {change.error && (
+        <View style={styles.failure}>
+          <ErrorNote error={change.error} />
+        </View>
+      )}
+    </>
+  );
+};
+
+/** A switch for each kind of notification that a member or a provider gets, and one for mail. */
+export const NotificationSettings = () => {
+  const isMember = useIsMember();
+  const query = useNoticeSwitches();
+  const names = isMember ? switchName.options : PROVIDER_SWITCHES;
+
   return (
     <Column gap={12}>
       <PhonePermission />
       <QueryState query={query} compact>
         {switches => (
           <ListCard>
-            {SWITCHES_OF[role].map(name => (
-              <SwitchRow
-                key={name}
-                {...ROWS[name]}
-                checked={saving?.name === name ? saving.isOn : switches[name]}
-                onChange={isOn => change.mutate({ name, isOn })}
-              />
+            {names.map(name => (
+              <NoticeSwitch key={name} name={name} isOn={switches[name]} />
             ))}
           </ListCard>
         )}
       </QueryState>
-      <ErrorNote error={change.error} />
       <Text variant="caption" color="muted">
-        {role === 'member'
+        {isMember
           ? 'While Andante is closed, only visit reminders and email can reach you.'
           : 'While Andante is closed, only email can reach you.'}
       </Text>
     </Column>
   );
 };
+
+const styles = StyleSheet.create({ failure: { paddingBottom: 12 } });

@@ -6,12 +6,16 @@ import { setUpClinic } from '../../support/setUpClinic';
 import { openMyHealth, writeEntry } from '../myHealth/steps';
 
 const beforeDeleting = jest.fn();
+const beforeSwitching = jest.fn();
 
 const clinic = setUpClinic({
   extend: api =>
     api.addHook('preHandler', async ({ method, routeOptions }) => {
       if (method === 'DELETE' && routeOptions.url === '/me') {
         await beforeDeleting();
+      }
+      if (method === 'PATCH' && routeOptions.url === '/notice-switches') {
+        await beforeSwitching();
       }
     }),
 });
@@ -73,13 +77,22 @@ test('a provider edits their bio', async () => {
   ]);
 });
 
-test('a member sets a password and has it always asked for', async () => {
+test('a member sets a password', async () => {
   await openProfile(await clinic.member());
   await tap('PIN, password and devices');
   await tap('Set a password');
   await type('New password', 'one step at a time');
+
   await tap('Save password');
-  await tap('Done');
+
+  expect(await screen.findByText('Password saved')).toBeOnTheScreen();
+});
+
+test('a member has their password always asked for', async () => {
+  const member = await clinic.member();
+  await member.put('/me/password', { newPassword: 'one step at a time' });
+  await openProfile(member);
+  await tap('PIN, password and devices');
   await tap(/^Always ask/, 'switch');
   await type('Current password', 'one step at a time');
 
@@ -108,6 +121,31 @@ test('switching visit reminders off takes them off the phone', async () => {
   await tap('Visit reminders', 'switch');
 
   await waitFor(() => expect(phone.notifications.reminders()).toEqual([]));
+});
+
+test('a switch that wasn’t saved says so, though another was tapped meanwhile', async () => {
+  await openProfile(await clinic.member());
+  beforeSwitching.mockImplementationOnce(async () => {
+    await screen.findByRole('switch', {
+      name: 'Refill updates',
+      checked: false,
+    });
+    throw conflict('unavailable', 'That wasn’t saved.');
+  });
+  await tap('Chat messages', 'switch');
+
+  await tap('Refill updates', 'switch');
+
+  expect(await screen.findByText('That wasn’t saved.')).toBeOnTheScreen();
+});
+
+test('the terms show the day that they were agreed to, in the phone’s zone', async () => {
+  const lateOnAugust9InNewYork = new Date('2026-08-10T02:00:00Z');
+  await openProfile(await clinic.member({ consentAt: lateOnAugust9InNewYork }));
+
+  await tap('Privacy and consent');
+
+  expect(await screen.findAllByText('Agreed on Aug 9, 2026')).toHaveLength(2);
 });
 
 test('a provider who opened the chart is listed', async () => {
