@@ -37,7 +37,7 @@ const EmergencyBanner = () => {
         <Text variant="strong" color="accentInk" {...PINNED}>
           Not for emergencies
         </Text>{' '}
-        — call local emergency services
+        — call&nbsp;local&nbsp;emergency&nbsp;services
       </Text>
     </Touchable>
   );
@@ -62,20 +62,23 @@ export const ChatHeader = () => {
           <Art art={logoMarkOnTealArt} width={46} height={46} />
         )}
         <Column fill>
-          <Text
-            variant="subhead"
-            role="heading"
-            color="onBand"
-            numberOfLines={2}
-            {...PINNED}
-          >
-            {name ?? 'Your care coordinators'}
+          <Row align="baseline" wrap style={styles.who}>
+            <Text
+              variant="subhead"
+              role="heading"
+              color="onBand"
+              numberOfLines={2}
+              style={styles.name}
+              {...PINNED}
+            >
+              {name ?? 'Your care coordinators'}
+            </Text>
             {name ? (
               <Text color="onBandMuted" {...PINNED}>
-                &nbsp;· Care&nbsp;coordinator
+                Care coordinator
               </Text>
             ) : null}
-          </Text>
+          </Row>
           {hours ? (
             <Text color="onBandMuted" {...PINNED}>
               {hours}
@@ -102,6 +105,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingBottom: 10,
     backgroundColor: colors.band,
   },
+  who: { rowGap: 0 },
+  name: { flexShrink: 1 },
   emergency: {
     paddingHorizontal: 8,
     paddingVertical: 4,

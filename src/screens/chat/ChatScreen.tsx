@@ -54,6 +54,7 @@ export const ChatScreen = ({
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
   const firstName = useCoordinatorFirstName();
+  const coordinator = firstName ?? 'Your coordinator';
   const hasNoPrescriber =
     state !== null &&
     catalog.data?.providers.every(provider => !canPrescribeIn(provider, state));
@@ -101,7 +102,7 @@ export const ChatScreen = ({
 
       {sheet === 'refill' && (
         <RefillSheet
-          coordinator={firstName ?? 'Your coordinator'}
+          coordinator={coordinator}
           lastPharmacy={thread.data?.refills[0]?.pharmacy}
           onSend={request => {
             setFailure(null);
@@ -121,7 +122,7 @@ export const ChatScreen = ({
       )}
       {sheet === 'whichVisit' && (
         <WhichVisitSheet
-          coordinator={firstName ?? 'Your coordinator'}
+          coordinator={coordinator}
           onUseFinder={() => navigation.navigate('Finder')}
           onAsk={() => addToDraft(WHICH_VISIT)}
           onClose={() => setSheet(null)}

@@ -24,30 +24,28 @@ export const ProfileBand = () => {
       style={[styles.band, role === 'member' && styles.underHeader]}
     >
       <Avatar name={preferredName} size={64} tint="accent" onBand />
-      <Column fill>
-        <Row wrap gap={4} justify="space-between">
+      <Row fill wrap justify="space-between">
+        <Column style={styles.words}>
           <Text
             variant={variantForName(preferredName)}
             role="heading"
             color="onBand"
-            style={styles.name}
           >
             {preferredName}
           </Text>
-
-          {role === 'member' && (
-            <Button
-              title="Edit"
-              label="Edit profile"
-              icon={Pencil}
-              variant={isDark ? 'outline' : 'soft'}
-              compact
-              onPress={() => navigation.navigate('EditProfile')}
-            />
-          )}
-        </Row>
-        <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
-      </Column>
+          <Text color="onBandMuted">{details.filter(Boolean).join(' · ')}</Text>
+        </Column>
+        {role === 'member' && (
+          <Button
+            title="Edit"
+            label="Edit profile"
+            icon={Pencil}
+            variant={isDark ? 'outline' : 'soft'}
+            compact
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        )}
+      </Row>
     </Row>
   );
 };
@@ -59,5 +57,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.band,
   },
   underHeader: { paddingTop: 2 },
-  name: { flexShrink: 1 },
+  words: { flexShrink: 1 },
 }));
