@@ -199,7 +199,9 @@ describe('the composer', () => {
       await screen.findByDisplayValue('I wanted to ask'),
     ).toBeOnTheScreen();
   });
+});
 
+describe('the quick chips', () => {
   test('"Ask a person" begins the question for the member to finish', async () => {
     await openChat();
     await tap('Which visit do I need?');
@@ -235,6 +237,17 @@ describe('the composer', () => {
       'Fernhill Pharmacy',
     );
   });
+});
+
+describe('photos and links', () => {
+  const queueLostPhoto = async () => {
+    const app = await openChat();
+    await app.goOffline();
+    await addPhoto(app);
+    await tap('Send');
+    app.phone.photos.files.clear();
+    return app;
+  };
 
   test('a refused camera leads to Settings', async () => {
     const { phone } = await openChat();
@@ -246,20 +259,25 @@ describe('the composer', () => {
 
     expect(phone.permissions.openSettings).toHaveBeenCalled();
   });
-});
 
-describe('photos and links', () => {
-  test('a queued photo whose file is gone fails visibly and holds nothing up', async () => {
-    const app = await openChat();
-    await app.goOffline();
-    await addPhoto(app);
-    await tap('Send');
-    await send('Did that arrive?');
+  test('a queued photo whose file is gone fails visibly', async () => {
+    const app = await queueLostPhoto();
 
-    app.phone.photos.files.clear();
     await app.goOnline();
 
-    await screen.findByText('Not sent. This photo is no longer on your phone.');
+    expect(
+      await screen.findByText(
+        'Not sent. This photo is no longer on your phone.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('a photo that can’t be sent holds up no message', async () => {
+    const app = await queueLostPhoto();
+    await send('Did that arrive?');
+
+    await app.goOnline();
+
     await waitFor(async () =>
       expect(await storedTexts()).toEqual(['Message 1', 'Did that arrive?']),
     );

@@ -14,7 +14,7 @@ const PADDING = 12;
 const PHOTO_INSET = 4;
 export const PHOTO_SIZE = { width: 232, height: 156 };
 
-export type BubbleLook = 'plain' | 'filled' | 'queued' | 'failed';
+type BubbleLook = 'plain' | 'filled' | 'queued' | 'failed';
 
 const INKS: Record<BubbleLook, ColorName> = {
   plain: 'ink',

@@ -86,7 +86,7 @@ export const Photo = ({ photoId, label, width, height }: Props & Size) => {
   if (!uri) {
     return (
       <Touchable
-        aria-label={`${label}, not loaded. Try again`}
+        aria-label={`${label}, ${isFetching ? 'loading' : 'not loaded. Try again'}`}
         disabled={isFetching}
         onPress={() => refetch()}
         style={frame}

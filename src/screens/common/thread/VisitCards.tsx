@@ -1,6 +1,10 @@
 import { LEAD_HOURS } from '@andante/contract/booking';
 import type { BookingChange, Suggestion } from '@andante/contract/chat';
-import { type ServiceId, SERVICES } from '@andante/contract/services';
+import {
+  MODE_NAMES,
+  type ServiceId,
+  SERVICES,
+} from '@andante/contract/services';
 import { addHours } from '@andante/contract/time';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -75,6 +79,7 @@ export const SuggestionCard = ({
         service &&
           `${service.durationMin} min · ${formatPrice(service.priceCents)}`,
         opening && formatMoment(opening.start, place?.timezone ?? deviceZone),
+        opening && (place?.name ?? MODE_NAMES[opening.mode]),
       ]}
       onPress={role === 'member' ? open : undefined}
     />
@@ -99,7 +104,7 @@ export const BookingCard = ({ booking }: { booking: BookingChange }) => {
       serviceId={booking.serviceId}
       facts={[
         formatMoment(booking.start, location?.timezone ?? deviceZone),
-        `${booking.providerName} · ${location?.name ?? 'Virtual'}`,
+        `${booking.providerName} · ${location?.name ?? MODE_NAMES.virtual}`,
       ]}
       onPress={() => navigation.navigate('Visit', { visitId })}
     />
