@@ -21,6 +21,7 @@ import { useDebounced } from '../../shared/hooks/useDebounced';
 import { GUTTER } from '../../styles/spacing';
 import { TopicChip } from '../common/articles/TopicChip';
 import { ArticleRow, FeaturedArticle } from './ArticleCards';
+import { useMarkdownWarmUp } from './useMarkdownWarmUp';
 
 const NoMatches = ({ onShowAll }: { onShowAll(): void }) => (
   <EmptyState
@@ -48,6 +49,7 @@ export const CommunityScreen = () => {
   const feed = useFeed({ topic, search });
   const articles = itemsOf(feed.data);
   const featuredCount = search ? 0 : 1;
+  useMarkdownWarmUp();
 
   const showAll = () => {
     setTopic(undefined);

@@ -46,11 +46,11 @@ test('text nested too deeply to format is shown as it was typed', () => {
 });
 
 test('no mix of Markdown and HTML makes a script, an image or an unvetted link', () => {
-  const pieces = fc.constantFrom(
-    ...'<script>|</script>|<img src=x onerror=go()>|<pre>|<!--|[|![|](|)|<|>|"|`|*|\\|\n|\n\n|> |- | javascript:go()|https://a.invalid'.split(
-      '|',
-    ),
-  );
+  const html = ['<script>', '</script>', '<img src=x onerror=go()>', '<pre>'];
+  const marks = ['<!--', '[', '![', '](', ')', '<', '>', '"', '`', '*', '\\'];
+  const lineStarts = ['\n', '\n\n', '> ', '- '];
+  const urls = [' javascript:go()', 'https://a.invalid'];
+  const pieces = fc.constantFrom(...html, ...marks, ...lineStarts, ...urls);
 
   fc.assert(
     fc.property(fc.array(pieces, { maxLength: 16, size: 'max' }), parts => {
