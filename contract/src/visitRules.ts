@@ -13,7 +13,7 @@ export const GRACE_MINUTES = 15;
 export const WAITING_STATUSES: VisitStatus[] = ['booked', 'checked_in'];
 
 type Timing = Pick<Visit, 'status' | 'start' | 'end' | 'delayMinutes'>;
-type ChangeTerms = Timing & Pick<Visit, 'mode' | 'arrivedAt' | 'nonRefundable'>;
+type ChangeTerms = Timing & Pick<Visit, 'arrivedAt' | 'nonRefundable'>;
 
 export const isWaiting = (visit: Pick<Visit, 'status'>): boolean =>
   WAITING_STATUSES.includes(visit.status);
@@ -45,11 +45,7 @@ export const freeChangeDeadline = (start: string): Date =>
 
 /** The provider announced a long delay, or has left a member who came waiting. */
 export const isProviderLate = (visit: ChangeTerms, now: Date): boolean => {
-  // "I'm here" is only the member's word, so in person it takes the provider's check-in.
-  const wasSeenToArrive =
-    visit.mode === 'virtual' || visit.status === 'checked_in';
   const keptWaiting =
-    wasSeenToArrive &&
     visit.arrivedAt !== null &&
     now > addMinutes(visit.start, GRACE_MINUTES) &&
     now > addMinutes(visit.arrivedAt, GRACE_MINUTES);

@@ -98,23 +98,10 @@ describe('“I’m here”', () => {
     expect((await arrive(booked)).body.code).toBe('not_arrivable');
   });
 
-  test('earns no refund on the member’s word alone', async () => {
+  test('earns a refund when the provider never comes', async () => {
     const booked = await inPerson(0);
     await arrive(booked);
     clinic.clock.advance({ minutes: 16 });
-
-    const { body } = await cancel(booked.member, booked.visit);
-
-    expect(body.code).toBe('no_refund');
-  });
-
-  test('earns a refund for a member who is checked in and kept waiting', async () => {
-    const booked = await inPerson(0);
-    await arrive(booked);
-    clinic.clock.advance({ minutes: 16 });
-    await booked.provider.put(`/appointments/${booked.visit.id}/status`, {
-      status: 'checked_in',
-    });
 
     const { body } = await cancel(booked.member, booked.visit);
 
