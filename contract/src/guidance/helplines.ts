@@ -1,7 +1,7 @@
 export interface Helpline {
   name: string;
   about: string;
-  /** As people know it. Only its digits are dialled. */
+  /** As people know it. Only its digits are dialed. */
   phone: string;
   text?: { number: string; word?: string };
 }

@@ -5,9 +5,10 @@ const SHORTEST_WITH_TWO_SLIPS = 9;
 /** Lower-case words, without accents, apostrophes or punctuation. "U.T.I." is one word. */
 export const wordsOf = (text: string): string[] =>
   text
+    .replace(/['‘’`´]/g, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/\b([a-z])\./g, '$1')
     .match(/[a-z0-9]+/g) ?? [];
 

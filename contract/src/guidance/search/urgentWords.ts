@@ -12,7 +12,7 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   {
     need: 'emergency',
     words:
-      '911, ambulance, chest pain, cant breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
+      '911, ambulance, chest pain, cant breathe, not breathe, trouble breathing, hard to breathe, short of breath, shortness of breath, passed out, seizure, overdose, too many pills, stroke, heart attack, coughing blood, vomiting blood, allergic reaction, worst headache',
   },
   { need: 'emergency', words: 'fainting', unless: 'faint line' },
   {
@@ -23,7 +23,7 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   {
     need: 'crisis',
     words:
-      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, want to end it, dont want to live, dont want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, cut myself, hurt my baby, harm my baby',
+      '988, crisis, suicide, kill myself, kms, unalive, want to die, wanna die, end my life, end it all, want to end it, dont want to live, not want to live, dont want to be alive, not want to be alive, better off dead, self harm, selfharm, harm myself, hurt myself, cutting, cut myself, hurt my baby, harm my baby',
   },
   {
     need: 'unsafeAtHome',
@@ -38,7 +38,7 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
   {
     need: 'heavyBleeding',
     words:
-      'heavy bleeding, soaking, wont stop bleeding, cant stop bleeding, hemorrhage',
+      'heavy bleeding, soaking, wont stop bleeding, cant stop bleeding, will not stop bleeding, can not stop bleeding, hemorrhage',
   },
   {
     need: 'severePain',
@@ -66,7 +66,11 @@ export const URGENT_WORDS: (Trigger & { need: UrgentNeedId })[] = [
     words:
       'kidney infection, kidney pain, uti fever, pee fever, uti back pain, pee back pain, uti chills, pee chills',
   },
-  { need: 'urinaryFever', words: 'cant pee, unable to pee', unless: 'stop' },
+  {
+    need: 'urinaryFever',
+    words: 'cant pee, can not pee, unable to pee',
+    unless: 'stop',
+  },
   {
     need: 'pelvicFever',
     words:
