@@ -9,10 +9,12 @@ export const careTeamRooms = async (
 ): Promise<string[]> => {
   const team = await db
     .selectFrom('appointments')
+    .innerJoin('users', 'users.id', 'providerId')
     .select('providerId')
     .distinct()
     .where('memberId', '=', memberId)
     .where(countsAsCare('status'))
+    .where('role', '=', 'provider')
     .execute();
 
   return team.map(({ providerId }) => userRoom(providerId));

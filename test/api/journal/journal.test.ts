@@ -188,3 +188,17 @@ test('paging gives each entry once, even when they share a time', async () => {
   const idsOf = list => list.map(entry => entry.id).sort();
   expect(idsOf([...first.items, ...second.items])).toEqual(idsOf(entries));
 });
+
+test('a provider who has become an editor hears of no new entry', async () => {
+  await clinic.db
+    .updateTable('users')
+    .set({ role: 'editor' })
+    .where('id', '=', care.provider.id)
+    .execute();
+  const firstChange = nextEvent(await care.provider.connect(), 'changed');
+
+  await write();
+  clinic.context.io.emit('changed', { queryKey: ['that was all'] });
+
+  expect(await firstChange).toEqual({ queryKey: ['that was all'] });
+});
