@@ -31,7 +31,7 @@ export interface AppointmentsTable {
   createdAt: Date;
 }
 
-export interface PaymentsTable {
+interface PaymentsTable {
   id: Generated<string>;
   appointmentId: string;
   amountCents: number;

@@ -73,6 +73,7 @@ const repeat = (
 /**
  * graphile-worker doesn't await the query that records a job's end, so a connection that
  * drops just then would end the process. The job stays locked, and is run again later.
+ * Its `completeJobBatchDelay` catches the error, but then stops taking jobs for good.
  */
 const startWorker = async (context: Context) => {
   const logRejection = (error: unknown) =>

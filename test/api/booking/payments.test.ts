@@ -137,7 +137,14 @@ describe('cards', () => {
       })
     ).body;
 
-  test('a new card becomes the default, and its token is never sent back', async () => {
+  test('a new card becomes the default', async () => {
+    expect(await addCard()).toMatchObject([
+      { last4: '4444', isDefault: true },
+      { isDefault: false },
+    ]);
+  });
+
+  test('a card’s token is never sent back', async () => {
     expect((await addCard())[0]).toEqual({
       id: expect.any(String),
       brand: 'Mastercard',

@@ -95,18 +95,24 @@ describe('the account', () => {
     expect(await rowsOf('journalEntries')).toMatchObject([{ text: 'Shared' }]);
   });
 
-  test('keeps its records, hidden from its provider', async () => {
+  test('keeps its records', async () => {
+    await care.add.record();
+
+    await member.delete('/me');
+
+    expect(await rowsOf('healthRecords')).toHaveLength(1);
+  });
+
+  test('is hidden from a provider who has seen the member', async () => {
     await clinic.bookedVisit({
       member,
       provider: care.provider,
       startsInHours: -48,
       status: 'completed',
     });
-    await care.add.record();
 
     await member.delete('/me');
 
-    expect(await rowsOf('healthRecords')).toHaveLength(1);
     expect((await care.provider.get(`${care.chart}/records`)).status).toBe(404);
   });
 

@@ -201,6 +201,16 @@ describe('time off and rest', () => {
     expect((await weekOf(provider)).bookableMinutes).toBe(120);
   });
 
+  test('time off can run from one afternoon to a later morning', async () => {
+    const provider = await clinic.provider();
+
+    await addTimeOff(provider, { to: '2027-01-11', ...between(15, 9) });
+
+    expect((await weekOf(provider)).timeOff).toMatchObject([
+      { start: at('15:00'), end: at('09:00', '2027-01-11') },
+    ]);
+  });
+
   test('overlapping time off becomes one stretch', async () => {
     const provider = await clinic.provider();
     await addTimeOff(provider, { to: '2027-01-10' });
