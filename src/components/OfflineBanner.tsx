@@ -16,7 +16,7 @@ import type { Refreshable } from './usePullToRefresh';
 const LastUpdated = () => {
   const zone = useDeviceZone();
   const today = useToday();
-  const savedAt = useAppSelector(state => state.saved.updatedAt);
+  const savedAt = useAppSelector(state => state.session.serverAnsweredAt);
   if (!savedAt) {
     return (
       <IconLine icon={CloudOff} color="ink" centered>

@@ -8,10 +8,8 @@ import {
 import { Buffer } from 'buffer';
 import moment from 'moment-timezone';
 import { useIsMember } from '../shared/hooks/useUser';
-import {
-  copySaved,
-  serverAnswered,
-} from '../shared/redux/reducers/savedCopiesReducer';
+import { copySaved } from '../shared/redux/reducers/savedCopiesReducer';
+import { serverAnswered } from '../shared/redux/reducers/sessionReducer';
 import type { AppStore } from '../shared/redux/store';
 
 /** Spread into a query's options to keep its answer on the phone, for reading offline. */

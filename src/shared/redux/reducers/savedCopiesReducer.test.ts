@@ -18,7 +18,7 @@ const copy = (queryHash: string, details?: Partial<SavedCopy>): SavedCopy => ({
 const keptAfterSaving = (copies: SavedCopy[]) =>
   copies
     .map(each => copySaved(each))
-    .reduce(savedCopiesReducer, { copies: [], updatedAt: null })
+    .reduce(savedCopiesReducer, { copies: [] })
     .copies.map(({ queryHash }) => queryHash);
 
 const SUMMARIES = Array.from({ length: MAX_COPIES }, (_, index) =>

@@ -14,13 +14,7 @@ export interface SavedCopy {
   isEssential: boolean;
 }
 
-interface SavedState {
-  copies: SavedCopy[];
-  /** When the server last answered. */
-  updatedAt: string | null;
-}
-
-const initialState: SavedState = { copies: [], updatedAt: null };
+const initialState: { copies: SavedCopy[] } = { copies: [] };
 
 const withinBounds = (latestFirst: SavedCopy[]): SavedCopy[] => {
   const byWorth = [
@@ -49,13 +43,10 @@ const savedCopies = createSlice({
       );
       state.copies = withinBounds([payload, ...others]);
     },
-    serverAnswered: (state, { payload }: PayloadAction<string>) => {
-      state.updatedAt = payload;
-    },
   },
   extraReducers: builder =>
     builder.addMatcher(isAnyOf(phoneErased, signInExpired), () => initialState),
 });
 
-export const { copySaved, serverAnswered } = savedCopies.actions;
+export const { copySaved } = savedCopies.actions;
 export const savedCopiesReducer = savedCopies.reducer;

@@ -5,6 +5,8 @@ interface SessionState {
   user: User | null;
   /** Whose unsent work is on the phone. It outlives a sign-in that merely expired. */
   ownerId: string | null;
+  /** How fresh the saved copies are. Kept beside them, it would have them all encrypted again each minute. */
+  serverAnsweredAt?: string;
   wasJustDeleted?: boolean;
 }
 
@@ -23,6 +25,9 @@ const session = createSlice({
         state.user = payload;
       }
     },
+    serverAnswered: (state, { payload }: PayloadAction<string>) => {
+      state.serverAnsweredAt = payload;
+    },
     signInExpired: state => {
       state.user = null;
     },
@@ -40,6 +45,7 @@ const session = createSlice({
 export const {
   signedIn,
   userChanged,
+  serverAnswered,
   signInExpired,
   accountDeleted,
   deletionSeen,
