@@ -77,18 +77,11 @@ export const useComments = (articleId: string) => {
 };
 
 /** `onPosted` runs even if the screen has been left by then. */
-export const usePostComment = (articleId: string, onPosted: () => void) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (comment: CommentInput) =>
-      http.post<Comment>(`/articles/${articleId}/comments`, comment),
-    onSuccess: () => {
-      onPosted();
-      return queryClient.invalidateQueries({ queryKey: ['articles'] });
-    },
+export const usePostComment = (articleId: string, onPosted: () => void) =>
+  useChange(['articles'], async (http, comment: CommentInput) => {
+    await http.post(`/articles/${articleId}/comments`, comment);
+    onPosted();
   });
-};
 
 export const useDeleteComment = (commentId: string) =>
   useChange(['articles'], http => http.delete(`/comments/${commentId}`));

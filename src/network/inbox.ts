@@ -12,8 +12,8 @@ import type {
   VisitToPhone,
 } from '@andante/contract/inbox';
 import type { Page } from '@andante/contract/paging';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useClient, useHttp } from './client';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useHttp } from './client';
 import { paging } from './queryClient';
 import { useChange } from './useChange';
 import { usePolling } from './usePolling';
@@ -94,18 +94,11 @@ export const useThreadNotes = (memberId: string) => {
 };
 
 /** `onAdded` runs even if the tab has been left by then. */
-export const useAddThreadNote = (memberId: string, onAdded: () => void) => {
-  const { http, queryClient } = useClient();
-
-  return useMutation({
-    mutationFn: (note: ThreadNoteInput) =>
-      http.post(`/inbox/${memberId}/notes`, note),
-    onSuccess: () => {
-      onAdded();
-      return queryClient.invalidateQueries({ queryKey: ['inbox'] });
-    },
+export const useAddThreadNote = (memberId: string, onAdded: () => void) =>
+  useChange(['inbox'], async (http, note: ThreadNoteInput) => {
+    await http.post(`/inbox/${memberId}/notes`, note);
+    onAdded();
   });
-};
 
 export const useSavedReplies = () => {
   const http = useHttp();

@@ -5,7 +5,10 @@ import type {
   PasswordRequiredInput,
   SavedProfile,
 } from '@andante/contract/profile';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDeviceZone, useIsOnline } from '../shared/hooks/useDevice';
+import { userChanged } from '../shared/redux/reducers/sessionReducer';
 import { useClient, useHttp } from './client';
 import { useChange } from './useChange';
 
@@ -19,6 +22,39 @@ const useShowUser = () => {
   };
 };
 
+const useCurrentZone = (user: User | undefined) => {
+  const http = useHttp();
+  const { mutate: saveZone } = useMutation({
+    mutationFn: (zone: string) => http.put<User>('/me/zone', { zone }),
+    onSuccess: useShowUser(),
+  });
+  const deviceZone = useDeviceZone();
+  const isOnline = useIsOnline();
+  const hasTraveled = user?.role === 'member' && user.timezone !== deviceZone;
+
+  useEffect(() => {
+    if (hasTraveled && isOnline) {
+      saveZone(deviceZone);
+    }
+  }, [hasTraveled, isOnline, saveZone, deviceZone]);
+};
+
+/** Keeps `useUser` in step with the ['me'] query, and a member's zone in step with their phone. */
+export const useFreshUser = () => {
+  const { http, store } = useClient();
+  const { data: user } = useQuery({
+    queryKey: ['me'],
+    queryFn: () => http.get<User>('/me'),
+  });
+  useCurrentZone(user);
+
+  useEffect(() => {
+    if (user) {
+      store.dispatch(userChanged(user));
+    }
+  }, [store, user]);
+};
+
 export const useSaveProfile = () => {
   const { http, queryClient } = useClient();
   const showUser = useShowUser();
@@ -30,15 +66,6 @@ export const useSaveProfile = () => {
       queryClient.invalidateQueries({ queryKey: ['visits'] });
       return showUser(user);
     },
-  });
-};
-
-export const useSaveZone = () => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: (zone: string) => http.put<User>('/me/zone', { zone }),
-    onSuccess: useShowUser(),
   });
 };
 

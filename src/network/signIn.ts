@@ -1,12 +1,9 @@
 import type { OnboardingInput, User } from '@andante/contract/account';
 import type { LoginInput, SignIn, VerifyInput } from '@andante/contract/auth';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useDeviceZone, useIsOnline } from '../shared/hooks/useDevice';
+import { useMutation } from '@tanstack/react-query';
 import { userChanged } from '../shared/redux/reducers/sessionReducer';
 import { useServices } from '../shared/services/services';
 import { useClient, useHttp } from './client';
-import { useSaveZone } from './profile';
 
 const useThisDevice = () => {
   const { device } = useServices();
@@ -54,32 +51,3 @@ export const useFinishOnboarding = () => {
 
 export const useSignOut = () =>
   useMutation({ mutationFn: useClient().signOut });
-
-const useCurrentZone = (user: User | undefined) => {
-  const { mutate: saveZone } = useSaveZone();
-  const zone = useDeviceZone();
-  const isOnline = useIsOnline();
-  const hasTraveled = user?.role === 'member' && user.timezone !== zone;
-
-  useEffect(() => {
-    if (hasTraveled && isOnline) {
-      saveZone(zone);
-    }
-  }, [hasTraveled, isOnline, saveZone, zone]);
-};
-
-/** Keeps `useUser` in step with the ['me'] query, and a member's zone in step with their phone. */
-export const useFreshUser = () => {
-  const { http, store } = useClient();
-  const { data: user } = useQuery({
-    queryKey: ['me'],
-    queryFn: () => http.get<User>('/me'),
-  });
-  useCurrentZone(user);
-
-  useEffect(() => {
-    if (user) {
-      store.dispatch(userChanged(user));
-    }
-  }, [store, user]);
-};

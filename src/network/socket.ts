@@ -11,7 +11,7 @@ import type { Http } from './http';
 const ACKNOWLEDGE_MS = 8000;
 const RENEW_RETRY_MS = 3000;
 
-export interface SocketEvents extends ServerEvents {
+interface SocketEvents extends ServerEvents {
   connect: () => void;
   disconnect: () => void;
 }

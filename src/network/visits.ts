@@ -59,35 +59,23 @@ export const useVisitChanged = () => {
   };
 };
 
-export const useCancelVisit = (visitId: string) => {
+const useVisitChange = <Input extends object>(path: string) => {
   const http = useHttp();
 
   return useMutation({
-    mutationFn: (input: Partial<CancelInput>) =>
-      http.post<Visit>(`/appointments/${visitId}/cancel`, input),
+    mutationFn: (input: Input) => http.post<Visit>(path, input),
     onSuccess: useVisitChanged(),
   });
 };
 
-export const useMoveVisit = (visitId: string) => {
-  const http = useHttp();
+export const useCancelVisit = (visitId: string) =>
+  useVisitChange<Partial<CancelInput>>(`/appointments/${visitId}/cancel`);
 
-  return useMutation({
-    mutationFn: (input: RescheduleInput) =>
-      http.post<Visit>(`/appointments/${visitId}/reschedule`, input),
-    onSuccess: useVisitChanged(),
-  });
-};
+export const useMoveVisit = (visitId: string) =>
+  useVisitChange<RescheduleInput>(`/appointments/${visitId}/reschedule`);
 
-export const useWaiveFee = (visitId: string) => {
-  const http = useHttp();
-
-  return useMutation({
-    mutationFn: (input: { reason: string }) =>
-      http.post<Visit>(`/appointments/${visitId}/waive-fee`, input),
-    onSuccess: useVisitChanged(),
-  });
-};
+export const useWaiveFee = (visitId: string) =>
+  useVisitChange<{ reason: string }>(`/appointments/${visitId}/waive-fee`);
 
 export const useMarkChangeSeen = () =>
   useChange(['visits'], (http, visitId: string) =>

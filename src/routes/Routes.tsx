@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useOutboxSender } from '../network/outbox/useOutboxSender';
-import { useFreshUser } from '../network/signIn';
+import { useFreshUser } from '../network/profile';
 import { SocketProvider } from '../network/SocketProvider';
 import { UserContext } from '../shared/hooks/useUser';
 import { useAppSelector } from '../shared/redux/store';
