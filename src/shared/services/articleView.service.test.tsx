@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createPhoneArticleView } from './articleView.service';
+import { phoneArticleView } from './articleView.service';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
-const { Page, fonts } = createPhoneArticleView();
+const { Page, fonts } = phoneArticleView;
 const LINK = { url: 'https://health.invalid/iron' };
 
 const showPage = () => {

@@ -66,7 +66,7 @@ const Page = ({ html, onHeight, onLink }: ArticlePageProps) => {
   );
 };
 
-export const createPhoneArticleView = (): ArticleViewService => ({
+export const phoneArticleView: ArticleViewService = {
   fonts: {
     origin: 'file:',
     sourceOf: font =>
@@ -75,7 +75,7 @@ export const createPhoneArticleView = (): ArticleViewService => ({
         : `local('${font}')`,
   },
   Page,
-});
+};
 
 const styles = StyleSheet.create({
   page: { backgroundColor: 'transparent' },

@@ -31,7 +31,7 @@ Object.assign(NativeModules, { WebRTCModule: webRtc, InCallManager: inCall });
 // react-native-webrtc logs each step of a connection.
 jest.spyOn(console, 'log').mockImplementation();
 
-const calls = require('./calls.service').createPhoneCalls();
+const calls = require('./calls.service').phoneCalls;
 const openBoth = () =>
   calls.openMedia({ audio: true, video: { facingMode: 'user' } });
 

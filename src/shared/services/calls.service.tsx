@@ -92,7 +92,7 @@ const PhoneVideo = ({
   />
 );
 
-export const createPhoneCalls = (): CallsService => ({
+export const phoneCalls: CallsService = {
   openMedia: async wanted => {
     // Without it, Android plays a private call aloud to someone wearing earbuds.
     if (Platform.OS === 'android') {
@@ -131,4 +131,4 @@ export const createPhoneCalls = (): CallsService => ({
   },
 
   setSpeaker: isOn => audioRoute.setForceSpeakerphoneOn(isOn ? null : false),
-});
+};

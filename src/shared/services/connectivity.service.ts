@@ -6,14 +6,9 @@ export interface ConnectivityService {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
-export const createPhoneConnectivity = (
-  apiUrl: string,
-): ConnectivityService => {
+export const createPhoneConnectivity = (): ConnectivityService => {
   // By default the library probes a Google address. Only `isConnected` is used here.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityShouldRun: () => false,
-  });
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     subscribe: listener => {

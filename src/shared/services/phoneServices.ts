@@ -1,16 +1,16 @@
 import { systemClock } from '@andante/contract/time';
-import { createPhoneArticleView } from './articleView.service';
-import { createPhoneCalls } from './calls.service';
+import { phoneArticleView } from './articleView.service';
+import { phoneCalls } from './calls.service';
 import { createPhoneConnectivity } from './connectivity.service';
 import { phoneDatePicker } from './datePicker.service';
 import { phoneDevice } from './device.service';
 import { phoneKeychain } from './keychain.service';
 import { createPhoneNotifications } from './notifications.service';
 import { phonePermissions } from './permissions.service';
-import { createPhonePhotos } from './photos.service';
+import { phonePhotos } from './photos.service';
 import { createPhonePush } from './push.service';
 import type { Services } from './services';
-import { createPhoneSharing } from './sharing.service';
+import { phoneSharing } from './sharing.service';
 import { phoneStorage } from './storage.service';
 
 export const createPhoneServices = (apiUrl: string): Services => ({
@@ -19,14 +19,14 @@ export const createPhoneServices = (apiUrl: string): Services => ({
   device: phoneDevice,
   storage: phoneStorage,
   keychain: phoneKeychain,
-  connectivity: createPhoneConnectivity(apiUrl),
+  connectivity: createPhoneConnectivity(),
   permissions: phonePermissions,
   datePicker: phoneDatePicker,
   notifications: createPhoneNotifications(),
   push: createPhonePush(),
-  photos: createPhonePhotos(),
-  sharing: createPhoneSharing(),
-  calls: createPhoneCalls(),
-  articleView: createPhoneArticleView(),
+  photos: phonePhotos,
+  sharing: phoneSharing,
+  calls: phoneCalls,
+  articleView: phoneArticleView,
   cards: null,
 });

@@ -1,12 +1,10 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { createPhonePhotos } from './photos.service';
+import { phonePhotos } from './photos.service';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
-
-const photos = createPhonePhotos();
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -15,7 +13,7 @@ test('a photo from the camera comes with its size', async () => {
     .mocked(launchCamera)
     .mockResolvedValue({ assets: [{ uri: 'file:///a.jpg', fileSize: 1200 }] });
 
-  expect(await photos.pick('camera')).toEqual({
+  expect(await phonePhotos.pick('camera')).toEqual({
     uri: 'file:///a.jpg',
     byteCount: 1200,
   });
@@ -24,7 +22,7 @@ test('a photo from the camera comes with its size', async () => {
 test('cancelling gives no photo', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
 
-  expect(await photos.pick('library')).toBeNull();
+  expect(await phonePhotos.pick('library')).toBeNull();
 });
 
 test('an error code, which the picker resolves with, is thrown', async () => {
@@ -32,7 +30,9 @@ test('an error code, which the picker resolves with, is thrown', async () => {
     .mocked(launchCamera)
     .mockResolvedValue({ errorCode: 'camera_unavailable' });
 
-  await expect(photos.pick('camera')).rejects.toThrow('camera_unavailable');
+  await expect(phonePhotos.pick('camera')).rejects.toThrow(
+    'camera_unavailable',
+  );
 });
 
 test('a file that the phone has deleted reads as gone', async () => {
@@ -40,5 +40,5 @@ test('a file that the phone has deleted reads as gone', async () => {
     .spyOn(global, 'fetch')
     .mockRejectedValue(new TypeError('Network request failed'));
 
-  expect(await photos.read('file:///a.jpg')).toBeNull();
+  expect(await phonePhotos.read('file:///a.jpg')).toBeNull();
 });

@@ -27,7 +27,7 @@ const OPTIONS: OptionsCommon = {
   quality: 0.8,
 };
 
-export const createPhonePhotos = (): PhotosService => ({
+export const phonePhotos: PhotosService = {
   pick: async source => {
     const launch = source === 'camera' ? launchCamera : launchImageLibrary;
     const { assets, errorCode } = await launch(OPTIONS);
@@ -45,4 +45,4 @@ export const createPhonePhotos = (): PhotosService => ({
       file => file.blob(),
       () => null,
     ),
-});
+};

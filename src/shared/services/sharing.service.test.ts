@@ -1,10 +1,10 @@
 import Share from 'react-native-share';
-import { createPhoneSharing } from './sharing.service';
+import { phoneSharing } from './sharing.service';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const optionsFor = async text => {
-  await createPhoneSharing().shareFile({
+  await phoneSharing.shareFile({
     name: 'copy.html',
     mimeType: 'text/html',
     text,

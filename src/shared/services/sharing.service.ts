@@ -13,7 +13,7 @@ export interface SharingService {
   shareFile(file: TextFile): Promise<void>;
 }
 
-export const createPhoneSharing = (): SharingService => ({
+export const phoneSharing: SharingService = {
   shareFile: async ({ name, mimeType, text }) => {
     await Share.open({
       // With `url` and `filename`, Android would add an extension and iOS would not.
@@ -25,4 +25,4 @@ export const createPhoneSharing = (): SharingService => ({
       failOnCancel: false,
     });
   },
-});
+};
