@@ -207,7 +207,7 @@ describe('deleting the account', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
-  test('ends on Welcome, which says that it worked', async () => {
+  test('ends by saying that it worked', async () => {
     await askToDelete(await clinic.member());
 
     await tap('Delete for good');
