@@ -16,7 +16,7 @@ const PROVIDER_CASES: Case[] = [
   { screen: 'members', request: /\/charts/, taps: [/^Your members/] },
   { screen: 'chart', request: /\/charts\//, taps: [CHART] },
   { screen: 'cautions', request: /\/cautions/, taps: [CHART] },
-  { screen: 'chart-records', request: /\/records/, taps: [CHART, /^Records/] },
+  { screen: 'chart-records', request: /\/records/, taps: [CHART] },
   { screen: 'chart-plan', request: /\/plan/, taps: [CHART, /^Plan/] },
   { screen: 'chart-journal', request: /\/journal/, taps: [CHART, /^Journal/] },
   { screen: 'chart-visits', request: /\/visits/, taps: [CHART, /^Visits/] },

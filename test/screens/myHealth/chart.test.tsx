@@ -4,12 +4,23 @@ import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 import { openChart } from './steps';
 
-const clinic = setUpClinic();
+/** The end of an address that the server can't answer for now. */
+let failingPath;
+
+const clinic = setUpClinic({
+  extend: api =>
+    api.addHook('onRequest', async ({ url }, reply) => {
+      if (failingPath && url.endsWith(failingPath)) {
+        return reply.code(503).send();
+      }
+    }),
+});
 
 let care;
 let counselor;
 
 beforeEach(async () => {
+  failingPath = null;
   care = await memberInCare(clinic);
   counselor = await care.addCounselor();
 });
@@ -85,6 +96,24 @@ describe('adding an action item', () => {
 
     expect(await screen.findByText(/0 of 2 done/)).toBeOnTheScreen();
   });
+});
+
+test('cautions that did not load are not taken for none', async () => {
+  failingPath = '/cautions';
+
+  await openChart(clinic, care.provider);
+
+  expect(await screen.findByText('Cautions')).toBeOnTheScreen();
+});
+
+test('a chart is not shown without its allergies', async () => {
+  failingPath = '/records';
+  await openApp(clinic, { as: care.provider });
+  await tap('Your members');
+
+  await tap(/^Noa/);
+
+  expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
 });
 
 test('a caution that a provider sets shows on the plan', async () => {

@@ -17,6 +17,7 @@ import {
   useLiftCaution,
 } from '../../../network/cautions';
 import { useUser } from '../../../shared/hooks/useUser';
+import { couldNotLoad } from './couldNotLoad';
 
 interface Props {
   memberId: string;
@@ -89,7 +90,7 @@ export const Cautions = ({ memberId }: { memberId: string }) => {
   const cautions = useCautions(memberId);
 
   // Drawing nothing would say that there are none.
-  if (!cautions.data && (cautions.isError || cautions.isPaused)) {
+  if (couldNotLoad(cautions)) {
     return (
       <Card>
         <SectionHeader title="Cautions" />

@@ -1,4 +1,3 @@
-import type { ChartMember } from '@andante/contract/chart';
 import { activeAllergies } from '@andante/contract/records';
 import { STATE_NAMES } from '@andante/contract/states';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -8,12 +7,14 @@ import { BandIdentity } from '../../../components/BandIdentity';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
+import { allOf } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { type Option, UnderlineTabs } from '../../../components/Tabs';
 import { useChart } from '../../../network/chart';
 import { useRecords } from '../../../network/records';
 import { hasCode } from '../../../utils/apiError';
 import type { ChartTab } from './chartTab';
+import { couldNotLoad } from './couldNotLoad';
 import { JournalTab } from './JournalTab';
 import { OverviewTab } from './OverviewTab';
 import { PlanTab } from './PlanTab';
@@ -38,23 +39,13 @@ const TAB_SCREENS = {
   visits: VisitsTab,
 };
 
-const Identity = ({ member }: { member: ChartMember }) => {
-  const { data: records = [] } = useRecords(member.id);
-
-  return (
-    <BandIdentity
-      name={member.name}
-      facts={[member.pronouns, member.age, STATE_NAMES[member.state]]}
-      tag={<AllergyTag allergies={activeAllergies(records)} />}
-    />
-  );
-};
-
 export const ChartScreen = ({
   route,
 }: StaticScreenProps<{ memberId: string }>) => {
   const { memberId } = route.params;
   const chart = useChart(memberId);
+  const records = useRecords(memberId);
+  const member = chart.data?.member;
   const [tab, setTab] = useState<ChartTab>('overview');
   const TabScreen = TAB_SCREENS[tab];
 
@@ -69,8 +60,9 @@ export const ChartScreen = ({
       </Screen>
     );
   }
-  if (!chart.data && (chart.isError || chart.isPaused)) {
-    return <NotLoadedScreen title={TITLE} query={chart} />;
+  // A chart without its records would look like one with no allergies.
+  if (couldNotLoad(chart) || couldNotLoad(records)) {
+    return <NotLoadedScreen title={TITLE} query={allOf([chart, records])} />;
   }
 
   return (
@@ -80,7 +72,15 @@ export const ChartScreen = ({
       header={
         <>
           <Header title={TITLE}>
-            {chart.data && <Identity member={chart.data.member} />}
+            {member && (
+              <BandIdentity
+                name={member.name}
+                facts={[member.pronouns, member.age, STATE_NAMES[member.state]]}
+                tag={
+                  <AllergyTag allergies={activeAllergies(records.data ?? [])} />
+                }
+              />
+            )}
           </Header>
           <UnderlineTabs<ChartTab>
             options={TABS}

@@ -60,6 +60,14 @@ export const PlanTab = ({ memberId, header }: ChartTabProps) => {
   const plan = usePlan(memberId);
   const cautions = useCautions(memberId);
 
+  if (!plan.data) {
+    return (
+      <Screen header={header}>
+        <NotLoaded query={plan} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       header={header}
@@ -93,15 +101,14 @@ export const PlanTab = ({ memberId, header }: ChartTabProps) => {
         />
       </Row>
       <Cautions memberId={memberId} />
-      {!plan.data && <NotLoaded query={plan} />}
-      {plan.data?.goals.length === 0 && (
+      {plan.data.goals.length === 0 && (
         <EmptyState
           art={emptyAllClearArt}
           title="No plan yet"
           message="Start with one small step. The member and all their providers share this plan."
         />
       )}
-      {plan.data?.goals.map(goal => (
+      {plan.data.goals.map(goal => (
         <TeamGoal key={goal.id} memberId={memberId} goal={goal} />
       ))}
     </Screen>

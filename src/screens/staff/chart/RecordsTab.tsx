@@ -11,8 +11,8 @@ import { Link } from '../../../components/Link';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { useRecords } from '../../../network/records';
+import { EmptyCard } from '../EmptyCard';
 import type { ChartTabProps } from './chartTab';
 
 const KIND_ORDER: RecordKind[] = ['allergy', 'concern', 'vaccine', 'procedure'];
@@ -38,7 +38,7 @@ const KindSection = ({ memberId, kind, records }: SectionProps) => {
           onPress={openForm}
         />
       </SectionHeader>
-      {records.length === 0 && <Text color="muted">None recorded.</Text>}
+      {records.length === 0 && <EmptyCard message="None recorded." />}
       {records.map(record => (
         <RecordCard
           key={record.id}
