@@ -15,7 +15,7 @@ import { HillHeader } from '../../../components/Header';
 import { IconTile } from '../../../components/Icon';
 import { Link } from '../../../components/Link';
 import { ListRow } from '../../../components/ListRow';
-import { QueryState } from '../../../components/QueryState';
+import { allOf, NotLoaded, QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Segmented } from '../../../components/Tabs';
@@ -48,18 +48,28 @@ export const InboxScreen = () => {
   const entries = itemsOf(threads.data).slice(0, THREADS_SHOWN);
   const { toPhoneCount = 0, newRefillCount = 0 } = summary.data ?? {};
 
+  const frame = {
+    queries: [threads, summary, catalog],
+    hero: (
+      <HillHeader
+        title="Inbox"
+        subtitle={
+          summary.data ? `${name} · ${describeWaiting(summary.data)}` : name
+        }
+      />
+    ),
+  };
+
+  if (!threads.data && !summary.data) {
+    return (
+      <Screen {...frame}>
+        <NotLoaded query={allOf([threads, summary])} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen
-      queries={[threads, summary, catalog]}
-      hero={
-        <HillHeader
-          title="Inbox"
-          subtitle={
-            summary.data ? `${name} · ${describeWaiting(summary.data)}` : name
-          }
-        />
-      }
-    >
+    <Screen {...frame}>
       {toPhoneCount > 0 && (
         <ListCard>
           <ListRow

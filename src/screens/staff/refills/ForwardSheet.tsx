@@ -44,7 +44,7 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
 
   return (
     <Sheet
-      title="Send to a prescriber"
+      title="Forward refill"
       subtitle={refill.medicationName}
       onClose={onClose}
       footer={

@@ -4,6 +4,7 @@ import type { Refill } from '@andante/contract/refills';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
 import { ListCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
@@ -12,12 +13,12 @@ import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { ShowMore } from '../../../../components/ShowMore';
-import { Text } from '../../../../components/Text';
 import { useThread } from '../../../../network/chat';
 import { useInboxDetails } from '../../../../network/inbox';
 import { itemsOf } from '../../../../network/queryClient';
 import { useVisits } from '../../../../network/visits';
 import { useOpenUrl } from '../../../../shared/hooks/useOpenUrl';
+import { EmptyCard } from '../../EmptyCard';
 import { RefillRow } from '../../refills/RefillRow';
 import { BookingRow } from '../BookingRow';
 import { useBookFor } from '../useBookFor';
@@ -44,68 +45,60 @@ const Contact = ({ member: { email, phone } }: { member: InboxDetails }) => {
   );
 };
 
-const Visits = ({
-  title,
-  query,
+const Rows = ({
+  empty,
+  children,
 }: {
-  title: string;
-  query: ReturnType<typeof useVisits>;
-}) => {
-  const visits = itemsOf(query.data);
-
-  return (
-    <>
-      <SectionHeader title={title}>
-        {query.data && visits.length === 0 && <Text color="muted">None</Text>}
-      </SectionHeader>
-      <QueryState query={query} compact>
-        {() =>
-          visits.length > 0 && (
-            <ListCard>
-              {visits.map(visit => (
-                <BookingRow key={visit.id} visit={visit} />
-              ))}
-            </ListCard>
-          )
-        }
-      </QueryState>
-      <ShowMore query={query} />
-    </>
+  empty: string;
+  children: ReactElement[];
+}) =>
+  children.length > 0 ? (
+    <ListCard>{children}</ListCard>
+  ) : (
+    <EmptyCard message={empty} />
   );
-};
 
-const Refills = ({
-  member,
-  refills,
-}: {
+interface VisitsProps {
+  query: ReturnType<typeof useVisits>;
+  empty: string;
+}
+
+const Visits = ({ query, empty }: VisitsProps) => (
+  <QueryState query={query} compact>
+    {pages => (
+      <>
+        <Rows empty={empty}>
+          {itemsOf(pages).map(visit => (
+            <BookingRow key={visit.id} visit={visit} />
+          ))}
+        </Rows>
+        <ShowMore query={query} />
+      </>
+    )}
+  </QueryState>
+);
+
+interface RefillsProps {
   member: InboxDetails;
   refills: Refill[];
-}) => {
-  const about = {
-    memberName: member.name,
-    memberState: member.state,
-    usualPrescriberId: null,
-  };
+}
 
-  return (
-    <>
-      <SectionHeader title="Refills">
-        {refills.length === 0 && <Text color="muted">None</Text>}
-      </SectionHeader>
-      {refills.length > 0 && (
-        <ListCard>
-          {refills.map(refill => (
-            <RefillRow
-              key={refill.id}
-              refill={{ ...refill, ...about }}
-              inThread
-            />
-          ))}
-        </ListCard>
-      )}
-    </>
-  );
-};
+const Refills = ({ member, refills }: RefillsProps) => (
+  <Rows empty="No refills requested.">
+    {refills.map(refill => (
+      <RefillRow
+        key={refill.id}
+        refill={{
+          ...refill,
+          memberName: member.name,
+          memberState: member.state,
+          usualPrescriberId: null,
+        }}
+        inThread
+      />
+    ))}
+  </Rows>
+);
 
 /** What a coordinator needs beside a thread. It holds nothing of the chart. */
 export const DetailsTab = ({ memberId, header }: TabProps) => {
@@ -121,17 +114,20 @@ export const DetailsTab = ({ memberId, header }: TabProps) => {
         {member => (
           <>
             <Contact member={member} />
-            <Visits title="Upcoming visits" query={upcoming} />
+            <SectionHeader title="Upcoming visits" />
+            <Visits query={upcoming} empty="Nothing is booked." />
             <Button
               title="Book a visit"
               icon={CalendarPlus}
               variant="soft"
               onPress={() => bookFor(member)}
             />
+            <SectionHeader title="Refills" />
             <QueryState query={thread} compact>
               {({ refills }) => <Refills member={member} refills={refills} />}
             </QueryState>
-            <Visits title="Past visits" query={past} />
+            <SectionHeader title="Past visits" />
+            <Visits query={past} empty="No visits yet." />
           </>
         )}
       </QueryState>

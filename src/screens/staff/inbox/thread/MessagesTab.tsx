@@ -8,12 +8,12 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../../components/Chip';
+import { EmptyState } from '../../../../components/EmptyState';
 import { IconButton } from '../../../../components/IconButton';
 import { Column, Row } from '../../../../components/Layout';
 import { ErrorNote } from '../../../../components/Note';
 import { NotLoaded } from '../../../../components/QueryState';
 import { ScreenFrame } from '../../../../components/Screen';
-import { Text } from '../../../../components/Text';
 import { useThread } from '../../../../network/chat';
 import {
   useInboxDetails,
@@ -90,9 +90,10 @@ export const MessagesTab = ({ memberId, name, header }: TabProps) => {
       <MessageList
         memberId={memberId}
         empty={
-          <Text variant="reading" color="muted" centered>
-            {name} hasn’t written yet. You can start the conversation.
-          </Text>
+          <EmptyState
+            title="No messages yet"
+            message={`${name} hasn’t written yet. You can start the conversation.`}
+          />
         }
       />
       <TypingLine memberId={memberId} />

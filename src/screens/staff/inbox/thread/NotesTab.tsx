@@ -3,8 +3,10 @@ import {
   type ThreadNote,
 } from '@andante/contract/inbox';
 import { useState } from 'react';
+import { emptyRecordsArt } from '../../../../assets/art/scenes';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
+import { EmptyState } from '../../../../components/EmptyState';
 import { TextField } from '../../../../components/fields/TextField';
 import { Column } from '../../../../components/Layout';
 import { ListScreen } from '../../../../components/ListScreen';
@@ -83,9 +85,11 @@ export const NotesTab = ({ header, ...member }: TabProps) => {
       items={itemsOf(notes.data)}
       renderItem={note => <NoteCard note={note} />}
       empty={
-        <Text color="muted" centered>
-          No notes yet. Leave what the next person should know.
-        </Text>
+        <EmptyState
+          art={emptyRecordsArt}
+          title="No notes yet"
+          message="Leave what the next person should know."
+        />
       }
     >
       <NewNote {...member} />

@@ -28,7 +28,7 @@ test('someone who is at the location comes before someone who is late', () => {
   expect(arrangeDay(visits, [], NOW).first.id).toBe('11');
 });
 
-test('with nobody waiting the next visit is first, and earlier ones run backwards', () => {
+test('with nobody waiting the next visit is first, and earlier ones run backward', () => {
   const visits = ['08', '09', '11', '12'].map(hour => visitAt(hour));
 
   expect(arrangeDay(visits, [], NOW)).toMatchObject({

@@ -10,7 +10,7 @@ import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { formatDay, formatTimeRange } from '../../../../utils/dates';
 import { AddButtons, type AddProps } from './AddButtons';
-import { describeDays, describeTimeOff, locationOf } from './describe';
+import { describeTimeOff, locationOf } from './describe';
 import { partsOn } from './layOutWeek';
 
 interface Props extends AddProps {
@@ -56,7 +56,7 @@ export const DayHoursSheet = ({
                   shift.end,
                   location?.timezone ?? week.zone,
                 )}
-                subtitle={`${location?.name ?? 'Virtual'} · ${describeDays(shift)}`}
+                subtitle={`${location?.name ?? 'Virtual'} · ${shift.repeats ? 'Weekly' : 'This day only'}`}
                 leading={
                   location ? (
                     <IconTile icon={MapPin} tint="accent" />

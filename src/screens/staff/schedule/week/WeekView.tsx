@@ -71,7 +71,7 @@ const WeekContent = ({ week, monday }: { week: Week; monday: string }) => {
     <>
       {week.shifts.length === 0 && (
         <Note icon={Sprout} title="No hours this week">
-          Add some so that members can book you.
+          Tap a day to add some, so that members can book you.
         </Note>
       )}
       <WeekGrid

@@ -1,4 +1,4 @@
-import type { Shift, TimeOff, Week } from '@andante/contract/schedule';
+import type { TimeOff, Week } from '@andante/contract/schedule';
 import { addDays, dayIn, DAY_MINUTES } from '@andante/contract/time';
 import moment from 'moment-timezone';
 
