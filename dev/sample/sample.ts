@@ -2,7 +2,7 @@ import { addDays, dayIn } from '@andante/contract/time';
 import moment from 'moment-timezone';
 import type { Context } from '../../server/src/context';
 
-export const CLINIC_ZONE = 'America/New_York';
+const CLINIC_ZONE = 'America/New_York';
 
 /** Each signs in as <name>@example.com. */
 export type SampleName =

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { PIN_TRIES } from '../../../src/shared/pin/pinLock';
 import { IN_FIVE_MINUTES } from '../../support/calls';
-import { openApp, tap, type } from '../../support/openApp';
+import { tap, type } from '../../support/openApp';
 import { enterPin, openLocked } from '../../support/pin';
 import { setUpClinic } from '../../support/setUpClinic';
 
