@@ -70,11 +70,11 @@ export const scene = async (stage: Stage) => {
   await see(ari, 'Tess is typing');
   await shoot(ari, 'booking-and-typing');
 
-  const failed = await stage.phoneOf('kit');
-  await failed.route('**/thread?*', route => route.abort());
-  await openTab(failed, 'Chat');
-  await see(failed, 'That didn’t load');
-  await shoot(failed, 'failed');
+  const noPhoto = await stage.phoneOf('noa');
+  await noPhoto.route('**/photos/**', route => route.abort());
+  await openTab(noPhoto, 'Chat');
+  await noPhoto.getByLabel(/^Photo from Noa, not loaded/).waitFor();
+  await shoot(noPhoto, 'photo-failed');
 
   clinic.clock.advance({ hours: 6 });
   const empty = await openChat(stage, 'jules');

@@ -3,6 +3,7 @@ import { openTab, see, tap, type } from '../../browser/openPhone';
 import type { Stage } from '../stage';
 
 const FEED = /\/articles\?/;
+const COMMENTS = /\/comments/;
 
 const scrollTo = (page: Page, text: string) =>
   page
@@ -41,6 +42,26 @@ const shootComments = async (page: Page, { shoot }: Stage) => {
   await shoot(page, 'blocked-people-empty');
 };
 
+const shootCommentStates = async ({ phoneOf, shoot, sample }: Stage) => {
+  const page = await phoneOf('wren');
+  await page.route(COMMENTS, route => route.abort());
+  await tap(page, /When is period pain/);
+  await scrollTo(page, 'Try again');
+  await shoot(page, 'comments-failed');
+
+  await sample.db.deleteFrom('comments').execute();
+  await page.unroute(COMMENTS);
+  await tap(page, 'Try again');
+  await scrollTo(page, 'No comments yet');
+  await shoot(page, 'comments-empty');
+
+  await page.context().setOffline(true);
+  await type(page, 'Add a comment as Wren', 'This helped.');
+  await tap(page, 'Post comment');
+  await tap(page, /^(Like|Unlike), /);
+  await shoot(page, 'article-offline');
+};
+
 const shootFeedStates = async ({ phoneOf, shoot, sample }: Stage) => {
   const page = await phoneOf('wren');
   await openTab(page, 'Community');
@@ -70,6 +91,11 @@ const shootFeedStates = async ({ phoneOf, shoot, sample }: Stage) => {
   await tap(page, 'Mental health', 'radio');
   await see(page, 'You’re offline');
   await shoot(page, 'feed-offline');
+
+  const newcomer = await phoneOf('kit');
+  await openTab(newcomer, 'Community');
+  await see(newcomer, 'No articles yet');
+  await shoot(newcomer, 'feed-empty');
 };
 
 export const scene = async (stage: Stage) => {
@@ -87,5 +113,6 @@ export const scene = async (stage: Stage) => {
   await stage.shoot(page, 'article');
 
   await shootComments(page, stage);
+  await shootCommentStates(stage);
   await shootFeedStates(stage);
 };

@@ -18,12 +18,24 @@ const MEMBER_CASES: Case[] = [
   { screen: 'services', request: /\/catalog/, taps: [/^Book a visit/] },
   { screen: 'visits', request: /\/appointments\?/, taps: [/^Visits/] },
   { screen: 'chat', request: /\/thread\?/, taps: [/^Chat/] },
+  { screen: 'care-plan', request: /\/charts\//, taps: [/^My Health/] },
+  {
+    screen: 'journal',
+    request: /\/moods/,
+    taps: [/^My Health/, /^See all entries/],
+  },
   { screen: 'records', request: /\/records/, taps: [/^My Health/, /^Records/] },
   { screen: 'article', request: /\/articles\//, taps: [/When is period pain/] },
   {
     screen: 'cards',
     request: /\/payment-methods/,
     taps: [PROFILE, /^Payment/],
+  },
+  { screen: 'notifications', request: /-switches/, taps: [PROFILE] },
+  {
+    screen: 'delete',
+    request: /\/deletion/,
+    taps: [PROFILE, /^Delete account/],
   },
   { screen: 'story', request: /\/words/, taps: [PROFILE, /^My story/] },
   { screen: 'comfort', request: /\/words/, taps: [PROFILE, /^Comfort/] },
@@ -40,6 +52,12 @@ const MEMBER_CASES: Case[] = [
     taps: [PROFILE, /^Privacy/, /^Who opened/],
   },
 ];
+
+const BIO_CASE: Case = {
+  screen: 'bio',
+  request: /\/catalog/,
+  taps: [PROFILE, /^Your bio/],
+};
 
 const tapButtonOrTab = (page: Page, name: RegExp) =>
   page
@@ -76,4 +94,5 @@ export const shootCases = async (
 /** Screens with no saved copy to fall back on, after a failed request and then offline. */
 export const scene = async (stage: Stage) => {
   await shootCases(stage, 'noa', MEMBER_CASES);
+  await shootCases(stage, 'okafor', [BIO_CASE]);
 };

@@ -25,12 +25,6 @@ const beUnder18 = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'under-18');
   await tap(page, 'Back');
 
-  await page.route('**/me/deletion', route => route.abort());
-  await tap(page, 'Delete account');
-  await see(page, 'That didn’t load');
-  await shoot(page, 'delete-failed');
-  await tap(page, 'Back');
-
   await page.route('**/me/access-log', route =>
     route.fulfill({ json: { items: [], next: null } }),
   );

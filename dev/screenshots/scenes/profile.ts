@@ -59,6 +59,9 @@ const lockWithPin = async ({ shoot }: Stage, page: Page) => {
   await enterPin(page, '2718');
   await see(page, 'Change PIN');
   await shoot(page, 'security');
+  await tap(page, 'Change PIN');
+  await shoot(page, 'current-pin');
+  await tap(page, 'Close');
   await tap(page, /^Ask for it/);
   await shoot(page, 'pin-grace');
 
@@ -78,13 +81,19 @@ const beStaff = async ({ phoneOf, shoot }: Stage) => {
   await tap(provider, 'Your bio');
   await see(provider, 'About you');
   await shoot(provider, 'bio');
+  await type(provider, 'About you', '');
+  await shoot(provider, 'bio-empty');
+  await provider.context().setOffline(true);
+  await type(provider, 'About you', 'We go at your pace.');
+  await tap(provider, 'Save bio');
+  await shoot(provider, 'bio-not-saved');
 
   const coordinator = await phoneOf('tess');
   await openTab(coordinator, 'Profile');
   await shoot(coordinator, 'coordinator');
 };
 
-const signOutOffline = async ({ phoneOf, shoot }: Stage) => {
+const beOffline = async ({ phoneOf, shoot }: Stage) => {
   const page = await phoneOf('noa');
   await openTab(page, 'My Health');
   await tap(page, 'New entry');
@@ -95,6 +104,12 @@ const signOutOffline = async ({ phoneOf, shoot }: Stage) => {
   await openTab(page, 'Home');
   await tap(page, 'Profile and settings');
   await shoot(page, 'offline');
+  await tap(page, 'Edit profile');
+  await tap(page, 'Save profile');
+  await shoot(page, 'edit-not-saved');
+  await tap(page, 'Close');
+  await tap(page, 'Visit reminders', 'switch');
+  await shoot(page, 'switch-not-saved');
   await tap(page, 'Sign out');
   await shoot(page, 'sign-out-unsent');
 };
@@ -112,5 +127,5 @@ export const scene = async (stage: Stage) => {
   await manageSignIn(stage, page);
   await lockWithPin(stage, page);
   await beStaff(stage);
-  await signOutOffline(stage);
+  await beOffline(stage);
 };
