@@ -1,4 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import {
@@ -94,7 +95,7 @@ export const Photo = ({ photoId, label, width, height }: Props & Size) => {
         {isFetching ? (
           <ActivityIndicator color={colors.muted} />
         ) : (
-          <Icon icon={ImageOff} />
+          <Icon icon={RefreshCw} color="primaryInk" />
         )}
       </Touchable>
     );
