@@ -2,6 +2,7 @@ import type { Provider } from '@andante/contract/catalog';
 import type { ServiceId } from '@andante/contract/services';
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useCatalog } from '../../../network/catalog';
@@ -11,9 +12,14 @@ import {
 } from '../../common/booking/ProviderSheet';
 import { Section } from '../Section';
 
+/** The warning signs come next, so a large clinic's list must not bury them. */
+const SHOWN_AT_FIRST = 5;
+const SHOWN_PER_TAP = 20;
+
 export const WhoOffersIt = ({ serviceId }: { serviceId: ServiceId }) => {
   const catalog = useCatalog().data;
   const [opened, setOpened] = useState<Provider | null>(null);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const providers = catalog?.providers.filter(provider =>
     provider.serviceIds.includes(serviceId),
   );
@@ -24,7 +30,7 @@ export const WhoOffersIt = ({ serviceId }: { serviceId: ServiceId }) => {
   return (
     <Section title="Who offers it">
       <ListCard>
-        {providers.map(provider => (
+        {providers.slice(0, shown).map(provider => (
           <ListRow
             key={provider.id}
             title={provider.name}
@@ -34,6 +40,14 @@ export const WhoOffersIt = ({ serviceId }: { serviceId: ServiceId }) => {
           />
         ))}
       </ListCard>
+      {providers.length > shown && (
+        <Button
+          title="Show more providers"
+          variant="soft"
+          compact
+          onPress={() => setShown(shown + SHOWN_PER_TAP)}
+        />
+      )}
       {opened && (
         <ProviderSheet
           catalog={catalog}
