@@ -1,6 +1,8 @@
 import { birthDateOn, onboardingInput } from '@andante/contract/account';
+import { useState } from 'react';
 import { Form } from 'react-final-form';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormError } from '../../components/fields/FormFields';
 import { LookAbove } from '../../components/fields/LookAbove';
 import { ProfileFields } from '../../components/fields/ProfileFields';
@@ -24,6 +26,7 @@ export const OnboardingScreen = () => {
   const today = useToday();
   const finish = useFinishOnboarding();
   const signOut = useSignOut();
+  const [isLeaving, setIsLeaving] = useState(false);
 
   return (
     <Form
@@ -33,7 +36,9 @@ export const OnboardingScreen = () => {
     >
       {({ handleSubmit, submitting, submitFailed, hasValidationErrors }) => (
         <Screen
-          header={<Header title="About you" onBack={signOut.mutate} />}
+          header={
+            <Header title="About you" onBack={() => setIsLeaving(true)} />
+          }
           footer={
             <>
               <FormError />
@@ -54,6 +59,18 @@ export const OnboardingScreen = () => {
             <ProfileFields />
             <ConsentFields />
           </Column>
+          {isLeaving && (
+            <ConfirmSheet
+              title="Sign out?"
+              message="What you entered here will be lost. You can sign in and finish any time."
+              keepTitle="Keep setting up"
+              confirmTitle="Sign out"
+              busy={signOut.isPending}
+              error={signOut.error}
+              onConfirm={signOut.mutate}
+              onClose={() => setIsLeaving(false)}
+            />
+          )}
         </Screen>
       )}
     </Form>

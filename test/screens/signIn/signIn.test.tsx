@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { replacePassword } from '../../../server/src/auth/passwords';
+import { insertUser } from '../../builders/people';
 import { openApp, tap, type } from '../../support/openApp';
+import { signIn } from '../../support/person';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -58,6 +60,27 @@ test('a forgotten password is replaced with a mailed code', async () => {
         .passwordHash,
     ).toMatch(/^\$argon2id/),
   );
+});
+
+describe('going back from onboarding', () => {
+  beforeEach(async () => {
+    const newcomer = await insertUser(clinic.context, { role: 'member' });
+    await openApp(clinic, { as: await signIn(clinic, newcomer) });
+    await type('Preferred name', 'Noa');
+    await tap('Back');
+  });
+
+  test('can be taken back with the typing still there', async () => {
+    await tap('Keep setting up');
+
+    expect(screen.getByLabelText('Preferred name')).toHaveDisplayValue('Noa');
+  });
+
+  test('signs out once it is confirmed', async () => {
+    await tap('Sign out');
+
+    expect(await screen.findByText('Email me a code')).toBeOnTheScreen();
+  });
 });
 
 test('a sign-in survives a restart', async () => {
