@@ -100,7 +100,7 @@ export const choose = async (page: Page, label: string, option: string) => {
   await tap(page, label, 'combobox');
   await page.getByRole('menuitem').first().waitFor();
 
-  const search = page.getByLabel(`${label} input`);
+  const search = page.getByLabel('Search', { exact: true });
   if (await search.isVisible()) {
     await search.fill(option);
   }

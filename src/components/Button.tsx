@@ -1,9 +1,12 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorName } from '../styles/colors';
 import { CONTROL_HEIGHT, radii, TOUCH_TARGET } from '../styles/spacing';
 import { useTheme } from '../styles/theme';
 import { Icon, type IconShape } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
+import { useShareOfRow } from './textScale';
 import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'accent' | 'soft' | 'outline' | 'danger' | 'text';
@@ -36,7 +39,7 @@ export interface ButtonProps {
   /** For screen readers, where the title alone says too little. */
   label?: string;
   compact?: boolean;
-  /** Shares a Row equally with its neighbors. */
+  /** Shares a ButtonRow equally with its neighbors. */
   fill?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -54,6 +57,7 @@ export const Button = ({
   disabled,
 }: ButtonProps) => {
   const { colors } = useTheme();
+  const share = useShareOfRow();
   const { ink, ground, border } = disabled
     ? disabledLook(variant)
     : LOOKS[variant];
@@ -67,7 +71,7 @@ export const Button = ({
       style={[
         styles.button,
         compact && styles.compact,
-        fill && styles.fill,
+        fill && share,
         ground && { backgroundColor: colors[ground] },
         border && { borderColor: colors[border] },
       ]}
@@ -84,6 +88,13 @@ export const Button = ({
   );
 };
 
+/** Buttons that `fill`, side by side until large text needs a line for each. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <Row wrap align="stretch">
+    {children}
+  </Row>
+);
+
 const styles = StyleSheet.create({
   button: {
     minHeight: CONTROL_HEIGHT,
@@ -97,6 +108,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   compact: { minHeight: TOUCH_TARGET },
-  fill: { flex: 1 },
   title: { flexShrink: 1 },
 });

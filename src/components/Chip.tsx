@@ -3,6 +3,7 @@ import { radii } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
+import { useShareOfRow } from './textScale';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
   trailingIcon?: IconShape;
   role?: Extract<Role, 'button' | 'checkbox' | 'radio'>;
   label?: string;
+  /** Shares a ButtonRow equally with its neighbors. */
   fill?: boolean;
   disabled?: boolean;
 }
@@ -29,6 +31,7 @@ export const Chip = ({
   disabled,
 }: Props) => {
   const styles = useStyles();
+  const share = useShareOfRow();
   const ink = selected ? 'primaryInk' : 'ink';
 
   return (
@@ -38,15 +41,10 @@ export const Chip = ({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected, fill && styles.fill]}
+      style={[styles.chip, selected && styles.selected, fill && share]}
     >
       {icon && <Icon icon={icon} size={17} color={ink} />}
-      <Text
-        variant="strong"
-        color={ink}
-
-        style={fill ? styles.fill : styles.title}
-      >
+      <Text variant="strong" color={ink} fill={fill} style={styles.title}>
         {title}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={17} color={ink} />}
@@ -70,6 +68,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primarySoft,
   },
-  fill: { flex: 1 },
   title: { flexShrink: 1 },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radii } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
 import { Icon } from './Icon';
+import { Column, Row } from './Layout';
 import { ListRow, type RowContent } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -53,11 +54,12 @@ export const CheckboxRow = ({
     disabled={disabled}
     onPress={() => onChange(!checked)}
   >
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      leading={<CheckMark checked={checked} />}
-    />
+    <Row gap={12}>
+      <CheckMark checked={checked} />
+      <Column fill>
+        <ListRow title={title} subtitle={subtitle} />
+      </Column>
+    </Row>
   </Touchable>
 );
 

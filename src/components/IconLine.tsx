@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../styles/colors';
+import { textStyles } from '../styles/fonts';
 import { Icon, type IconShape } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 
 interface Props {
   icon: IconShape;
@@ -20,7 +22,12 @@ export const IconLine = ({
   children,
 }: Props) => (
   <Row gap={6} align="flex-start" justify={centered ? 'center' : undefined}>
-    <View style={styles.icon}>
+    <View
+      style={[
+        styles.icon,
+        { height: textStyles.body.lineHeight * useTextScale() },
+      ]}
+    >
       <Icon icon={icon} size={17} color={color} />
     </View>
     <Text color={color} style={styles.text}>
@@ -30,6 +37,6 @@ export const IconLine = ({
 );
 
 const styles = StyleSheet.create({
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -1,4 +1,6 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useShareOfRow } from './textScale';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -31,6 +33,18 @@ export const Column = ({
 
 export const Row = ({ gap = 8, align = 'center', style, ...rest }: Props) => (
   <Column gap={gap} align={align} style={[styles.row, style]} {...rest} />
+);
+
+interface SplitProps extends Pick<Props, 'align' | 'children'> {
+  end: ReactNode;
+}
+
+/** Words with a tag, link or note at the end of their line, or under them when large text leaves no room. */
+export const SplitRow = ({ end, align, children }: SplitProps) => (
+  <Row wrap align={align}>
+    <View style={useShareOfRow()}>{children}</View>
+    {end}
+  </Row>
 );
 
 const styles = StyleSheet.create({

@@ -1,11 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CONTROL_HEIGHT } from '../styles/spacing';
 import { Icon, type IconShape } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { Touchable } from './Touchable';
+
+/** Large text that leaves less than this needs the whole line, so the picture goes above it. */
+const WIDTH_FOR_PICTURE = 210;
 
 export interface RowContent {
   title: string;
@@ -35,14 +39,19 @@ export const ListRow = ({
   label,
   onPress,
 }: Props) => {
+  const { width } = useWindowDimensions();
+  const isCrowded = width / useTextScale() < WIDTH_FOR_PICTURE;
+  const picture = icon ? (
+    <Icon icon={icon} color={danger ? 'danger' : 'primaryInk'} />
+  ) : (
+    leading
+  );
+
   const content = (
     <Row gap={12} style={styles.row}>
-      {icon ? (
-        <Icon icon={icon} color={danger ? 'danger' : 'primaryInk'} />
-      ) : (
-        leading
-      )}
+      {!isCrowded && picture}
       <Column fill>
+        {isCrowded && picture && <Row style={styles.above}>{picture}</Row>}
         <Text
           variant={subtitle ? 'label' : 'reading'}
           color={danger ? 'danger' : 'ink'}
@@ -71,5 +80,6 @@ export const ListRow = ({
 
 const styles = StyleSheet.create({
   row: { minHeight: CONTROL_HEIGHT, paddingVertical: 10 },
+  above: { paddingBottom: 4 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -11,7 +11,12 @@ export const Logo = ({ large }: { large?: boolean }) => (
       width={large ? 44 : 36}
       height={large ? 44 : 36}
     />
-    <Text variant={large ? 'title' : 'heading'} role={undefined} color="onBand">
+    <Text
+      variant={large ? 'title' : 'heading'}
+      role={undefined}
+      color="onBand"
+      allowFontScaling={false}
+    >
       Andante
     </Text>
   </Row>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
 import { OfflineBanner } from './OfflineBanner';
+import { Pinned } from './textScale';
 import { type Refreshable, usePullToRefresh } from './usePullToRefresh';
 
 export interface FrameProps {
@@ -40,12 +41,18 @@ export const ScreenFrame = ({
       style={[styles.screen, sunken && styles.sunken]}
     >
       <View style={[styles.statusBar, { height: insets.top }]} />
-      {/* A hero continues the header's band, so the banner can't go between them. */}
-      {hasHero && <OfflineBanner queries={queries} />}
-      {header}
-      {!hasHero && <OfflineBanner queries={queries} />}
+      <Pinned>
+        {/* A hero continues the header's band, so the banner can't go between them. */}
+        {hasHero && <OfflineBanner queries={queries} />}
+        {header}
+        {!hasHero && <OfflineBanner queries={queries} />}
+      </Pinned>
       <View style={styles.body}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <Pinned>{footer}</Pinned>
+        </View>
+      ) : null}
       <View
         style={[footer ? styles.underFooter : null, { height: bottomInset }]}
       />

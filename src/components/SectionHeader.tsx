@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from './Layout';
+import { SplitRow } from './Layout';
 import { Text } from './Text';
 
-/** A heading, with a link or a short note at its end, or under it with large text. */
+/** A heading, with a link or a short note at its end. */
 export const SectionHeader = ({
   title,
   children,
@@ -11,12 +10,9 @@ export const SectionHeader = ({
   title: string;
   children?: ReactNode;
 }) => (
-  <Row wrap>
-    <Text variant="heading" role="heading" style={styles.title}>
+  <SplitRow end={children}>
+    <Text variant="heading" role="heading">
       {title}
     </Text>
-    {children}
-  </Row>
+  </SplitRow>
 );
-
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: '40%' } });

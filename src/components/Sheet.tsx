@@ -9,14 +9,16 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii } from '../styles/spacing';
+import { useIsCovered } from '../shared/hooks/useIsCovered';
+import { MAX_TEXT_SCALE } from '../styles/fonts';
+import { radii, SHEET_GUTTER } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
 import { AnnouncedText } from './AnnouncedText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { useIsCovered } from '../shared/hooks/useIsCovered';
+import { Pinned, TextScaleLimit } from './textScale';
 
 export interface SheetProps {
   title: string;
@@ -44,15 +46,14 @@ const DiscardQuestion = ({
   </>
 );
 
-/** A bottom sheet, open while it is mounted. iOS can't swap one for another: change its content instead. */
-export const Sheet = ({
+/** A sheet's title, buttons and ways to close, around content that does its own scrolling. */
+export const SheetFrame = ({
   title,
-  subtitle,
   onClose,
   hasUnsavedWork,
   footer,
   children,
-}: SheetProps) => {
+}: Omit<SheetProps, 'subtitle'>) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
@@ -98,11 +99,10 @@ export const Sheet = ({
           style={[styles.sheet, { paddingBottom: insets.bottom + 4 }]}
         >
           <View style={styles.handle} />
-          <Row align="flex-start" style={styles.section}>
-            <Column fill gap={2} style={styles.titles}>
-              <Text variant="title">{title}</Text>
-              {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-            </Column>
+          <Row align="flex-start" style={styles.top}>
+            <Text variant="title" fill style={styles.title}>
+              {title}
+            </Text>
             <IconButton
               icon={X}
               label="Close"
@@ -110,21 +110,36 @@ export const Sheet = ({
               onPress={dismiss}
             />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {/* The sheet may have been opened from something pinned. */}
+          <TextScaleLimit value={MAX_TEXT_SCALE}>{children}</TextScaleLimit>
           {actions ? (
-            <Column gap={8} style={styles.section}>
-              {actions}
+            <Column gap={8} style={styles.actions}>
+              <Pinned>{actions}</Pinned>
             </Column>
           ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+};
+
+/** A bottom sheet, open while it is mounted. iOS can't swap one for another: change its content instead. */
+export const Sheet = ({ subtitle, children, ...frame }: SheetProps) => {
+  const styles = useStyles();
+
+  return (
+    <SheetFrame {...frame}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.page}
+      >
+        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        <Column gap={12} style={styles.content}>
+          {children}
+        </Column>
+      </ScrollView>
+    </SheetFrame>
   );
 };
 
@@ -145,8 +160,10 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.line,
   },
-  titles: { paddingTop: 4 },
-  section: { paddingHorizontal: 20, paddingBottom: 12 },
+  top: { paddingHorizontal: SHEET_GUTTER },
+  title: { paddingTop: 6 },
+  actions: { paddingHorizontal: SHEET_GUTTER, paddingBottom: 12 },
   scroll: { flexGrow: 0, marginBottom: 8 },
-  content: { gap: 12, paddingHorizontal: 20, paddingBottom: 4 },
+  page: { paddingHorizontal: SHEET_GUTTER, paddingBottom: 4 },
+  content: { paddingTop: 12 },
 }));

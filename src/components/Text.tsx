@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName, Tint } from '../styles/colors';
-import { textStyles, type TextVariant } from '../styles/fonts';
+import { HEADING_SCALES, textStyles, type TextVariant } from '../styles/fonts';
 import { useTheme } from '../styles/theme';
+import { TextScaleLimit } from './textScale';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -23,12 +25,13 @@ export const Text = ({
   ...rest
 }: Props) => {
   const { colors, tints } = useTheme();
+  const limit = useContext(TextScaleLimit);
   const isLarge = variant === 'title' || variant === 'display';
 
   return (
     <NativeText
       role={isLarge ? 'heading' : undefined}
-      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      maxFontSizeMultiplier={Math.min(HEADING_SCALES[variant] ?? limit, limit)}
       style={[
         textStyles[variant],
         { color: tint ? tints[tint].ink : colors[color] },

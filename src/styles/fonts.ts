@@ -39,6 +39,15 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+export const MAX_TEXT_SCALE = 2;
+
+/** Big type grows less with large text, as it does in the phone's own apps. */
+export const HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.7,
+};
+
 const LONG_NAME = 16;
 
 /** A long name is set smaller, so that its words stay whole. */

@@ -1,4 +1,5 @@
 export const GUTTER = 16;
+export const SHEET_GUTTER = 20;
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 50;
 

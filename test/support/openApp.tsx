@@ -73,7 +73,7 @@ export const type = async (label, text) =>
 
 export const choose = async (label, option) => {
   await tap(label, 'combobox');
-  const search = screen.queryByLabelText(`${label} input`);
+  const search = screen.queryByLabelText('Search');
   if (search) {
     fireEvent.changeText(search, option);
   }

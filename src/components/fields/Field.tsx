@@ -3,7 +3,7 @@ import { fonts } from '../../styles/fonts';
 import { CONTROL_HEIGHT, radii, TOUCH_TARGET } from '../../styles/spacing';
 import { themedStyles } from '../../styles/theme';
 import { AnnouncedText } from '../AnnouncedText';
-import { Column, Row } from '../Layout';
+import { Column, SplitRow } from '../Layout';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -23,16 +23,17 @@ export const Field = ({
   children,
 }: FieldProps & { children: ReactNode }) => (
   <Column gap={6}>
-    <Row>
-      <Text variant="strong" fill>
-        {label}
-      </Text>
-      {note ? (
-        <Text variant="caption" color="muted">
-          {note}
-        </Text>
-      ) : null}
-    </Row>
+    <SplitRow
+      end={
+        note ? (
+          <Text variant="caption" color="muted">
+            {note}
+          </Text>
+        ) : null
+      }
+    >
+      <Text variant="strong">{label}</Text>
+    </SplitRow>
     {children}
     {error ? (
       <AnnouncedText role="alert" color="danger">

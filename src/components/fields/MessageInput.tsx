@@ -1,5 +1,5 @@
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { fonts } from '../../styles/fonts';
+import { fonts, MAX_TEXT_SCALE } from '../../styles/fonts';
 import { TOUCH_TARGET } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
 
@@ -15,6 +15,7 @@ export const MessageInput = (
       <TextInput
         multiline
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         style={styles.input}
         {...props}
       />

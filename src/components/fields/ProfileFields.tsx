@@ -1,8 +1,9 @@
 import { STATE_NAMES } from '@andante/contract/states';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useToday } from '../../shared/hooks/useNow';
 import { Row } from '../Layout';
+import { useTextScale } from '../textScale';
 import { FormDate, FormSelect, FormText, useFormField } from './FormFields';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
@@ -26,9 +27,17 @@ const PRONOUN_OPTIONS = [
   { value: UNSAID, label: 'Leave out' },
 ];
 
+/** With less room than this, birth date and pronouns take a line each. */
+const HALF_WIDTH = 160;
+
 /** A member's name, birth date, pronouns, state and phone, inside a form. */
 export const ProfileFields = () => {
   const today = useToday();
+  const half = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: HALF_WIDTH * useTextScale(),
+  };
   const pronouns = useFormField<string>('pronouns');
   const [choice, setChoice] = useState<string | null>(null);
   const savedChoice =
@@ -52,7 +61,7 @@ export const ProfileFields = () => {
         autoCorrect={false}
       />
       <Row gap={12} align="flex-start" wrap>
-        <View style={styles.half}>
+        <View style={half}>
           <FormDate
             name="dateOfBirth"
             label="Birth date"
@@ -60,7 +69,7 @@ export const ProfileFields = () => {
             opensAt="2000-01-01"
           />
         </View>
-        <View style={styles.half}>
+        <View style={half}>
           <SelectField
             label="Pronouns"
             note="Optional"
@@ -98,5 +107,3 @@ export const ProfileFields = () => {
     </>
   );
 };
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 160 } });

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_TEXT_SCALE } from '../../styles/fonts';
 import { useTheme } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -26,6 +27,7 @@ export const SearchField = ({ label, value, onChangeText, onBand }: Props) => {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         value={value}
         onChangeText={onChangeText}
         maxLength={100}

@@ -1,16 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, useRef } from 'react';
-import { StatusBar } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { StatusBar, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseWhenInterrupted } from '../../shared/hooks/useCloseWhenInterrupted';
 import { useIsCovered } from '../../shared/hooks/useIsCovered';
-import { fonts } from '../../styles/fonts';
+import { fonts, MAX_TEXT_SCALE } from '../../styles/fonts';
 import { radii } from '../../styles/spacing';
 import { themedStyles, useTheme } from '../../styles/theme';
 import { Icon } from '../Icon';
 import type { Option } from '../Tabs';
 import { Field, type FieldProps, useFieldStyles } from './Field';
+import { SearchField } from './SearchField';
 
 export interface SelectFieldProps extends FieldProps {
   options: Option<string>[];
@@ -21,6 +22,27 @@ export interface SelectFieldProps extends FieldProps {
 
 const MAX_LIST_HEIGHT = 280;
 
+/** The dropdown's own search box sits in a touchable that hides it from VoiceOver. */
+const ListSearch = ({ onSearch }: { onSearch(text: string): void }) => {
+  const [text, setText] = useState('');
+
+  return (
+    <View style={useStyles().search}>
+      <SearchField
+        label="Search"
+        value={text}
+        onChangeText={typed => {
+          setText(typed);
+          onSearch(typed);
+        }}
+      />
+    </View>
+  );
+};
+
+const renderSearch = (onSearch: (text: string) => void) => (
+  <ListSearch onSearch={onSearch} />
+);
 const renderChevron = () => <Icon icon={ChevronDown} />;
 
 export const SelectField = ({
@@ -59,16 +81,17 @@ export const SelectField = ({
         mode={searchable ? 'modal' : 'default'}
         backgroundColor={searchable ? colors.scrim : undefined}
         search={searchable}
-        searchPlaceholder="Search"
-        searchPlaceholderTextColor={colors.muted}
+        renderInputSearch={renderSearch}
         autoScroll={false}
         inverted={false}
         maxHeight={MAX_LIST_HEIGHT}
         fontFamily={fonts.regular}
         activeColor={colors.primarySoft}
-        iconColor={colors.muted}
         renderRightIcon={renderChevron}
-        selectedTextProps={{ numberOfLines: 1 }}
+        selectedTextProps={{
+          numberOfLines: 1,
+          maxFontSizeMultiplier: MAX_TEXT_SCALE,
+        }}
         style={[
           fieldStyles.box,
           styles.box,
@@ -81,7 +104,6 @@ export const SelectField = ({
         placeholderStyle={[styles.value, styles.placeholder]}
         selectedTextStyle={[styles.value, styles.text]}
         itemTextStyle={styles.text}
-        inputSearchStyle={styles.search}
       />
     </Field>
   );
@@ -108,5 +130,5 @@ const useStyles = themedStyles(({ colors }) => ({
   value: { paddingVertical: 14 },
   placeholder: { color: colors.muted },
   text: { color: colors.ink },
-  search: { color: colors.ink, borderRadius: 8, borderColor: colors.outline },
+  search: { padding: 6 },
 }));

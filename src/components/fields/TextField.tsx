@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_TEXT_SCALE } from '../../styles/fonts';
 import { useTheme } from '../../styles/theme';
 import { formatCount } from '../../utils/words';
 import { Icon, type IconShape } from '../Icon';
@@ -52,6 +53,7 @@ export const TextField = ({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           multiline={lines !== undefined}
           // A box grows with its text. If it could scroll, iOS wouldn't scroll the screen to follow the caret.
           scrollEnabled={lines === undefined}

@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect } from 'react';
 import { IconLine } from '../../components/IconLine';
-import { Column, Row } from '../../components/Layout';
+import { SplitRow } from '../../components/Layout';
 import { Link } from '../../components/Link';
 import { useNoticeSwitches } from '../../network/notices';
 import { useNotificationPermission } from '../../shared/hooks/useNotificationPermission';
@@ -35,16 +35,17 @@ export const RemindersLine = ({ visit }: { visit: Visit }) => {
   }
   if (permission === 'refused') {
     return (
-      <Row>
-        <Column fill>
-          <IconLine icon={BellOff}>Reminders are off on this phone</IconLine>
-        </Column>
-        <Link
-          title="Settings"
-          label="Open Settings"
-          onPress={permissions.openSettings}
-        />
-      </Row>
+      <SplitRow
+        end={
+          <Link
+            title="Settings"
+            label="Open Settings"
+            onPress={permissions.openSettings}
+          />
+        }
+      >
+        <IconLine icon={BellOff}>Reminders are off on this phone</IconLine>
+      </SplitRow>
     );
   }
 

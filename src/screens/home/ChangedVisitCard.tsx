@@ -3,7 +3,7 @@ import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -47,7 +47,7 @@ export const ChangedVisitCard = ({ visit }: { visit: Visit }) => {
           )}
         </Column>
       </Row>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           fill
           compact
@@ -56,7 +56,7 @@ export const ChangedVisitCard = ({ visit }: { visit: Visit }) => {
           onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
         />
         {isCancelled && <Button fill compact title="Rebook" onPress={rebook} />}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 };

@@ -4,7 +4,7 @@ import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import { CategoryArch } from '../../components/Arches';
-import { Column, Row } from '../../components/Layout';
+import { Column, Row, SplitRow } from '../../components/Layout';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -23,16 +23,17 @@ export const NextVisit = ({ visit }: { visit: Visit }) => {
 
   return (
     <>
-      <Row>
-        <Text color="muted" fill>
-          Your next visit
-        </Text>
-        {canJoin(visit, now) ? (
-          <Tag title="Ready to join" tint="accent" icon={Video} />
-        ) : (
-          <VisitStatusTag status={visit.status} />
-        )}
-      </Row>
+      <SplitRow
+        end={
+          canJoin(visit, now) ? (
+            <Tag title="Ready to join" tint="accent" icon={Video} />
+          ) : (
+            <VisitStatusTag status={visit.status} />
+          )
+        }
+      >
+        <Text color="muted">Your next visit</Text>
+      </SplitRow>
       <Touchable
         onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
       >

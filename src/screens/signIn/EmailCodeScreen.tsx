@@ -13,11 +13,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { Form } from 'react-final-form';
 import { emailCodeArt } from '../../assets/art/scenes';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { FormError, FormText } from '../../components/fields/FormFields';
 import { Header } from '../../components/Header';
 import { IconLine } from '../../components/IconLine';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { ErrorNote, Note } from '../../components/Note';
 import { SceneArt } from '../../components/SceneArt';
 import { Screen } from '../../components/Screen';
@@ -96,7 +96,7 @@ export const EmailCodeScreen = ({
               No rush. Your code works for {CODE_MINUTES} minutes.
             </IconLine>
             <Column gap={12}>
-              <Row align="stretch">
+              <ButtonRow>
                 <Button
                   title="Send a new code"
                   variant="soft"
@@ -114,7 +114,7 @@ export const EmailCodeScreen = ({
                   fill
                   onPress={navigation.goBack}
                 />
-              </Row>
+              </ButtonRow>
               {newCode.isSuccess && (
                 <Note icon={MailCheck}>
                   We sent a new code. The earlier one no longer works.

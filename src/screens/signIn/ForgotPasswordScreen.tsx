@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/fields/FormFields';
 import { Header } from '../../components/Header';
 import { Intro } from '../../components/Intro';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useRequestCode } from '../../network/signIn';
 import { formHandlers } from '../../utils/forms';
@@ -37,12 +38,14 @@ export const ForgotPasswordScreen = ({
             />
           }
         >
-          <Intro
-            title="It happens"
-            message="We’ll email you a code, and you can choose a new password. Your other devices will be signed out."
-          />
-          <EmailField onSubmitEditing={() => handleSubmit()} />
-          <FormError />
+          <Column gap={16}>
+            <Intro
+              title="It happens"
+              message="We’ll email you a code, and you can choose a new password. Your other devices will be signed out."
+            />
+            <EmailField onSubmitEditing={() => handleSubmit()} />
+            <FormError />
+          </Column>
         </Screen>
       )}
     </Form>

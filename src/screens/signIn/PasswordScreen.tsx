@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { FormError, FormText } from '../../components/fields/FormFields';
 import { Header } from '../../components/Header';
 import { Intro } from '../../components/Intro';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useLogIn } from '../../network/signIn';
 import { formHandlers } from '../../utils/forms';
@@ -34,29 +35,31 @@ export const PasswordScreen = ({
             <Button title="Sign in" busy={submitting} onPress={handleSubmit} />
           }
         >
-          <Intro
-            title="Welcome back"
-            message="Use the password that you set in your profile."
-          />
-          <EmailField />
-          <FormText
-            name="password"
-            label="Password"
-            icon={Lock}
-            secureTextEntry
-            autoComplete="current-password"
-            autoCapitalize="none"
-            returnKeyType="go"
-            onSubmitEditing={() => handleSubmit()}
-          />
-          <FormError />
-          <Button
-            title="Forgot your password?"
-            variant="text"
-            onPress={() =>
-              navigation.navigate('ForgotPassword', { email: values?.email })
-            }
-          />
+          <Column gap={16}>
+            <Intro
+              title="Welcome back"
+              message="Use the password that you set in your profile."
+            />
+            <EmailField />
+            <FormText
+              name="password"
+              label="Password"
+              icon={Lock}
+              secureTextEntry
+              autoComplete="current-password"
+              autoCapitalize="none"
+              returnKeyType="go"
+              onSubmitEditing={() => handleSubmit()}
+            />
+            <FormError />
+            <Button
+              title="Forgot your password?"
+              variant="text"
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: values?.email })
+              }
+            />
+          </Column>
         </Screen>
       )}
     </Form>

@@ -48,8 +48,8 @@ export const WelcomeScreen = () => {
         contentContainerStyle={styles.page}
       >
         <View style={styles.band}>
-          <Column gap={10} style={styles.words}>
-            <Row justify="space-between" wrap style={styles.top}>
+          <Column gap={isShort ? 6 : 10} style={styles.words}>
+            <Row justify="space-between" wrap style={!isShort && styles.top}>
               <Logo large />
               <Touchable onPress={() => navigation.navigate('HelpNow')}>
                 <Text variant="strong" color="onBand" style={styles.help}>
@@ -60,7 +60,7 @@ export const WelcomeScreen = () => {
             <Text variant={isShort ? 'title' : 'display'} color="onBand">
               Care at{isShort ? ' ' : '\n'}your pace
             </Text>
-            <Text variant="reading" color="onBandMuted">
+            <Text variant={isShort ? 'body' : 'reading'} color="onBandMuted">
               Gynecology, counseling and healthy living for women+, with time to
               talk it through.
             </Text>
@@ -98,6 +98,7 @@ export const WelcomeScreen = () => {
                 <Button
                   title="Sign in with a password"
                   variant="text"
+                  compact
                   onPress={() =>
                     navigation.navigate('Password', { email: values?.email })
                   }
@@ -114,8 +115,8 @@ export const WelcomeScreen = () => {
 const useStyles = themedStyles(({ colors }) => ({
   page: { flexGrow: 1 },
   band: { flexGrow: 1, backgroundColor: colors.band },
-  words: { paddingHorizontal: 24, paddingTop: 16 },
-  top: { paddingBottom: 12 },
+  words: { paddingHorizontal: 24, paddingTop: 4 },
+  top: { paddingVertical: 12 },
   help: { textDecorationLine: 'underline' },
   scene: { flexGrow: 1, minHeight: 240 },
   form: {

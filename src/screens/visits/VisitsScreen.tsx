@@ -1,5 +1,3 @@
-import { dayIn } from '@andante/contract/time';
-import { zoneOfVisit } from '@andante/contract/visitRules';
 import type { Visit, VisitListQuery } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -14,11 +12,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { type Option, Segmented } from '../../components/Tabs';
 import { useAlerts } from '../../network/alerts';
 import { useUnreadNotices } from '../../network/notices';
-import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useToday } from '../../shared/hooks/useNow';
 import { countOf } from '../../utils/words';
 import { BookVisitButton } from '../common/booking/BookVisitButton';
 import { useMyVisits } from '../common/visit/useMyVisits';
+import { useVisitDay } from '../common/visit/useVisitDay';
 import { periodOf } from './periodOf';
 import { VisitCard } from './VisitCard';
 
@@ -37,7 +35,7 @@ const EMPTY = {
 
 export const VisitsScreen = () => {
   const navigation = useNavigation();
-  const zone = useDeviceZone();
+  const { dayOf } = useVisitDay();
   const today = useToday();
   const alerts = useAlerts();
   const [when, setWhen] = useState<When>('upcoming');
@@ -59,7 +57,6 @@ export const VisitsScreen = () => {
     },
   ];
 
-  const dayOf = (visit: Visit) => dayIn(visit.start, zoneOfVisit(visit, zone));
   const periods = visits.map(visit => periodOf(dayOf(visit), today, when));
 
   return (

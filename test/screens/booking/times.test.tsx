@@ -7,7 +7,7 @@ import {
   see,
   TEN_TOMORROW,
 } from '../../support/bookingSteps';
-import { openApp, tap } from '../../support/openApp';
+import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -24,6 +24,7 @@ const searchFromTexas = async () => {
   await openApp(clinic, { as: member });
   await openTimes();
   await tap('Joining from: New York');
+  await type('Search', 'tex');
   await tap('Texas', 'radio');
 };
 

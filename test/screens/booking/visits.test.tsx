@@ -23,11 +23,16 @@ describe('a virtual visit from 2:00 to 2:30 PM', () => {
     return openApp(clinic, { as: member });
   };
 
+  test.each(['14:01', '14:44'])('can be joined from Home at %s', async time => {
+    await openAppAt(time);
+
+    expect(await screen.findByLabelText('Join')).toBeEnabled();
+  });
+
   test.each(['14:01', '14:44'])(
-    'can be joined from Home and Upcoming at %s',
+    'can be joined from Upcoming at %s',
     async time => {
       await openAppAt(time);
-      expect(await screen.findByLabelText('Join')).toBeEnabled();
 
       await openTab('Visits');
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ALDER_HOUSE } from '../../builders/catalog';
+import { insertProvider } from '../../builders/people';
 import { openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
@@ -123,6 +124,39 @@ describe('a service page', () => {
   });
 });
 
+describe('a clinic with twelve providers', () => {
+  const listedProviders = () => screen.findAllByText('Gynecologist · she/her');
+
+  beforeEach(async () => {
+    for (const name of [...'ABCDEFGHI', 'José Peña']) {
+      await insertProvider(clinic.context, { preferredName: `Dr. ${name}` });
+    }
+    await openServices();
+    await tap(/^Birth control/);
+  });
+
+  test('a service page starts with five of them', async () => {
+    expect(await listedProviders()).toHaveLength(5);
+  });
+
+  test('a service page shows the rest when asked', async () => {
+    await tap('Show more providers');
+
+    expect(await listedProviders()).toHaveLength(12);
+  });
+
+  test('the provider filter finds a name typed without its accents', async () => {
+    await tap('See times');
+    await tap('Provider: Any provider');
+
+    await type('Search', 'pena jose');
+
+    expect(
+      screen.getByRole('radio', { name: /Gynecologist/ }),
+    ).toHaveTextContent(/José Peña/);
+  });
+});
+
 test('a booked visit shows how to prepare', async () => {
   const { member } = await clinic.bookedVisit({
     serviceId: 'uti',
@@ -233,7 +267,7 @@ describe('Get help now, signed out and offline', () => {
     return app.phone.device;
   };
 
-  test('a helpline’s number is dialled', async () => {
+  test('a helpline’s number is dialed', async () => {
     const device = await openHelp();
 
     await tap('Call 800-656-4673');

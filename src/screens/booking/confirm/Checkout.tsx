@@ -4,7 +4,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { ListCard } from '../../../components/Card';
 import { CheckboxRow } from '../../../components/Choices';
 import { TextField } from '../../../components/fields/TextField';
 import { Header } from '../../../components/Header';
@@ -121,6 +120,14 @@ export const Checkout = ({
           onChooseTime={exits.chooseAnotherTime}
           onLeave={exits.leave}
         >
+          {forMember && !lacksCard && (
+            <CheckboxRow
+              title={`${forMember.name} agreed to this time and the ${price} charge`}
+              checked={memberAgreed}
+              disabled={isUnderWay}
+              onChange={setMemberAgreed}
+            />
+          )}
           {mainAction()}
         </CheckoutFooter>
       }
@@ -150,16 +157,6 @@ export const Checkout = ({
         priceCents={priceCents}
         onChange={isUnderWay ? undefined : () => setIsChoosingCard(true)}
       />
-      {forMember && !lacksCard && (
-        <ListCard>
-          <CheckboxRow
-            title={`${forMember.name} agreed to this time and the ${price} charge`}
-            checked={memberAgreed}
-            disabled={isUnderWay}
-            onChange={setMemberAgreed}
-          />
-        </ListCard>
-      )}
       {isChoosingCard && (
         <CardSheet
           cards={cards}

@@ -64,7 +64,7 @@ export const CheckoutFooter = (props: Props) => {
   if (!isOnline && stage !== 'paying') {
     return (
       <Note icon={CloudOff} tint="neutral" title="Booking needs a connection">
-        You can carry on when you’re back online.
+        You can continue when you’re back online.
       </Note>
     );
   }

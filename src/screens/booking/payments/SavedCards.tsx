@@ -3,7 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { emptyRecordsArt } from '../../../assets/art/scenes';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
@@ -52,7 +52,7 @@ const SavedCard = ({
         {card.isDefault && <Tag title="Default" />}
       </Row>
       <ErrorNote error={chooseDefault.error} />
-      <Row align="stretch">
+      <ButtonRow>
         {!card.isDefault && !isExpired && (
           <Button
             fill
@@ -72,7 +72,7 @@ const SavedCard = ({
           variant="danger"
           onPress={onRemove}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 };

@@ -1,9 +1,10 @@
 import { slotInstant } from '@andante/contract/booking';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Column, Row } from '../../../components/Layout';
+import { Column, SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { Text } from '../../../components/Text';
+import { useTextScale } from '../../../components/textScale';
 import { Touchable } from '../../../components/Touchable';
 import { useToday } from '../../../shared/hooks/useNow';
 import { radii } from '../../../styles/spacing';
@@ -15,6 +16,9 @@ import {
   type Schedule,
   TIMES_IN_A_ROW,
 } from './openDays';
+
+/** Fits "10:00 AM" at the usual text size. Large text puts fewer times in a row. */
+const TIME_WIDTH = 78;
 
 interface Props extends OpenDay {
   schedule: Schedule;
@@ -30,6 +34,7 @@ export const DayTimes = ({
   onChoose,
 }: Props) => {
   const styles = useStyles();
+  const minWidth = TIME_WIDTH * useTextScale();
   const [showsAll, setShowsAll] = useState(false);
   const dayName = formatNearDay(day, useToday(zone));
   const few = aFewOf(starts);
@@ -40,24 +45,25 @@ export const DayTimes = ({
 
   return (
     <Column gap={8}>
-      <Row>
-        <Text variant="strong" fill>
-          {dayName}
-        </Text>
-        {starts.length > few.length && (
-          <Link
-            title={toggleTitle}
-            label={`${toggleTitle}: ${dayName} with ${provider.shortName}`}
-            onPress={() => setShowsAll(!showsAll)}
-          />
-        )}
-      </Row>
+      <SplitRow
+        end={
+          starts.length > few.length && (
+            <Link
+              title={toggleTitle}
+              label={`${toggleTitle}: ${dayName} with ${provider.shortName}`}
+              onPress={() => setShowsAll(!showsAll)}
+            />
+          )
+        }
+      >
+        <Text variant="strong">{dayName}</Text>
+      </SplitRow>
       <View role="radiogroup" style={styles.grid}>
         {shown.map(start => {
           const time = formatTime(slotInstant(start), zone);
           const isChosen = start === chosenStart;
           return (
-            <View key={start} style={styles.cell}>
+            <View key={start} style={[styles.cell, { minWidth }]}>
               <Touchable
                 role="radio"
                 aria-label={`${dayName} at ${time} with ${provider.shortName}`}

@@ -9,9 +9,10 @@ import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { ButtonRow } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { type IconShape, IconTile } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { formatDayRange } from '../../../utils/dates';
@@ -58,7 +59,7 @@ const FilterChip = ({
     width / fontScale >= WIDTH_FOR_ICONS && value.length <= LETTERS_BESIDE_ICON;
 
   return (
-    <Row fill gap={0}>
+    <>
       <Chip
         fill
         title={value}
@@ -70,7 +71,7 @@ const FilterChip = ({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && children(() => setIsOpen(false))}
-    </Row>
+    </>
   );
 };
 
@@ -221,11 +222,11 @@ export const FilterChips = (props: Props) => {
 
   return (
     <Column gap={8}>
-      <Row>
+      <ButtonRow>
         <ModeFilter {...props} />
         <ProviderFilter {...props} />
-      </Row>
-      <Row>
+      </ButtonRow>
+      <ButtonRow>
         {filters.mode === 'virtual' ? (
           <StateFilter {...props} />
         ) : (
@@ -240,7 +241,7 @@ export const FilterChips = (props: Props) => {
             <DatesSheet range={filters} onChoose={onChange} onClose={close} />
           )}
         </FilterChip>
-      </Row>
+      </ButtonRow>
     </Column>
   );
 };

@@ -9,10 +9,10 @@ import { dayIn } from '@andante/contract/time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { emptyOpeningsArt } from '../../../assets/art/scenes';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
 import { SceneArt } from '../../../components/SceneArt';
@@ -94,7 +94,7 @@ export const NoOpenings = (props: Props) => {
       <NextOpening {...props} />
       <Column gap={8}>
         {isMember && <WatchButton search={search} />}
-        <Row align="stretch">
+        <ButtonRow>
           {isUnlicensed && modes.includes('in_person') && (
             <Button
               fill
@@ -112,7 +112,7 @@ export const NoOpenings = (props: Props) => {
             />
           )}
           {isMember && <MessageButton serviceName={booking.service.name} />}
-        </Row>
+        </ButtonRow>
       </Column>
     </>
   );

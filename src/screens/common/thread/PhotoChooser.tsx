@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
@@ -46,7 +46,7 @@ export const PhotoChooser = ({ onPick }: { onPick(uri: string): void }) => {
   return (
     <Column gap={8}>
       <ErrorNote error={problem && PROBLEMS[problem]} />
-      <Row>
+      <ButtonRow>
         {problem === 'cameraOff' ? (
           <Button
             title="Open Settings"
@@ -76,7 +76,7 @@ export const PhotoChooser = ({ onPick }: { onPick(uri: string): void }) => {
           fill
           onPress={() => open('library')}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 };

@@ -1,5 +1,5 @@
 import type { Visit } from '@andante/contract/visits';
-import { Row } from '../../../components/Layout';
+import { ButtonRow } from '../../../components/Button';
 import { ArrivalButton } from './ArrivalButton';
 import { DelayNote } from './DelayNote';
 import { JoinButton } from './JoinButton';
@@ -9,10 +9,10 @@ import { TopicsButton } from './TopicsButton';
 export const VisitDayActions = ({ visit }: { visit: Visit }) => (
   <>
     <DelayNote visit={visit} />
-    <Row align="stretch">
+    <ButtonRow>
       <TopicsButton visit={visit} />
       <JoinButton visit={visit} />
-    </Row>
+    </ButtonRow>
     <ArrivalButton visit={visit} />
   </>
 );

@@ -1,5 +1,5 @@
 import { Button } from '../../../components/Button';
-import { Column, Row } from '../../../components/Layout';
+import { Column, SplitRow } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { formatPrice } from '../../../utils/words';
@@ -18,14 +18,17 @@ export const BookingBar = ({ booking }: { booking: ServiceBooking }) => {
       ? 'Billed by the clinic'
       : 'Paid when you book';
   return (
-    <Row gap={12}>
-      <Column accessible fill>
+    <SplitRow
+      end={
+        <Button title="See times" fill disabled={!isOnline} onPress={book} />
+      }
+    >
+      <Column accessible>
         <Text variant="title" role="none">
           {formatPrice(offer.service.priceCents)}
         </Text>
         <Text color="muted">{isOnline ? howPaid : 'Go online to book'}</Text>
       </Column>
-      <Button title="See times" fill disabled={!isOnline} onPress={book} />
-    </Row>
+    </SplitRow>
   );
 };

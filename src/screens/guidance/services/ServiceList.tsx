@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ListCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconLine } from '../../../components/IconLine';
-import { Row } from '../../../components/Layout';
+import { Row, SplitRow } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatPrice } from '../../../utils/words';
@@ -39,12 +39,9 @@ const ServiceRow = ({ offer, onPress }: { offer: Offer; onPress(): void }) => {
       onPress={onPress}
       style={styles.row}
     >
-      <Row align="flex-start">
-        <Text variant="label" fill>
-          {name}
-        </Text>
-        <Text variant="label">{price}</Text>
-      </Row>
+      <SplitRow align="flex-start" end={<Text variant="label">{price}</Text>}>
+        <Text variant="label">{name}</Text>
+      </SplitRow>
       <Row gap={12} wrap style={styles.facts}>
         <IconLine icon={Clock}>{durationMin} min</IconLine>
         {modes.map(mode => (

@@ -9,18 +9,15 @@ import {
 } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { useCoordinatorFirstName } from '../../../network/chat';
 import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useUser } from '../../../shared/hooks/useUser';
 import { changeTerms } from '../../common/booking/bookingWords';
 import { useBookAgain } from '../../common/booking/useBookAgain';
-import { useOpenChat } from '../../common/useOpenTab';
 import { AskToMoveButton } from '../../common/visit/AskToMoveButton';
+import { AskAboutVisitButton } from '../AskAboutVisitButton';
 import { sameKindAs } from './sameKindAs';
 
 /** The week of new times that is offered first has the visit in its middle. */
@@ -72,7 +69,7 @@ export const ChangeActions = ({
       <Text color="muted" centered>
         {isOnline ? changeTerms(visit, zone, now) : 'Changes need a connection'}
       </Text>
-      <Row align="stretch">
+      <ButtonRow>
         {isMember && !isFreeChangeFor(user, visit, now) ? (
           <AskToMoveButton fill variant="outline" visit={visit} />
         ) : (
@@ -91,26 +88,18 @@ export const ChangeActions = ({
           disabled={!isOnline}
           onPress={onCancel}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 };
 
 export const AfterVisitActions = ({ visit }: { visit: Visit }) => {
-  const coordinator = useCoordinatorFirstName();
-  const openChat = useOpenChat();
   const bookAgain = useBookAgain();
 
   return (
-    <Row align="stretch">
-      <Button
-        fill
-        title={`Ask ${coordinator ?? 'us'}`}
-        icon={MessageCircle}
-        variant="soft"
-        onPress={openChat}
-      />
+    <ButtonRow>
+      <AskAboutVisitButton visit={visit} />
       <Button fill title="Book again" onPress={() => bookAgain(visit)} />
-    </Row>
+    </ButtonRow>
   );
 };

@@ -2,8 +2,7 @@ import { isUpcoming, joinOpensAt } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { View } from 'react-native';
 import { CategoryArch } from '../../../components/Arches';
-import { Column, Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
+import { BandIdentity } from '../../../components/BandIdentity';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useNow } from '../../../shared/hooks/useNow';
@@ -21,16 +20,12 @@ export const VisitBand = ({ visit }: { visit: Visit }) => {
 
   return (
     <View style={styles.band}>
-      <Row gap={12} wrap>
-        <CategoryArch category={visit.service.category} />
-        <Column style={styles.names}>
-          <Text variant="heading" role="heading" color="onBand">
-            {visit.service.name}
-          </Text>
-          <Text color="onBandMuted">with {visit.provider.name}</Text>
-        </Column>
-        <VisitStatusTag status={visit.status} />
-      </Row>
+      <BandIdentity
+        name={visit.service.name}
+        picture={<CategoryArch category={visit.service.category} />}
+        facts={[`with ${visit.provider.name}`]}
+        tag={<VisitStatusTag status={visit.status} />}
+      />
       <TimeAndPlace
         visit={visit}
         color="onBand"
@@ -47,11 +42,9 @@ export const VisitBand = ({ visit }: { visit: Visit }) => {
 const useStyles = themedStyles(({ colors }) => ({
   band: {
     gap: 12,
-    paddingHorizontal: 20,
+    paddingHorizontal: GUTTER,
     paddingTop: 2,
     paddingBottom: GUTTER,
     backgroundColor: colors.band,
   },
-  // With less room than this, the status moves to a line of its own.
-  names: { flexGrow: 1, flexBasis: 150 },
 }));

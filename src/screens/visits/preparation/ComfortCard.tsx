@@ -14,7 +14,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { ErrorNote } from '../../../components/Note';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -84,19 +84,20 @@ export const ComfortCard = ({ visit, preparation }: Props) => {
         <Text color="muted">Also: {others.join(', ')}.</Text>
       )}
       {preparation.visitComfort && (
-        <Row>
-          <Text color="muted" fill>
-            For this visit only.
-          </Text>
-          {hasPreferences(preparation.usualComfort) ? (
-            <Link title="Use my usual" onPress={returnToUsual.mutate} />
-          ) : (
-            <Link
-              title="Save as my usual"
-              onPress={() => save.mutate({ ...comfort, forEveryVisit: true })}
-            />
-          )}
-        </Row>
+        <SplitRow
+          end={
+            hasPreferences(preparation.usualComfort) ? (
+              <Link title="Use my usual" onPress={returnToUsual.mutate} />
+            ) : (
+              <Link
+                title="Save as my usual"
+                onPress={() => save.mutate({ ...comfort, forEveryVisit: true })}
+              />
+            )
+          }
+        >
+          <Text color="muted">For this visit only.</Text>
+        </SplitRow>
       )}
       <ErrorNote error={save.error ?? returnToUsual.error} />
     </Card>

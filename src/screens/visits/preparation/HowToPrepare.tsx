@@ -2,7 +2,7 @@ import { preparationFor } from '@andante/contract/guidance/servicePages';
 import type { Visit } from '@andante/contract/visits';
 import { useNavigation } from '@react-navigation/native';
 import { Card, Divider } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
+import { SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { Points } from '../../../components/Points';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -17,15 +17,16 @@ export const HowToPrepare = ({ visit }: { visit: Visit }) => {
       <SectionHeader title="How to prepare" />
       <Points points={preparationFor(visit.service.id, visit.mode)} />
       <Divider />
-      <Row>
-        <Text color="muted" fill>
-          Feeling worse? Don’t wait.
-        </Text>
-        <Link
-          title="Get help now"
-          onPress={() => navigation.navigate('HelpNow')}
-        />
-      </Row>
+      <SplitRow
+        end={
+          <Link
+            title="Get help now"
+            onPress={() => navigation.navigate('HelpNow')}
+          />
+        }
+      >
+        <Text color="muted">Feeling worse? Don’t wait.</Text>
+      </SplitRow>
     </Card>
   );
 };

@@ -16,7 +16,7 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { TopicList } from '../../common/preparation/TopicList';
 import { TopicSheet } from '../../common/preparation/TopicSheet';
 
-const Receipt = ({ visit, topics }: { visit: Visit; topics: Topic[] }) => {
+const ReadReceipt = ({ visit, topics }: { visit: Visit; topics: Topic[] }) => {
   const { shortName } = visit.provider;
   const readCount = topics.filter(topic => topic.isRead).length;
 
@@ -95,7 +95,7 @@ export const TopicsCard = ({ visit }: { visit: Visit }) => {
       <Column gap={4}>
         <Column>
           <SectionHeader title="What I want to talk about" />
-          <Receipt visit={visit} topics={topics} />
+          <ReadReceipt visit={visit} topics={topics} />
         </Column>
         {query.data ? (
           <EditableTopics visit={visit} topics={topics} />

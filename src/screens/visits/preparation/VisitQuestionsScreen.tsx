@@ -9,7 +9,7 @@ import {
 } from '@react-navigation/native';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { ListCard } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { DateField } from '../../../components/fields/DateField';
 import { Field } from '../../../components/fields/Field';
 import { FormText, useFormField } from '../../../components/fields/FormFields';
@@ -51,17 +51,13 @@ const ChoiceQuestion = ({
 
   return (
     <Field label={text} error={error}>
-      <Row wrap role="radiogroup" aria-label={text}>
-        {options.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            title={option}
-            selected={option === value}
-            onPress={() => onChange(option === value ? '' : option)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={text}
+        options={options.map(option => ({ value: option, label: option }))}
+        value={value}
+        // A second tap takes the answer back.
+        onChange={option => onChange(option === value ? '' : option)}
+      />
     </Field>
   );
 };

@@ -7,29 +7,27 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { Avatar } from '../../../components/Avatar';
 import { BandIdentity } from '../../../components/BandIdentity';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Header } from '../../../components/Header';
-import { Row } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { VisitStatusTag } from '../../../components/VisitStatusTag';
-import { useCoordinatorFirstName } from '../../../network/chat';
 import { useReadNotices } from '../../../network/notices';
 import { useAfterVisit } from '../../../network/summaries';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useIsMember, useUser } from '../../../shared/hooks/useUser';
-import { formatDay, formatMoment } from '../../../utils/dates';
+import { formatMoment } from '../../../utils/dates';
 import {
   SeekHelpCard,
   TalkedAbout,
 } from '../../common/preparation/SummaryParts';
-import { useOpenChat } from '../../common/useOpenTab';
 import { useVisitDay } from '../../common/visit/useVisitDay';
+import { AskAboutVisitButton } from '../AskAboutVisitButton';
 import { FollowUp, FollowUpButton } from './FollowUp';
 import { ForProviders, StepsGiven } from './ForProviders';
 import { NextSteps } from './NextSteps';
@@ -37,32 +35,25 @@ import { NotReady } from './NotReady';
 
 const VisitHeading = ({ visit }: { visit: VisitOutline }) => (
   <BandIdentity
-    name={visit.provider.name}
-    tint={visit.service.category}
-    title={visit.service.name}
+    name={visit.service.name}
+    picture={
+      <Avatar
+        name={visit.provider.name}
+        size={52}
+        tint={visit.service.category}
+      />
+    }
     facts={[useVisitDay().nameDay(visit), visit.provider.shortName]}
     tag={<VisitStatusTag status={visit.status} />}
   />
 );
 
-const MemberActions = (afterVisit: AfterVisit) => {
-  const openChat = useOpenChat();
-  const coordinator = useCoordinatorFirstName();
-  const day = formatDay(useVisitDay().dayOf(afterVisit.visit), 'MMM D');
-
-  return (
-    <Row align="stretch">
-      <Button
-        title={`Ask ${coordinator ?? 'us'}`}
-        variant="soft"
-        icon={MessageCircle}
-        fill={!afterVisit.summary}
-        onPress={() => openChat(`About my visit on ${day}: `)}
-      />
-      {afterVisit.summary && <FollowUpButton {...afterVisit} />}
-    </Row>
-  );
-};
+const MemberActions = (afterVisit: AfterVisit) => (
+  <ButtonRow>
+    <AskAboutVisitButton visit={afterVisit.visit} />
+    {afterVisit.summary && <FollowUpButton {...afterVisit} />}
+  </ButtonRow>
+);
 
 const AuthorAction = ({ visit, summary }: AfterVisit) => {
   const navigation = useNavigation();
