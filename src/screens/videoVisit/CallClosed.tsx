@@ -1,13 +1,12 @@
 import { isWaiting, joinOpensAt } from '@andante/contract/visitRules';
 import type { Visit } from '@andante/contract/visits';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { cameraOffArt, emptyAllClearArt } from '../../assets/art/scenes';
+import { emptyAllClearArt } from '../../assets/art/scenes';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useIsMember } from '../../shared/hooks/useUser';
-import type { ApiError } from '../../utils/apiError';
 import { formatMoment } from '../../utils/dates';
 import { VisitHeader } from './VisitHeader';
 
@@ -57,30 +56,6 @@ export const CallClosed = ({ visit, now }: { visit: Visit; now: Date }) => {
           />
         )}
         <Button title="Done" variant="soft" onPress={navigation.goBack} />
-      </EmptyState>
-    </Screen>
-  );
-};
-
-interface RefusedProps {
-  visit: Visit;
-  refusal: ApiError;
-  onRejoin(): void;
-}
-
-/** This phone has lost its seat, most often to another device. */
-export const CallRefused = ({ visit, refusal, onRejoin }: RefusedProps) => {
-  const navigation = useNavigation();
-
-  return (
-    <Screen header={<VisitHeader title="Video visit" visit={visit} />}>
-      <EmptyState
-        art={cameraOffArt}
-        title="This device left the call"
-        message={`${refusal.message} The camera and microphone here are off.`}
-      >
-        <Button title="Done" onPress={navigation.goBack} />
-        <Button title="Join here instead" variant="soft" onPress={onRejoin} />
       </EmptyState>
     </Screen>
   );

@@ -1,10 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '../../../server/src/errors';
+import { cancel } from '../../support/booking';
 import { callOn, IN_FIVE_MINUTES } from '../../support/calls';
 import { choose, openApp, tap, type } from '../../support/openApp';
 import { nextEvent } from '../../support/person';
 import { setUpClinic } from '../../support/setUpClinic';
 
-const clinic = setUpClinic();
+let failingUrl;
+const clinic = setUpClinic({
+  extend: api =>
+    api.addHook('onRequest', async ({ url }) => {
+      if (url === failingUrl) {
+        throw new Refusal(503, 'busy', 'Busy');
+      }
+    }),
+});
 
 /** The app on one side of a visit, and a bare socket on the other. */
 const openAs = async role => {
@@ -16,12 +26,16 @@ const openAs = async role => {
   return { ...app, ...people, visit, otherSide, calls: app.phone.calls };
 };
 
-const memberInCall = async () => {
+const memberWaiting = async () => {
   const app = await openAs('member');
   await tap('Join');
   await tap('Join visit');
   await screen.findByText('Waiting for Dr. Okafor');
+  return app;
+};
 
+const memberInCall = async () => {
+  const app = await memberWaiting();
   const { result } = await app.otherSide.join();
   await app.otherSide.signal('call:offer', result.other);
   await screen.findByTestId('their video');
@@ -42,6 +56,41 @@ const sentKinds = calls =>
     .map(track => track.kind);
 
 describe('before joining', () => {
+  test('a visit that didn’t load can be tried again', async () => {
+    const { visit } = await openAs('provider');
+    failingUrl = `/appointments/${visit.id}`;
+    await tap('Start call');
+    await screen.findByText('That didn’t load');
+    failingUrl = undefined;
+
+    await tap('Try again');
+
+    expect(await screen.findByText('Call with Noa')).toBeOnTheScreen();
+  });
+
+  test('a call whose visit is cancelled says why it isn’t open', async () => {
+    const { provider, visit } = await openAs('member');
+    await tap('Join');
+    await screen.findByTestId('own video');
+
+    await cancel(provider, visit, { reason: 'I’m unwell.' });
+
+    expect(
+      await screen.findByText('This visit was cancelled.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a call closes when the time to join has passed', async () => {
+    const { bringBack } = await openAs('member');
+    await tap('Join');
+    await screen.findByTestId('own video');
+
+    clinic.clock.advance({ hours: 1 });
+    await bringBack();
+
+    expect(await screen.findByText('This call isn’t open')).toBeOnTheScreen();
+  });
+
   test('a stream that arrives after the member has left is released', async () => {
     const { calls } = await openAs('member');
     const cameraAsked = new Promise(asked => {
@@ -105,6 +154,28 @@ describe('before joining', () => {
     expect(
       await screen.findByText('Dr. Okafor isn’t licensed in Vermont'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a call that won’t connect', () => {
+  const keepConnectingFor = async seconds => {
+    const { otherSide, bringBack } = await memberWaiting();
+    await otherSide.join();
+    await screen.findByText('Connecting to Dr. Okafor…');
+    clinic.clock.advance({ seconds });
+    await bringBack();
+  };
+
+  test('is given 19 seconds without an offer to phone', async () => {
+    await keepConnectingFor(19);
+
+    expect(screen.queryByText('Ask for a phone call')).toBeNull();
+  });
+
+  test('offers a phone call after 20 seconds', async () => {
+    await keepConnectingFor(20);
+
+    expect(screen.getByText('Ask for a phone call')).toBeOnTheScreen();
   });
 });
 

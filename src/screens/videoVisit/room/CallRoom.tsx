@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pinned } from '../../../components/textScale';
 import { useCountAsInCall } from '../../../shared/hooks/useIsInCall';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
@@ -41,25 +42,30 @@ export const CallRoom = ({ visit, call, media }: Props) => {
   const isTogether =
     call.other?.status === 'here' ||
     (call.other?.status === 'dropped' && call.remoteStream !== null);
-  const showsTopics = wantsTopics ?? isTogether;
+  // Topics wait for the link: without one, the offer of a phone call needs the room.
+  const showsTopics = wantsTopics ?? call.isLinked;
 
   useCountAsInCall();
   useReturnWhenTogether(visit.id, isTogether);
 
   return (
     <View style={[styles.room, { paddingTop: insets.top }]}>
-      <RoomHeader
-        visit={visit}
-        isTogether={isTogether}
-        isReconnecting={!call.isCheckedIn}
-      />
+      <Pinned>
+        <RoomHeader
+          visit={visit}
+          isTogether={isTogether}
+          isReconnecting={!call.isCheckedIn}
+        />
+      </Pinned>
       <View style={styles.stage}>
         {isTogether ? (
           <OtherSide visit={visit} call={call} />
         ) : (
           <WaitingRoom visit={visit} />
         )}
-        <SelfView media={media} />
+        <Pinned>
+          <SelfView media={media} />
+        </Pinned>
       </View>
       <View
         style={[

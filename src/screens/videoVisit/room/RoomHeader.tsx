@@ -47,12 +47,12 @@ export const RoomHeader = ({ visit, isTogether, isReconnecting }: Props) => {
   return (
     <Row style={styles.header}>
       <Column fill>
-        <AnnouncedText variant="subhead" role="heading" numberOfLines={1}>
+        <AnnouncedText variant="subhead" role="heading" numberOfLines={2}>
           {isTogether ? person.name : 'Waiting room'}
         </AnnouncedText>
         <AnnouncedText
           color={isReconnecting ? 'accentInk' : 'muted'}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {isReconnecting ? 'Reconnecting…' : subtitle}
         </AnnouncedText>

@@ -1,6 +1,7 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, PanResponder, View } from 'react-native';
+import { Animated, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Tag } from '../../../components/Tag';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
@@ -31,29 +32,24 @@ const useCornerDrag = (travel: { x: number; y: number }) => {
     return settling.stop;
   }, [position, rest]);
 
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_event, { dx, dy }) =>
-          position.setValue({ x: rest.x + dx, y: rest.y + dy }),
-        onPanResponderEnd: (_event, { dx, dy }) =>
-          setCorner({
-            isLeft: rest.x + dx < -travel.x / 2,
-            isLow: rest.y + dy > travel.y / 2,
-          }),
+  const drag = usePanGesture({
+    onUpdate: ({ translationX, translationY }) =>
+      position.setValue({ x: rest.x + translationX, y: rest.y + translationY }),
+    onDeactivate: ({ translationX, translationY }) =>
+      setCorner({
+        isLeft: rest.x + translationX < -travel.x / 2,
+        isLow: rest.y + translationY > travel.y / 2,
       }),
-    [position, rest, travel],
-  );
+  });
 
-  return { panHandlers, transform: position.getTranslateTransform() };
+  return { drag, transform: position.getTranslateTransform() };
 };
 
 /** Lies over its parent, and lets touches through everywhere but on the picture. */
 export const SelfView = ({ media }: { media: OwnMedia }) => {
   const styles = useStyles();
   const [travel, setTravel] = useState({ x: 0, y: 0 });
-  const { panHandlers, transform } = useCornerDrag(travel);
+  const { drag, transform } = useCornerDrag(travel);
   const { isMuted, isPaused } = media.devices;
 
   return (
@@ -66,16 +62,18 @@ export const SelfView = ({ media }: { media: OwnMedia }) => {
         })
       }
     >
-      <Animated.View {...panHandlers} style={[styles.picture, { transform }]}>
-        <OwnVideo media={media} />
-        <View style={styles.tag}>
-          <Tag
-            title={isPaused ? 'Paused' : 'You'}
-            icon={isMuted ? MicOff : undefined}
-            tint="plain"
-          />
-        </View>
-      </Animated.View>
+      <GestureDetector gesture={drag}>
+        <Animated.View style={[styles.picture, { transform }]}>
+          <OwnVideo media={media} />
+          <View style={styles.tag}>
+            <Tag
+              title={isPaused ? 'Paused' : 'You'}
+              icon={isMuted ? MicOff : undefined}
+              tint="plain"
+            />
+          </View>
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
 };

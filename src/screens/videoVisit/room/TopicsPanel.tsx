@@ -10,6 +10,7 @@ import { Row } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
+import { Pinned } from '../../../components/textScale';
 import { Touchable } from '../../../components/Touchable';
 import { useTickTopic, useTopics } from '../../../network/topics';
 import { useIsMember } from '../../../shared/hooks/useUser';
@@ -49,12 +50,12 @@ export const TopicsPanel = ({ visit }: { visit: Visit }) => {
     <View style={styles.panel}>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
         <Row gap={12}>
-          <Text variant="heading" fill numberOfLines={1}>
-            {isMember ? 'Your' : `${visit.member.name}’s`} topics
-          </Text>
-          <Text color="muted" maxFontSizeMultiplier={1.2}>
-            Take your time
-          </Text>
+          <Pinned>
+            <Text variant="heading" fill numberOfLines={2}>
+              {isMember ? 'Your' : `${visit.member.name}’s`} topics
+            </Text>
+            <Text color="muted">Take your time</Text>
+          </Pinned>
           <Icon icon={isOpen ? ChevronDown : ChevronUp} />
         </Row>
       </Touchable>
