@@ -1,21 +1,22 @@
+import { itemsOfPlan } from '@andante/contract/plan';
 import { screen, waitFor } from '@testing-library/react-native';
+import { chartWriter } from '../../builders/chart';
 import { insertTopics } from '../../builders/topics';
 import { openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
-let member, provider, path;
+let member, provider, visit, path;
 
 beforeEach(async () => {
   provider = await clinic.provider({ hours: { from: 9, to: 10 } });
-  const held = await clinic.bookedVisit({
+  ({ member, visit } = await clinic.bookedVisit({
     provider,
     status: 'completed',
     startsInHours: -1,
-  });
-  await insertTopics(clinic.context, held.visit, ['Cramps']);
-  member = held.member;
-  path = `/appointments/${held.visit.id}`;
+  }));
+  await insertTopics(clinic.context, visit, ['Cramps']);
+  path = `/appointments/${visit.id}`;
 });
 
 describe('the provider', () => {
@@ -67,6 +68,8 @@ describe('the provider', () => {
 });
 
 describe('the member', () => {
+  const SUMMARY = { overview: 'All is well.', seekHelp: 'A fever.' };
+
   const openSummary = async () => {
     await openApp(clinic, { as: member });
     await openTab('Visits');
@@ -81,12 +84,27 @@ describe('the member', () => {
     expect(await screen.findByText('It’s on its way')).toBeOnTheScreen();
   });
 
-  test('is offered follow-up times around the advised day', async () => {
-    await provider.put(`${path}/summary`, {
-      overview: 'All is well.',
-      seekHelp: 'A fever.',
-      followUpWeeks: 6,
+  test('ticks a next step in the summary, and the provider sees it done', async () => {
+    const add = chartWriter(clinic.context, member.id, provider.id);
+    await add.item(await add.goal(), {
+      text: 'Try heat',
+      appointmentId: visit.id,
     });
+    await provider.put(`${path}/summary`, SUMMARY);
+    await openSummary();
+
+    await tap('Try heat', 'checkbox');
+
+    await waitFor(async () => {
+      const plan = await provider.get(`/charts/${member.id}/plan`);
+      expect(itemsOfPlan(plan.body)).toMatchObject([
+        { doneAt: clinic.clock.now().toISOString() },
+      ]);
+    });
+  });
+
+  test('is offered follow-up times around the advised day', async () => {
+    await provider.put(`${path}/summary`, { ...SUMMARY, followUpWeeks: 6 });
     await openSummary();
 
     await tap('Book follow-up');
