@@ -9,7 +9,11 @@ const measureControls = () => {
     `${native}, [tabindex="0"], [aria-disabled="true"]`,
   );
 
+  // An open dropdown's backdrop is `accessible={false}`, which only a phone honors.
+  const backdrop = ':has([role="menuitem"])';
+
   return [...controls]
+    .filter(control => !control.matches(backdrop))
     .filter(control => !control.closest('[aria-hidden="true"]'))
     .filter(control => control.offsetWidth > 0 && control.offsetHeight > 0)
     .map(control => ({

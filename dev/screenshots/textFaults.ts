@@ -17,7 +17,6 @@ const DOWN = {
 /** Runs in the page. Gives each text's words, and the boxes around it from the inside out. */
 const measureTexts = () =>
   [...document.querySelectorAll('body *')]
-
     .filter(element => element.checkVisibility())
     .flatMap(element => [...element.childNodes])
     .filter(node => node instanceof Text)

@@ -1,9 +1,8 @@
 import type { Page } from 'playwright-core';
-import { createClinicBilling } from '../../../server/src/payments/clinicBilling';
 import { openTab, see, tap, type } from '../../browser/openPhone';
 import type { Stage } from '../stage';
 
-const reviewSoonest = async (page: Page) => {
+export const reviewSoonest = async (page: Page) => {
   await tap(page, /^Birth control/);
   await tap(page, /^Soonest opening/);
   await see(page, 'holding this time');
@@ -54,23 +53,7 @@ const actForMembers = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'coordinator-waive');
 };
 
-const beBilled = async ({ clinic, phoneOf, shoot }: Stage) => {
-  Object.assign(clinic.gateway, createClinicBilling(clinic.db, clinic.clock));
-
-  const page = await phoneOf('wren');
-  await tap(page, 'Book a visit');
-  await reviewSoonest(page);
-  await shoot(page, 'confirm-billed');
-  await tap(page, /^Confirm and book/);
-  await tap(page, 'Go to my visits');
-  await tap(page, /^Birth control, /);
-  await tap(page, 'Your bill');
-  await see(page, 'For your balance');
-  await shoot(page, 'bill');
-};
-
 export const scene = async (stage: Stage) => {
   await manageCards(stage);
   await actForMembers(stage);
-  await beBilled(stage);
 };

@@ -27,6 +27,14 @@ const prepare = async ({ phoneOf, shoot }: Stage) => {
   await tap(page, 'Switch', 'radio');
   await pickDate(page, 'If you have periods.*', '2027-01-04');
   await shoot(page, 'questions');
+  await page.route('**/answers', route => route.abort());
+  await tap(page, 'Save answers');
+  await see(page, 'We couldn’t reach');
+  await shoot(page, 'questions-failed');
+  await page.unrouteAll();
+  await page.context().setOffline(true);
+  await shoot(page, 'questions-offline');
+  await page.context().setOffline(false);
   await tap(page, 'Save answers');
   await see(page, '2 of 4 answered');
   await page.getByText('Reason for the visit').scrollIntoViewIfNeeded();
@@ -60,6 +68,14 @@ const startFromNothing = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'story-empty');
 };
 
+const readWithoutSignal = async ({ phoneOf, shoot }: Stage) => {
+  const page = await phoneOf('ari');
+  await see(page, '2 topics');
+  await page.context().setOffline(true);
+  await tap(page, '2 topics');
+  await shoot(page, 'topics-offline');
+};
+
 const waitAtTheClinic = async ({ clinic, sample, phoneOf, shoot }: Stage) => {
   await clinic.bookedVisit({
     member: await signIn(clinic, await sample.user('robin')),
@@ -80,5 +96,6 @@ const waitAtTheClinic = async ({ clinic, sample, phoneOf, shoot }: Stage) => {
 export const scene = async (stage: Stage) => {
   await prepare(stage);
   await startFromNothing(stage);
+  await readWithoutSignal(stage);
   await waitAtTheClinic(stage);
 };

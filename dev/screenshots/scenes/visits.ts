@@ -1,7 +1,9 @@
+import { queueNotice } from '../../../test/builders/notices';
 import { cancel } from '../../../test/support/booking';
 import { signIn } from '../../../test/support/person';
 import { openTab, see, tap } from '../../browser/openPhone';
 import type { Stage } from '../stage';
+import { shootCases } from './notLoaded';
 
 const changeVisits = async ({ phoneOf, shoot }: Stage) => {
   const page = await phoneOf('noa');
@@ -27,6 +29,9 @@ const changeVisits = async ({ phoneOf, shoot }: Stage) => {
   await tap(page, /^Wed, Jan 13 at 1:00 PM/, 'radio');
   await tap(page, 'Continue');
   await shoot(page, 'move');
+  await page.context().setOffline(true);
+  await shoot(page, 'move-offline');
+  await page.context().setOffline(false);
   await tap(page, 'Move to this time');
   await see(page, 'has moved');
   await shoot(page, 'moved');
@@ -69,6 +74,8 @@ const haveNothingToShow = async ({ phoneOf, shoot }: Stage) => {
   await shoot(page, 'home-new-member');
   await openTab(page, 'Visits');
   await shoot(page, 'upcoming-empty');
+  await openTab(page, 'Past');
+  await shoot(page, 'past-empty');
 
   const unlucky = await phoneOf('ari');
   await see(unlucky, 'Your next visit');
@@ -83,8 +90,30 @@ const haveNothingToShow = async ({ phoneOf, shoot }: Stage) => {
   await shoot(unlucky, 'visit-offline');
 };
 
+const failToLoad = async (stage: Stage) => {
+  const { clinic, sample } = stage;
+  await queueNotice(clinic.context, await sample.user('noa'), {
+    kind: 'visit_changed',
+    visitId: sample.visits.noaToday.id,
+  });
+
+  await shootCases(stage, 'noa', [
+    {
+      screen: 'unsaved-visit',
+      request: /\/appointments/,
+      taps: [/^A visit has an update/],
+    },
+    {
+      screen: 'summary',
+      request: /\/summary/,
+      taps: [/^Visits/, /^Past/, /^Period care, /, /^After-visit summary/],
+    },
+  ]);
+};
+
 export const scene = async (stage: Stage) => {
   await changeVisits(stage);
   await hearOfCancellation(stage);
   await haveNothingToShow(stage);
+  await failToLoad(stage);
 };
