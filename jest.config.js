@@ -4,7 +4,7 @@ const compileAlso = packages => [`node_modules/(?!(${packages.join('|')})/)`];
 
 const SERVER_MODULES = ['jose', 'fastify-type-provider-zod', 'marked'];
 const PHONE_MODULES = [
-  '(jest-)?react-native[^/]*',
+  'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
   'lucide-react-native',
@@ -16,27 +16,19 @@ const PHONE_MODULES = [
   'yaml',
 ];
 
+// With an empty cache, Babel would take each worker most of a minute.
+const swc = [
+  '@swc/jest',
+  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+];
+
 const onNode = {
-  testEnvironment: 'node',
-  transform: {
-    '\\.[jt]s$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
+  transform: { '\\.[jt]s$': swc },
   transformIgnorePatterns: compileAlso(SERVER_MODULES),
 };
 
 module.exports = {
   testTimeout: 90_000,
-  // A worker keeps much of each file's memory, and a large one is slow to collect and to exit.
-  workerIdleMemoryLimit: '700MB',
   globalSetup: '<rootDir>/test/support/createMigratedDatabase.ts',
   globalTeardown: '<rootDir>/test/support/dropMigratedDatabase.ts',
   // Each worker runs a server, and PostgreSQL allows 100 connections by default.
@@ -57,7 +49,12 @@ module.exports = {
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/lighterRendering.ts'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      transform: {
+        // The first match wins. These are written for React Native's Babel preset.
+        'node_modules/(@?react-native|react-native-get-random-values)/.*\\.js$':
+          'babel-jest',
+        '\\.(m?js|tsx?)$': swc,
+      },
       transformIgnorePatterns: compileAlso([
         ...SERVER_MODULES,
         ...PHONE_MODULES,

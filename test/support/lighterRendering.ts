@@ -18,3 +18,6 @@ jest.mock('react-native-svg', () => {
 
 // React records a stack for every element that it makes, and Jest's are 100 frames deep.
 Error.stackTraceLimit = 8;
+
+// The preset's is a mock, which would record each of React's many calls.
+performance.now = Date.now;
