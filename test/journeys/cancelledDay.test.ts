@@ -6,7 +6,7 @@ const { clinic, phoneOf } = setUpJourney();
 test('a provider adds hours, a member books and moves a visit, the day is cancelled and the member sees the refund', async () => {
   const provider = await phoneOf(await clinic.provider());
   await openTab(provider, 'Availability');
-  await tap(provider, 'Saturday, January 9');
+  await tap(provider, 'Saturday, January 9. No hours');
   await provider
     .getByRole('dialog')
     .getByRole('button', { name: 'Add hours' })

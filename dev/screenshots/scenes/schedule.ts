@@ -44,7 +44,7 @@ const shootHours = async (page: Page, { shoot }: Stage) => {
   await tap(page, 'Next week');
   await tapDate(page, 'Tue');
   await shoot(page, 'day-hours');
-  await tap(page, /Alder House · Every Tuesday/);
+  await tap(page, /Alder House · Weekly/);
   await shoot(page, 'change-hours');
   await tap(page, /^From: /);
   await tap(page, '11', 'radio');
