@@ -28,6 +28,8 @@ const matches = ({ title, subtitle }: RowContent, search: string) => {
 interface Props<Value> extends SheetProps {
   options: (RowContent & { value: Value })[];
   value?: Value;
+  /** For a choice that a button in the footer confirms. */
+  staysOpen?: boolean;
   onChoose(value: Value): void;
 }
 
@@ -35,6 +37,7 @@ interface Props<Value> extends SheetProps {
 export const OptionSheet = <Value extends string | number | null>({
   options,
   value,
+  staysOpen,
   onChoose,
   subtitle,
   children,
@@ -73,7 +76,9 @@ export const OptionSheet = <Value extends string | number | null>({
             {...content}
             checked={choice === value}
             onChange={() => {
-              sheet.onClose();
+              if (!staysOpen) {
+                sheet.onClose();
+              }
               onChoose(choice);
             }}
           />

@@ -74,7 +74,7 @@ const chooseAmongMany = async ({ clinic, phoneOf, shoot }: Stage) => {
   const coordinator = await phoneOf('tess');
   await tap(coordinator, 'Choose another prescriber');
   await shoot(coordinator, 'many-prescribers');
-  await type(coordinator, 'Search by name or title', 'nurse');
+  await type(coordinator, 'Search', 'nurse');
   await tap(coordinator, /Reyes/, 'radio');
   await shoot(coordinator, 'prescriber-found');
 

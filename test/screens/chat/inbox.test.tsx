@@ -116,7 +116,7 @@ test('a refill goes to a prescriber who is found among many by search', async ()
   await requestRefill(await clinic.member());
   await openApp(clinic, { as: await clinic.coordinator() });
   await tap('Send to a prescriber');
-  await type('Search by name or title', 'nunez');
+  await type('Search', 'nunez');
   await tap(/Zoë Núñez/, 'radio');
 
   await tap('Send to Zoë Núñez');

@@ -1,15 +1,14 @@
-import type { Provider } from '@andante/contract/catalog';
 import { canPrescribeIn, type Refill } from '@andante/contract/refills';
 import { STATE_NAMES } from '@andante/contract/states';
 import { useState } from 'react';
+import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { ErrorNote } from '../../../components/Note';
-import { QueryState } from '../../../components/QueryState';
-import { Sheet } from '../../../components/Sheet';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { NotLoaded } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { useCatalog } from '../../../network/catalog';
 import { useCloseRefill, useForwardRefill } from '../../../network/refills';
-import { PrescriberChoices } from './PrescriberChoices';
 
 interface Props {
   refill: Refill;
@@ -35,17 +34,27 @@ const CloseRequest = ({ refill, onClose }: Omit<Props, 'memberState'>) => {
 export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
   const catalog = useCatalog();
   const forward = useForwardRefill(refill.id);
-  const [chosen, setChosen] = useState<Provider>();
+  const [chosenId, setChosenId] = useState<string>();
   const stateName = STATE_NAMES[memberState];
   const prescribers =
     catalog.data?.providers.filter(provider =>
       canPrescribeIn(provider, memberState),
     ) ?? [];
+  const chosen = prescribers.find(({ id }) => id === chosenId);
 
   return (
-    <Sheet
+    <OptionSheet<string>
       title="Forward refill"
-      subtitle={refill.medicationName}
+      subtitle={`${refill.medicationName}, for a member in ${stateName}`}
+      options={prescribers.map(({ id, name, title }) => ({
+        value: id,
+        title: name,
+        subtitle: id === refill.provider?.id ? 'Has it now' : title,
+        leading: <Avatar name={name} size={40} />,
+      }))}
+      value={chosenId}
+      staysOpen
+      onChoose={setChosenId}
       onClose={onClose}
       footer={
         prescribers.length > 0 ? (
@@ -67,26 +76,13 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
         )
       }
     >
-      <QueryState query={catalog} compact>
-        {() =>
-          prescribers.length > 0 ? (
-            <>
-              <Text color="muted">Licensed in {stateName}</Text>
-              <PrescriberChoices
-                prescribers={prescribers}
-                currentId={refill.provider?.id}
-                chosenId={chosen?.id}
-                onChoose={setChosen}
-              />
-            </>
-          ) : (
-            <Text variant="reading">
-              No prescriber here is licensed in {stateName}. Closing the request
-              tells the member so, and where else to ask.
-            </Text>
-          )
-        }
-      </QueryState>
-    </Sheet>
+      {!catalog.data && <NotLoaded query={catalog} compact />}
+      {catalog.data && prescribers.length === 0 && (
+        <Text variant="reading">
+          No prescriber here is licensed in {stateName}. Closing the request
+          tells the member so, and where else to ask.
+        </Text>
+      )}
+    </OptionSheet>
   );
 };
