@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { emptyAllClearArt } from '../../../assets/art/scenes';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { TeamItemRow } from '../../../components/health/ActionItemLine';
 import {
@@ -12,7 +12,6 @@ import {
 } from '../../../components/health/GoalHeading';
 import { HeadedCard } from '../../../components/health/HeadedCard';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
 import { NotLoaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useCautions } from '../../../network/cautions';
@@ -80,7 +79,7 @@ export const PlanTab = ({ memberId, header }: ChartTabProps) => {
         />
       }
     >
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           title="Goal"
           label="New goal"
@@ -99,7 +98,7 @@ export const PlanTab = ({ memberId, header }: ChartTabProps) => {
           fill
           onPress={() => navigation.navigate('CautionForm', { memberId })}
         />
-      </Row>
+      </ButtonRow>
       <Cautions memberId={memberId} />
       {plan.data.goals.length === 0 && (
         <EmptyState

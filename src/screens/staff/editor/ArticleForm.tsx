@@ -5,11 +5,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
 import { ErrorNote, Note } from '../../../components/Note';
 import { Screen } from '../../../components/Screen';
 import { type Option, Segmented } from '../../../components/Tabs';
@@ -120,7 +119,7 @@ export const ArticleForm = ({ saved }: { saved?: EditableArticle }) => {
         </Note>
       ) : null}
       <ErrorNote error={mistakes?.issues[0].message ?? failure} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           title={isPublished ? 'Unpublish' : 'Save draft'}
           variant="outline"
@@ -137,7 +136,7 @@ export const ArticleForm = ({ saved }: { saved?: EditableArticle }) => {
           busy={saveArticle.isPending && saveArticle.variables.published}
           onPress={() => save({ published: true })}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

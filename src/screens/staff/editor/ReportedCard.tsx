@@ -9,7 +9,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconLine } from '../../../components/IconLine';
 import { Column, Row } from '../../../components/Layout';
@@ -62,7 +62,7 @@ const Decision = ({ comment: { id, hidden, needsReview } }: Props) => {
   return (
     <>
       <ErrorNote error={review.error} />
-      <Row align="stretch">
+      <ButtonRow>
         {(needsReview || hidden) && (
           <Button
             title={hidden ? 'Restore' : 'Keep visible'}
@@ -85,7 +85,7 @@ const Decision = ({ comment: { id, hidden, needsReview } }: Props) => {
             onPress={() => review.mutate({ hidden: true })}
           />
         )}
-      </Row>
+      </ButtonRow>
     </>
   );
 };

@@ -3,7 +3,7 @@ import { dayIn } from '@andante/contract/time';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTypists } from '../../../network/typing';
@@ -74,8 +74,8 @@ export const InboxRow = ({ entry }: Props) => {
       <Row gap={12} style={styles.row}>
         <Avatar name={name} />
         <Column fill gap={2}>
-          <Row>
-            <Text variant="label" fill numberOfLines={2}>
+          <SplitRow end={<When entry={entry} />}>
+            <Text variant="label" numberOfLines={2}>
               {name}
               {holderName && (
                 <Text variant="caption" color="muted">
@@ -83,8 +83,7 @@ export const InboxRow = ({ entry }: Props) => {
                 </Text>
               )}
             </Text>
-            <When entry={entry} />
-          </Row>
+          </SplitRow>
           <Preview entry={entry} />
         </Column>
       </Row>

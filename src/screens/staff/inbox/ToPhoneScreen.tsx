@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { emptyAllClearArt } from '../../../assets/art/scenes';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
-import { Column, Row } from '../../../components/Layout';
+import { Column, SplitRow } from '../../../components/Layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { ErrorNote } from '../../../components/Note';
 import { Tag } from '../../../components/Tag';
@@ -26,17 +26,16 @@ const CallCard = ({ visit }: { visit: VisitToPhone }) => {
   return (
     <Card>
       <Column>
-        <Row>
-          <Text variant="heading" fill>
-            {name}
-          </Text>
-          {!visit.cancellation && <Tag title="Moved" tint="accent" />}
-        </Row>
+        <SplitRow
+          end={!visit.cancellation && <Tag title="Moved" tint="accent" />}
+        >
+          <Text variant="heading">{name}</Text>
+        </SplitRow>
         <Text color="muted" selectable>
           {visit.phone ? formatPhone(visit.phone) : 'No phone number given'}
         </Text>
         <BookingRow visit={visit} />
-        <Row>
+        <ButtonRow>
           <Button
             title="Thread"
             label={`Open the thread with ${name}`}
@@ -56,7 +55,7 @@ const CallCard = ({ visit }: { visit: VisitToPhone }) => {
               onPress={() => openUrl(`tel:${visit.phone}`)}
             />
           ) : null}
-        </Row>
+        </ButtonRow>
       </Column>
       <ErrorNote error={failure} />
     </Card>

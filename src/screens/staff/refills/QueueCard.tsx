@@ -1,9 +1,9 @@
 import type { QueuedRefill } from '@andante/contract/refills';
 import { Allergies } from '../../../components/Allergies';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { formatFullDay } from '../../../utils/dates';
 import { RefillOutcome, RefillTile } from '../../common/thread/RefillCard';
@@ -24,12 +24,9 @@ export const QueueCard = ({ refill, onDecide }: Props) => {
       <Row gap={12}>
         <Avatar name={refill.memberName} size={40} />
         <Column fill>
-          <Row>
-            <Text variant="label" fill>
-              {refill.memberName}
-            </Text>
-            {isUndecided && <WaitTag since={refill.createdAt} />}
-          </Row>
+          <SplitRow end={isUndecided && <WaitTag since={refill.createdAt} />}>
+            <Text variant="label">{refill.memberName}</Text>
+          </SplitRow>
           <Text color="muted">Born {formatFullDay(refill.dateOfBirth)}</Text>
         </Column>
       </Row>
@@ -43,7 +40,7 @@ export const QueueCard = ({ refill, onDecide }: Props) => {
       </Row>
       {refill.allergies && <Allergies allergies={refill.allergies} />}
       {isUndecided && (
-        <Row>
+        <ButtonRow>
           <Button
             title="Decline"
             variant="outline"
@@ -57,7 +54,7 @@ export const QueueCard = ({ refill, onDecide }: Props) => {
             fill
             onPress={() => onDecide({ refill, status: 'approved' })}
           />
-        </Row>
+        </ButtonRow>
       )}
       <RefillOutcome refill={refill} />
     </Card>

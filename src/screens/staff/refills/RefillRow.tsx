@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { ErrorNote } from '../../../components/Note';
 import { Tag, type TagProps } from '../../../components/Tag';
@@ -111,16 +111,17 @@ export const RefillRow = ({ refill, inThread }: Props) => {
         <SendButtons refill={refill} onChoose={() => setIsChoosing(true)} />
       )}
       {status === 'sent_to_provider' && (
-        <Row>
-          <Text color="muted" fill>
-            With {refill.provider?.shortName}
-          </Text>
-          <Link
-            title="Change"
-            label="Send to someone else"
-            onPress={() => setIsChoosing(true)}
-          />
-        </Row>
+        <SplitRow
+          end={
+            <Link
+              title="Change"
+              label="Send to someone else"
+              onPress={() => setIsChoosing(true)}
+            />
+          }
+        >
+          <Text color="muted">With {refill.provider?.shortName}</Text>
+        </SplitRow>
       )}
       <RefillOutcome refill={refill} />
       {isChoosing && (

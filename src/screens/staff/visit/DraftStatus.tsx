@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { IconLine } from '../../../components/IconLine';
-import { Column, Row } from '../../../components/Layout';
+import { SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { useIsOnline } from '../../../shared/hooks/useDevice';
 import { messageOf } from '../../../utils/apiError';
@@ -41,14 +41,13 @@ export const DraftStatus = ({
   }
   if (kept.error) {
     return (
-      <Row>
-        <Column fill>
-          <IconLine icon={CloudOff} color="danger">
-            Kept on this phone only. {messageOf(kept.error)}
-          </IconLine>
-        </Column>
-        <Link title="Retry" label="Retry saving" onPress={kept.saveNow} />
-      </Row>
+      <SplitRow
+        end={<Link title="Retry" label="Retry saving" onPress={kept.saveNow} />}
+      >
+        <IconLine icon={CloudOff} color="danger">
+          Kept on this phone only. {messageOf(kept.error)}
+        </IconLine>
+      </SplitRow>
     );
   }
   return (

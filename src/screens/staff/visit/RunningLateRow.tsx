@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { IconLine } from '../../../components/IconLine';
-import { Column, Row } from '../../../components/Layout';
+import { SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { ErrorNote, Note } from '../../../components/Note';
 import { Sheet } from '../../../components/Sheet';
@@ -76,20 +76,22 @@ export const RunningLateRow = ({ visit }: { visit: Visit }) => {
     return null;
   }
   return (
-    <Row>
-      <Column fill>
-        <IconLine icon={Clock}>
-          {isLate
-            ? `${visit.member.name} knows you’re ${visit.delayMinutes} min late`
-            : 'No delay'}
-        </IconLine>
-      </Column>
-      <Link
-        title={isLate ? 'Update' : 'Running late?'}
-        label={isLate ? 'Update the delay' : undefined}
-        onPress={() => setIsOpen(true)}
-      />
+    <SplitRow
+      end={
+        <Link
+          title={isLate ? 'Update' : 'Running late?'}
+          label={isLate ? 'Update the delay' : undefined}
+          onPress={() => setIsOpen(true)}
+        />
+      }
+    >
+      <IconLine icon={Clock}>
+        {isLate
+          ? `${visit.member.name} knows you’re ${visit.delayMinutes} min late`
+          : 'No delay'}
+      </IconLine>
+
       {isOpen && <DelaySheet visit={visit} onClose={() => setIsOpen(false)} />}
-    </Row>
+    </SplitRow>
   );
 };

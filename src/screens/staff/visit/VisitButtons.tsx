@@ -3,8 +3,8 @@ import type { Visit } from '@andante/contract/visits';
 import { statusProblem } from '@andante/contract/visitStatus';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { Button } from '../../../components/Button';
-import { Column, Row } from '../../../components/Layout';
+import { Button, ButtonRow } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
 import { useMarkStatus } from '../../../network/schedule';
 import { useNow } from '../../../shared/hooks/useNow';
@@ -20,7 +20,7 @@ export const VisitButtons = ({ visit }: { visit: Visit }) => {
   return (
     <Column gap={8}>
       <ErrorNote error={mark.error} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           title="Open chart"
           variant="outline"
@@ -38,7 +38,7 @@ export const VisitButtons = ({ visit }: { visit: Visit }) => {
             onPress={() => mark.mutate('in_progress')}
           />
         )}
-      </Row>
+      </ButtonRow>
       {canWriteSummary(visit) && (
         <Button
           title="Summary and note"

@@ -9,10 +9,10 @@ import {
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconLine } from '../../../components/IconLine';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { ErrorNote, Note } from '../../../components/Note';
 import { useCancelAsProvider, useMarkStatus } from '../../../network/schedule';
 import { useDeviceZone, useIsOnline } from '../../../shared/hooks/useDevice';
@@ -103,7 +103,7 @@ export const VisitStatusActions = ({ visit }: { visit: Visit }) => {
         <Column gap={8}>
           <ErrorNote error={mark.error} />
           {steps.length > 0 && (
-            <Row align="stretch">
+            <ButtonRow>
               {steps.map(({ status, title }) => (
                 <Button
                   key={status}
@@ -114,9 +114,9 @@ export const VisitStatusActions = ({ visit }: { visit: Visit }) => {
                   onPress={() => mark.mutate(status)}
                 />
               ))}
-            </Row>
+            </ButtonRow>
           )}
-          <Row align="stretch">
+          <ButtonRow>
             {canMark('no_show') && (
               <Button
                 {...shape}
@@ -131,7 +131,7 @@ export const VisitStatusActions = ({ visit }: { visit: Visit }) => {
               variant="danger"
               onPress={() => setSheet('cancel')}
             />
-          </Row>
+          </ButtonRow>
           {hint && <IconLine icon={Clock}>{hint}</IconLine>}
         </Column>
       )}

@@ -1,7 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button } from '../../../../components/Button';
-import { Row } from '../../../../components/Layout';
+import { Button, ButtonRow } from '../../../../components/Button';
 
 export interface AddProps {
   onAddHours(): void;
@@ -9,7 +8,7 @@ export interface AddProps {
 }
 
 export const AddButtons = ({ onAddHours, onAddTimeOff }: AddProps) => (
-  <Row align="stretch">
+  <ButtonRow>
     <Button
       title="Time off"
       label="Add time off"
@@ -19,5 +18,5 @@ export const AddButtons = ({ onAddHours, onAddTimeOff }: AddProps) => (
       onPress={onAddTimeOff}
     />
     <Button title="Add hours" icon={Plus} fill onPress={onAddHours} />
-  </Row>
+  </ButtonRow>
 );
