@@ -15,38 +15,34 @@ export const closeEverySocket = async ({
   }
 };
 
+/** Leaves out `changes`, by which the server learns that its copies in memory are stale. */
 const listTables = async (pool: Pool) => {
-  const { rows } = await pool.query<{ name: string; hasTriggers: boolean }>(`
-    select tablename as name, exists (
-      select from pg_trigger where tgrelid = tablename::regclass and not tgisinternal
-    ) as "hasTriggers"
-    from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`);
-  return rows;
+  const { rows } = await pool.query<{ name: string }>(`
+    select tablename as name from pg_tables
+    where schemaname = 'public' and tablename not like 'kysely%' and tablename <> 'changes'`);
+  return rows.map(table => table.name);
 };
-
-type Tables = Awaited<ReturnType<typeof listTables>>;
 
 // In one statement, foreign keys are checked only after every step.
 const allAtOnce = (steps: string[]) =>
   `with ${steps.map((step, index) => `step_${index} as (${step})`).join(', ')} select`;
 
-const withoutTriggers = (tables: Tables, statements: string[]) => {
-  const turn = (onOrOff: string) =>
-    tables
-      .filter(table => table.hasTriggers)
-      .map(({ name }) => `alter table ${name} ${onOrOff} trigger user`);
+const emptying = (tables: string[]) => `
+  alter table audit_log disable trigger append_only;
+  ${allAtOnce(tables.map(name => `delete from ${name}`))};
+  alter table audit_log enable trigger append_only;
+  select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs));`;
 
-  return [...turn('disable'), ...statements, ...turn('enable')].join(';\n');
-};
-
-const emptying = (tables: Tables) => [
-  allAtOnce(tables.map(({ name }) => `delete from ${name}`)),
-  'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
-];
+// The saved articles hold their counts already.
+const withoutCounting = (statement: string) => `
+  alter table likes disable trigger count_likes;
+  alter table comments disable trigger count_visible_comments;
+  ${statement};
+  alter table likes enable trigger count_likes;
+  alter table comments enable trigger count_visible_comments;`;
 
 export const emptyEveryTable = async ({ context: { pool } }: TestServer) => {
-  const tables = await listTables(pool);
-  await pool.query(withoutTriggers(tables, emptying(tables)));
+  await pool.query(emptying(await listTables(pool)));
 };
 
 /** Copies every table, and gives the way to put the copies back. Waiting jobs are dropped then. */
@@ -57,7 +53,7 @@ export const saveEveryTable = async ({ context: { pool } }: TestServer) => {
      from information_schema.columns
      where table_schema = 'public' and table_name = any($1) and is_generated = 'NEVER'
      group by table_name`,
-    [tables.map(table => table.name)],
+    [tables],
   );
 
   const saving = rows.map(
@@ -70,11 +66,6 @@ export const saveEveryTable = async ({ context: { pool } }: TestServer) => {
   );
 
   await pool.query(['create schema saved', ...saving].join(';\n'));
-  return async () => {
-    await pool.query(
-      withoutTriggers(tables, [...emptying(tables), allAtOnce(refilling)]),
-    );
-    // The triggers would have told the server that its copies in memory are out of date.
-    await pool.query('insert into changes default values');
-  };
+  return () =>
+    pool.query(emptying(tables) + withoutCounting(allAtOnce(refilling)));
 };
