@@ -31,6 +31,9 @@ const REPORT_HEIGHT = `
   true;
 `;
 
+// The web view warns if it is given a new list.
+const NO_DETECTORS: ['none'] = ['none'];
+
 const Page = ({ html, onHeight, onLink }: ArticlePageProps) => {
   // The phone may end the page's process to free memory, which leaves it blank.
   const [attempt, startAgain] = useReducer((count: number) => count + 1, 0);
@@ -51,7 +54,7 @@ const Page = ({ html, onHeight, onLink }: ArticlePageProps) => {
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={mayLoad}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       injectedJavaScript={REPORT_HEIGHT}
       onMessage={({ nativeEvent }) => onHeight(Number(nativeEvent.data))}
       onContentProcessDidTerminate={() => startAgain()}
