@@ -70,7 +70,7 @@ export const createApp = async ({
     log: api.log,
     gateway,
     push: createPush(sockets.io),
-    catalog: keepInMemory(db, clock, catalogSource(db, gateway.billing)),
+    catalog: keepInMemory(db, clock, catalogSource(db, gateway)),
     freeTime: keepInMemory(db, clock, freeTimeSource(db)),
   };
 

@@ -1,5 +1,4 @@
 import {
-  type Billing,
   type Catalog,
   catalogSchema,
   type Clinic,
@@ -11,6 +10,7 @@ import { serviceId, SERVICES } from '@andante/contract/services';
 import type { Db } from '../database/connect';
 import type { Source } from '../database/keepInMemory';
 import { Refusal } from '../errors';
+import type { PaymentGateway } from '../payments/gateway';
 import { selectOfferedServices } from './findService';
 
 export const readClinic = (db: Db): Promise<Clinic> =>
@@ -72,7 +72,7 @@ export interface CatalogCopy {
 
 export const catalogSource = (
   db: Db,
-  billing: Billing,
+  gateway: PaymentGateway,
 ): Source<CatalogCopy> => ({
   load: async () => {
     const [clinic, services, providers, locations] = await Promise.all([
@@ -83,7 +83,7 @@ export const catalogSource = (
     ]);
     const catalog = catalogSchema.encode({
       clinic,
-      billing,
+      billing: gateway.billing,
       services,
       providers,
       locations,
