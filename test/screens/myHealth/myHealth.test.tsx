@@ -91,11 +91,16 @@ describe('the Care Plan', () => {
 });
 
 describe('with part of the chart not loaded', () => {
+  // The socket is kept waiting, since connecting would fetch everything again.
+  beforeAll(() => {
+    clinic.context.io.use((_socket, admit) => failingPaths || admit());
+  });
   beforeEach(() => care.addEntries({ text: 'Felt heard today.' }));
 
   test('one retry loads all that failed', async () => {
     failingPaths = /^\/charts/;
     await openMyHealth(clinic, care.member);
+    await screen.findByRole('button', { name: 'Try again', disabled: false });
     failingPaths = null;
 
     await tap('Try again');
