@@ -45,7 +45,7 @@ export const ForwardSheet = ({ refill, memberState, onClose }: Props) => {
   return (
     <OptionSheet<string>
       title="Forward refill"
-      subtitle={`${refill.medicationName}, for a member in ${stateName}`}
+      subtitle={`${refill.medicationName} · ${stateName}`}
       options={prescribers.map(({ id, name, title }) => ({
         value: id,
         title: name,
