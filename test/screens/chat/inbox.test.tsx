@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { insertProvider } from '../../builders/people';
-import { ownThread, REFILL, requestRefill, say } from '../../support/chat';
+import { ownThread, requestRefill, say } from '../../support/chat';
 import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
@@ -132,7 +132,5 @@ test('a refill that nobody is licensed to decide can be closed', async () => {
 
   await tap('Close this request');
 
-  await waitFor(() =>
-    expect(screen.queryAllByText(REFILL.medicationName)).toHaveLength(0),
-  );
+  expect(await screen.findByText('No refill is waiting')).toBeOnTheScreen();
 });
