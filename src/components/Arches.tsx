@@ -6,6 +6,7 @@ import {
   categoryMentalHealthArt,
 } from '../assets/art/categories';
 import type { Tint } from '../styles/colors';
+import { SMALL_BOX_SCALE } from '../styles/fonts';
 import { arch } from '../styles/spacing';
 import { useTheme } from '../styles/theme';
 import { formatDay } from '../utils/dates';
@@ -49,10 +50,18 @@ export const DateArch = ({ day, tint }: { day: string; tint: Tint }) => {
 
   return (
     <View style={[styles.date, { backgroundColor: tints[tint].soft }]}>
-      <Text variant="captionStrong" tint={tint} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="captionStrong"
+        tint={tint}
+        maxFontSizeMultiplier={SMALL_BOX_SCALE}
+      >
         {formatDay(day, 'MMM')}
       </Text>
-      <Text variant="heading" tint={tint} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="heading"
+        tint={tint}
+        maxFontSizeMultiplier={SMALL_BOX_SCALE}
+      >
         {formatDay(day, 'D')}
       </Text>
     </View>

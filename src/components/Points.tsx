@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import type { Tint } from '../styles/colors';
+import { SMALL_BOX_SCALE } from '../styles/fonts';
 import { radii } from '../styles/spacing';
 import { useTheme } from '../styles/theme';
 import { Icon } from './Icon';
@@ -30,7 +31,11 @@ export const NumberMark = ({
 
   return (
     <View style={[styles.number, { backgroundColor: tints[tint].soft }]}>
-      <Text variant="captionStrong" tint={tint} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="captionStrong"
+        tint={tint}
+        maxFontSizeMultiplier={SMALL_BOX_SCALE}
+      >
         {number}
       </Text>
     </View>

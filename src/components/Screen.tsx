@@ -8,7 +8,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { Pinned } from './textScale';
 import { type Refreshable, usePullToRefresh } from './usePullToRefresh';
 
-export interface FrameProps {
+interface FrameProps {
   /** Pinned at the top: a Header, with any tabs or bar under it. */
   header?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { SMALL_BOX_SCALE } from '../styles/fonts';
 import { radii } from '../styles/spacing';
 import { themedStyles } from '../styles/theme';
 import { tabListProps } from './tabListProps';
@@ -45,7 +46,7 @@ export const Segmented = <Value extends string>({
                 variant="strong"
                 centered
                 color={selected ? 'onThumb' : restingInk}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={SMALL_BOX_SCALE}
               >
                 {option.label}
               </Text>

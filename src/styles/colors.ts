@@ -1,4 +1,4 @@
-export interface TintColors {
+interface TintColors {
   soft: string;
   ink: string;
 }

@@ -40,6 +40,8 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_TEXT_SCALE = 2;
+/** For text in a shape of fixed size, such as an arch. */
+export const SMALL_BOX_SCALE = 1.3;
 
 /** Big type grows less with large text, as it does in the phone's own apps. */
 export const HEADING_SCALES: Partial<Record<TextVariant, number>> = {

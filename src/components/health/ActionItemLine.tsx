@@ -3,12 +3,12 @@ import { dayIn, daysBetween } from '@andante/contract/time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useToday } from '../../shared/hooks/useNow';
 import { formatDay, formatFullDay } from '../../utils/dates';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
+import { Column, Row, SplitRow } from '../Layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -66,22 +66,21 @@ export const ActionItemLine = ({
   <Row gap={12} style={styles.line}>
     {mark}
     <Column fill>
-      <Text
-        variant="strong"
-        color={isStruck ? 'muted' : 'ink'}
-        style={isStruck && styles.struck}
-      >
-        {item.text}
-      </Text>
-      {showsAuthor && (
-        <Text variant="caption" color="muted">
-          From {item.author.shortName}
+      <SplitRow end={<Timing item={item} />}>
+        <Text
+          variant="strong"
+          color={isStruck ? 'muted' : 'ink'}
+          style={isStruck && styles.struck}
+        >
+          {item.text}
         </Text>
-      )}
+        {showsAuthor && (
+          <Text variant="caption" color="muted">
+            From {item.author.shortName}
+          </Text>
+        )}
+      </SplitRow>
     </Column>
-    <View style={styles.timing}>
-      <Timing item={item} />
-    </View>
   </Row>
 );
 
@@ -115,5 +114,4 @@ export const TeamItemRow = ({
 const styles = StyleSheet.create({
   line: { minHeight: 46, paddingVertical: 10 },
   struck: { textDecorationLine: 'line-through' },
-  timing: { maxWidth: '42%' },
 });

@@ -2,6 +2,7 @@ import { MOOD_TREND_DAYS, type MoodPoint } from '@andante/contract/journal';
 import { StyleSheet } from 'react-native';
 import { useDeviceZone } from '../../shared/hooks/useDevice';
 import { useToday } from '../../shared/hooks/useNow';
+import { SMALL_BOX_SCALE } from '../../styles/fonts';
 import { formatDay } from '../../utils/dates';
 import { moodName, moodTrend, summarizeTrend } from '../../utils/moods';
 import { Card } from '../Card';
@@ -23,7 +24,7 @@ const AxisLabel = ({ title, fill }: { title: string; fill?: boolean }) => (
   <Text
     variant="micro"
     color="muted"
-    maxFontSizeMultiplier={1.3}
+    maxFontSizeMultiplier={SMALL_BOX_SCALE}
     centered={fill}
     fill={fill}
   >
@@ -39,12 +40,16 @@ export const MoodWeek = ({ moods }: Props) => {
   return (
     <Row gap={12}>
       <Column gap={2}>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={SMALL_BOX_SCALE}
+        >
           Mood, last 7 days
         </Text>
         <Row gap={6}>
           {latest && <MoodArt mood={latest.mood} size={36} />}
-          <Text variant="label" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" maxFontSizeMultiplier={SMALL_BOX_SCALE}>
             {latest ? moodName(latest.mood) : 'No entries'}
           </Text>
         </Row>

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { formatFullDay } from '../../utils/dates';
 import { Card } from '../Card';
 import { Icon, type IconShape } from '../Icon';
-import { Column, Row } from '../Layout';
+import { Column, Row, SplitRow } from '../Layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 
@@ -35,12 +35,12 @@ export const RecordSummary = ({ record, icon }: Props) => {
 
   return (
     <Column gap={6}>
-      <Row align="flex-start">
-        <Text variant="label" fill>
-          {record.title}
-        </Text>
-        <RecordStatusTag status={record.status} />
-      </Row>
+      <SplitRow
+        align="flex-start"
+        end={<RecordStatusTag status={record.status} />}
+      >
+        <Text variant="label">{record.title}</Text>
+      </SplitRow>
       <Text>{record.plainSummary}</Text>
       <Row>
         <Text variant="caption" color="muted" fill>

@@ -5,6 +5,7 @@ import { useFieldStyles } from '../../components/fields/Field';
 import { useFormField } from '../../components/fields/FormFields';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { SMALL_BOX_SCALE } from '../../styles/fonts';
 
 /** One real field under six drawn boxes, so that pasting and autofill work. */
 export const CodeBoxes = () => {
@@ -27,7 +28,7 @@ export const CodeBoxes = () => {
             >
               <Text
                 variant="label"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={SMALL_BOX_SCALE}
                 style={styles.digit}
               >
                 {value[place]}

@@ -16,6 +16,7 @@ import { IconLine } from '../../../components/IconLine';
 import { Column, Row } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
 import type { SheetProps } from '../../../components/Sheet';
+import { useShareOfRow } from '../../../components/textScale';
 import { NO_CARD_PROCESSOR, useAddCard } from '../../../network/payments';
 import { useToday } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/services/services';
@@ -41,39 +42,43 @@ const FormDigits = ({ name, punctuate, ...props }: DigitsProps) => {
   );
 };
 
-const CardFields = () => (
-  <>
-    <FormDigits
-      name="number"
-      label="Card number"
-      icon={CreditCard}
-      autoComplete="cc-number"
-      punctuate={groupDigits}
-    />
-    <Row gap={12} align="flex-start">
-      <Column fill>
-        <FormDigits
-          name="expiry"
-          label="Expiry"
-          placeholder="MM/YY"
-          autoComplete="cc-exp"
-          punctuate={addSlash}
-        />
-      </Column>
-      <Column fill>
-        <FormText
-          name="securityCode"
-          label="Security code"
-          keyboardType="number-pad"
-          autoComplete="cc-csc"
-        />
-      </Column>
-    </Row>
-    <IconLine icon={Lock}>
-      Andante never stores your full card number or security code.
-    </IconLine>
-  </>
-);
+const CardFields = () => {
+  const share = useShareOfRow();
+
+  return (
+    <>
+      <FormDigits
+        name="number"
+        label="Card number"
+        icon={CreditCard}
+        autoComplete="cc-number"
+        punctuate={groupDigits}
+      />
+      <Row gap={12} align="flex-start" wrap>
+        <Column style={share}>
+          <FormDigits
+            name="expiry"
+            label="Expiry"
+            placeholder="MM/YY"
+            autoComplete="cc-exp"
+            punctuate={addSlash}
+          />
+        </Column>
+        <Column style={share}>
+          <FormText
+            name="securityCode"
+            label="Security code"
+            keyboardType="number-pad"
+            autoComplete="cc-csc"
+          />
+        </Column>
+      </Row>
+      <IconLine icon={Lock}>
+        Andante never stores your full card number or security code.
+      </IconLine>
+    </>
+  );
+};
 
 interface Props {
   onAdded(): void;

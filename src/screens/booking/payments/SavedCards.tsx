@@ -9,7 +9,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconTile } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -44,12 +44,13 @@ const SavedCard = ({
       <Row gap={12}>
         <IconTile icon={CreditCard} />
         <Column fill>
-          <Text variant="label">{name}</Text>
-          <Text color={isExpired ? 'danger' : 'muted'}>
-            {describeExpiry(card, today)}
-          </Text>
+          <SplitRow end={card.isDefault && <Tag title="Default" />}>
+            <Text variant="label">{name}</Text>
+            <Text color={isExpired ? 'danger' : 'muted'}>
+              {describeExpiry(card, today)}
+            </Text>
+          </SplitRow>
         </Column>
-        {card.isDefault && <Tag title="Default" />}
       </Row>
       <ErrorNote error={chooseDefault.error} />
       <ButtonRow>

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { SMALL_BOX_SCALE } from '../../../styles/fonts';
 import { arch, GUTTER, radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatDay } from '../../../utils/dates';
@@ -27,10 +28,18 @@ const DayArch = ({ day, isOpen, isChosen, onPress }: DayProps) => {
       onPress={onPress}
       style={[styles.day, isOpen && styles.open, isChosen && styles.chosen]}
     >
-      <Text variant="caption" color={isChosen ? 'onPrimary' : 'muted'}>
+      <Text
+        maxFontSizeMultiplier={SMALL_BOX_SCALE}
+        variant="caption"
+        color={isChosen ? 'onPrimary' : 'muted'}
+      >
         {formatDay(day, 'ddd')}
       </Text>
-      <Text variant="subhead" color={isChosen ? 'onPrimary' : restingInk}>
+      <Text
+        maxFontSizeMultiplier={SMALL_BOX_SCALE}
+        variant="subhead"
+        color={isChosen ? 'onPrimary' : restingInk}
+      >
         {formatDay(day, 'D')}
       </Text>
       <View

@@ -6,9 +6,8 @@ import {
 import type { Visit } from '@andante/contract/visits';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
-import { Row } from '../../../components/Layout';
 import { ErrorNote } from '../../../components/Note';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -126,7 +125,7 @@ export const TopicSheet = ({ visit, topic, isFirst, onClose }: Props) => {
       />
       <Readers visit={visit} />
       {topic && (
-        <Row>
+        <ButtonRow>
           {!isFirst && (
             <Button
               title="Put first"
@@ -149,7 +148,7 @@ export const TopicSheet = ({ visit, topic, isFirst, onClose }: Props) => {
             fill
             onPress={() => setIsRemoving(true)}
           />
-        </Row>
+        </ButtonRow>
       )}
     </Sheet>
   );

@@ -12,7 +12,7 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { emptyAllClearArt } from '../../../assets/art/scenes';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
@@ -48,7 +48,7 @@ const EntryActions = ({ entry, onDelete }: ActionsProps) => {
       <Text color="muted" centered>
         Editable until {formatMoment(entryLocksAt(entry.createdAt), zone)}
       </Text>
-      <Row>
+      <ButtonRow>
         <Button
           title="Edit"
           variant="soft"
@@ -62,7 +62,7 @@ const EntryActions = ({ entry, onDelete }: ActionsProps) => {
           fill
           onPress={() => setIsDeleting(true)}
         />
-      </Row>
+      </ButtonRow>
       {isDeleting && (
         <ConfirmSheet
           title="Delete this entry?"

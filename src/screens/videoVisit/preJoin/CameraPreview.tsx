@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Loading } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Tag } from '../../../components/Tag';
+import { Pinned } from '../../../components/textScale';
 import { radii } from '../../../styles/spacing';
 import { darkTheme, FixedTheme, themedStyles } from '../../../styles/theme';
 import { OwnVideo } from '../OwnVideo';
@@ -20,7 +21,9 @@ export const CameraPreview = ({ media }: { media: OwnMedia }) => {
       <FixedTheme value={darkTheme}>
         {media.opened ? <OwnVideo media={media} /> : <Loading />}
         <View style={styles.tag}>
-          <Tag title="Only you can see this" icon={Eye} tint="plain" />
+          <Pinned>
+            <Tag title="Only you can see this" icon={Eye} tint="plain" />
+          </Pinned>
         </View>
         {!media.devices.isCameraOff && (
           <View style={styles.flip}>

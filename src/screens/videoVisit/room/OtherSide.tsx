@@ -8,6 +8,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Column } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { Pinned } from '../../../components/textScale';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useIsMember } from '../../../shared/hooks/useUser';
@@ -57,11 +58,13 @@ export const OtherSide = ({
         contentContainerStyle={styles.content}
       >
         <View style={styles.caption}>
-          <Tag
-            title={caption.filter(Boolean).join(' · ')}
-            icon={isMuted ? MicOff : Mic}
-            tint={isMuted ? 'accent' : 'plain'}
-          />
+          <Pinned>
+            <Tag
+              title={caption.filter(Boolean).join(' · ')}
+              icon={isMuted ? MicOff : Mic}
+              tint={isMuted ? 'accent' : 'plain'}
+            />
+          </Pinned>
         </View>
         {absence && (
           <Column gap={8} align="center">
