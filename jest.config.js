@@ -16,10 +16,26 @@ const PHONE_MODULES = [
   'yaml',
 ];
 
-// With an empty cache, Babel would take each worker most of a minute.
-const swc = [
+// SWC, since with an empty cache Babel takes each worker most of a minute.
+const react = { runtime: 'automatic' };
+const swc = ['@swc/jest', { jsc: { target: 'es2022', transform: { react } } }];
+
+// React Native's source is Flow, and counts on its preset's loose fields and `let` becoming `var`.
+const swcForFlow = [
   '@swc/jest',
-  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+  {
+    env: { targets: { node: '20' }, include: ['transform-block-scoping'] },
+    jsc: {
+      parser: {
+        syntax: 'flow',
+        all: true,
+        jsx: true,
+        enums: true,
+        components: true,
+      },
+      transform: { react, useDefineForClassFields: false },
+    },
+  },
 ];
 
 const onNode = {
@@ -50,9 +66,8 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/lighterRendering.ts'],
       transform: {
-        // The first match wins. These are written for React Native's Babel preset.
         'node_modules/(@?react-native|react-native-get-random-values)/.*\\.js$':
-          'babel-jest',
+          swcForFlow,
         '\\.(m?js|tsx?)$': swc,
       },
       transformIgnorePatterns: compileAlso([

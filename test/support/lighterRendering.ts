@@ -15,6 +15,11 @@ jest.mock('react-native-svg', () => {
     Rect: Blank,
   };
 });
+jest.mock('../../src/components/Icon', () => ({
+  ...jest.requireActual('../../src/components/Icon'),
+  Icon: () => null,
+  IconTile: () => null,
+}));
 
 // React records a stack for every element that it makes, and Jest's are 100 frames deep.
 Error.stackTraceLimit = 8;
