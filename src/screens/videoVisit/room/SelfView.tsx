@@ -33,6 +33,8 @@ const useCornerDrag = (travel: { x: number; y: number }) => {
   }, [position, rest]);
 
   const drag = usePanGesture({
+    // Movement before the gesture starts isn't counted, which would leave the picture behind the finger.
+    minDistance: 0,
     onUpdate: ({ translationX, translationY }) =>
       position.setValue({ x: rest.x + translationX, y: rest.y + translationY }),
     onDeactivate: ({ translationX, translationY }) =>
