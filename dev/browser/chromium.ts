@@ -27,7 +27,7 @@ const findChromium = () => {
 };
 
 /** Headless, with a made-up camera and microphone. */
-export const launchChromium = () =>
+export const launchChromium = (moreArgs: string[] = []) =>
   chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -39,5 +39,6 @@ export const launchChromium = () =>
       '--disable-sync',
       '--disable-quic',
       '--font-render-hinting=none',
+      ...moreArgs,
     ],
   });

@@ -4,8 +4,8 @@ import type { Context } from '../../server/src/context';
 import type { Tables } from '../../server/src/database/tables';
 import { insertMember, insertProvider } from './people';
 
-export type ArticleDetails = Partial<Insertable<Tables['articles']>>;
-export type CommentDetails = Partial<Insertable<Tables['comments']>>;
+type ArticleDetails = Partial<Insertable<Tables['articles']>>;
+type CommentDetails = Partial<Insertable<Tables['comments']>>;
 
 /** By default a new provider's, published just now. */
 export const insertArticle = async (

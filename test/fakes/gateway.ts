@@ -12,7 +12,7 @@ export interface LedgerEntry {
   amountCents: number;
 }
 
-export interface FakeGateway extends PaymentGateway {
+interface FakeGateway extends PaymentGateway {
   behaviour: Behaviour;
   /** The money that has really moved. */
   ledger: LedgerEntry[];

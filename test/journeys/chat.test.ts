@@ -1,16 +1,15 @@
 import { openTab, see, tap, type } from '../../dev/browser/openPhone';
 import { pickPhoto } from '../../dev/browser/pickPhoto';
+import { FRIDAY_MORNINGS, TEN_TOMORROW } from '../support/booking';
 import { say } from '../support/chat';
 import { setUpJourney } from '../support/setUpJourney';
+import { chooseTime } from './steps';
 
 const { clinic, phoneOf } = setUpJourney();
-const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
 let provider;
 
 beforeEach(async () => {
-  provider = await clinic.provider({
-    hours: { weekdays: [5], from: 9, to: 12 },
-  });
+  provider = await clinic.provider({ hours: FRIDAY_MORNINGS });
 });
 
 const chatOf = async member => {
@@ -27,14 +26,6 @@ const askToBook = async member => {
   const tess = await phoneOf(await clinic.coordinator());
   await tap(tess, /Could you book a visit/);
   return { noa, tess };
-};
-
-const chooseTime = async tess => {
-  await tap(tess, 'Book a visit');
-  await tap(tess, /^Birth control/);
-  await tap(tess, 'See times');
-  await tap(tess, TEN_TOMORROW, 'radio');
-  await tap(tess, 'Continue');
 };
 
 test('a refill goes from member to coordinator to provider and back', async () => {

@@ -1,6 +1,7 @@
 import { openTab, see, tap, type } from '../../dev/browser/openPhone';
 import { seedSampleClinic } from '../../dev/sample/seed';
 import { setUpJourney } from '../support/setUpJourney';
+import { signInWithMailedCode } from './steps';
 
 const { clinic, phoneOf } = setUpJourney();
 const NOT_FOR_A_TAB = /^\/(preview|health)/;
@@ -48,11 +49,7 @@ const lateRequestsOf = async (name, tabs) => {
   const page = await phoneOf();
   const answerRound = await holdRequests(page);
 
-  await type(page, 'Email', email);
-  await tap(page, 'Email me a code');
-  await see(page, 'Check your email');
-  await type(page, '6-digit code', clinic.mailbox.codeFor(email));
-  await tap(page, 'Continue');
+  await signInWithMailedCode(page, clinic, email);
 
   const asked = new Set();
   const late = [];

@@ -9,6 +9,10 @@ import type { Person } from './person';
 
 const NEW_YORK = 'America/New_York';
 export const TOMORROW = '2027-01-08';
+export const FRIDAY_MORNINGS = { weekdays: [5], from: 9, to: 12 };
+
+/** An open time, as a screen names it. */
+export const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
 
 type Payer = Person & { card: { id: string } };
 type WithId = { id: string };

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/routes/navigationRef';
+import { TEN_TOMORROW } from './booking';
 import { openApp, openTab, tap } from './openApp';
 
-export const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
-export const FRIDAY_MORNINGS = { weekdays: [5], from: 9, to: 12 };
+export { FRIDAY_MORNINGS, TEN_TOMORROW } from './booking';
 
 export const see = text => screen.findByText(text);
 

@@ -36,29 +36,21 @@ export const clinicOn = (server: TestServer) => {
     return signIn(server, user);
   };
 
+  const staff =
+    (role: 'coordinator' | 'editor', preferredName: string) =>
+    async (details?: UserDetails) =>
+      signIn(
+        server,
+        await insertUser(context, { preferredName, ...details, role }),
+      );
+
   return {
     ...server,
     visitor: apiCaller(server),
     member,
     provider,
-    coordinator: async (details?: UserDetails) =>
-      signIn(
-        server,
-        await insertUser(context, {
-          preferredName: 'Tess Marlow',
-          ...details,
-          role: 'coordinator',
-        }),
-      ),
-    editor: async (details?: UserDetails) =>
-      signIn(
-        server,
-        await insertUser(context, {
-          preferredName: 'Ines Calder',
-          ...details,
-          role: 'editor',
-        }),
-      ),
+    coordinator: staff('coordinator', 'Tess Marlow'),
+    editor: staff('editor', 'Ines Calder'),
     secondDevice: (person: Person) => signIn(server, person.user),
 
     memberWithCard: async (details?: UserDetails) => {

@@ -4,6 +4,7 @@ import type { Selectable } from 'kysely';
 import { io, type Socket } from 'socket.io-client';
 import { startSession } from '../../server/src/auth/sessions';
 import type { UsersTable } from '../../server/src/auth/tables';
+import { DEVICE } from './signInByCode';
 import type { TestServer } from './startServer';
 
 /** Calls the API as the app does, and gives each reply's status and body. Without tokens it is signed out. */
@@ -79,10 +80,7 @@ export const signIn = async (
   server: TestServer,
   user: Selectable<UsersTable>,
 ) => {
-  const session = await startSession(server.context, user, {
-    name: 'Test phone',
-    platform: 'iOS',
-  });
+  const session = await startSession(server.context, user, DEVICE);
   const caller = apiCaller(server, session);
 
   return {

@@ -6,10 +6,22 @@ import { clinicOn, type TestClinic } from './clinic';
 import { closeEverySocket, emptyEveryTable } from './resetClinic';
 import { type ServerOptions, startServer } from './startServer';
 
-const ALL_BUT_DATE =
-  'hrtime nextTick performance queueMicrotask requestAnimationFrame cancelAnimationFrame requestIdleCallback cancelIdleCallback setImmediate clearImmediate setInterval clearInterval setTimeout clearTimeout'.split(
-    ' ',
-  );
+const ALL_BUT_DATE = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'requestIdleCallback',
+  'cancelIdleCallback',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
 
 /** Runs the jobs that are due by the clinic's clock, which the worker reads from Date. */
 export const runJobs = async ({ clock, context }: TestClinic) => {

@@ -1,26 +1,20 @@
 import { choose, pickDate, see, tap, type } from '../../dev/browser/openPhone';
+import { FRIDAY_MORNINGS } from '../support/booking';
 import { setUpJourney } from '../support/setUpJourney';
+import { chooseTime, signInWithMailedCode } from './steps';
 
 const { clinic, phoneOf } = setUpJourney();
-const ADDRESS = 'new@clinic.invalid';
 const BOOKED = 'You’re booked, Noa';
-const TEN_TOMORROW = 'Tomorrow at 10:00 AM with Dr. Okafor';
 let provider;
 
 beforeEach(async () => {
-  provider = await clinic.provider({
-    hours: { weekdays: [5], from: 9, to: 12 },
-  });
+  provider = await clinic.provider({ hours: FRIDAY_MORNINGS });
 });
 
 test('a new member signs up with a mailed code and books a visit', async () => {
   const page = await phoneOf();
 
-  await type(page, 'Email', ADDRESS);
-  await tap(page, 'Email me a code');
-  await see(page, 'Check your email');
-  await type(page, '6-digit code', clinic.mailbox.codeFor(ADDRESS));
-  await tap(page, 'Continue');
+  await signInWithMailedCode(page, clinic, 'new@clinic.invalid');
   await type(page, 'Preferred name', 'Noa');
   await pickDate(page, 'Birth date', '2003-03-14');
   await choose(page, 'State', 'New York');
@@ -28,11 +22,7 @@ test('a new member signs up with a mailed code and books a visit', async () => {
   await tap(page, 'I accept the privacy terms', 'checkbox');
   await tap(page, 'Finish setting up');
 
-  await tap(page, 'Book a visit');
-  await tap(page, /^Birth control/);
-  await tap(page, 'See times');
-  await tap(page, TEN_TOMORROW, 'radio');
-  await tap(page, 'Continue');
+  await chooseTime(page);
   await tap(page, 'Add a card to book');
   await type(page, 'Card number', '4242424242424242');
   await type(page, 'Expiry', '0829');
@@ -50,11 +40,7 @@ test('a new member signs up with a mailed code and books a visit', async () => {
 test('a member with a saved card books Birth control in six taps', async () => {
   const page = await phoneOf(await clinic.memberWithCard());
 
-  await tap(page, 'Book a visit');
-  await tap(page, /^Birth control/);
-  await tap(page, 'See times');
-  await tap(page, TEN_TOMORROW, 'radio');
-  await tap(page, 'Continue');
+  await chooseTime(page);
   await tap(page, 'Confirm and pay $90');
 
   expect(await see(page, BOOKED)).toBe(BOOKED);
@@ -88,4 +74,64 @@ test('"Book again" books in four taps, a short check included', async () => {
   await tap(page, 'Confirm and pay $90');
 
   expect(await see(page, BOOKED)).toBe(BOOKED);
+});
+
+describe('searching a symptom', () => {
+  const reachTheCheck = async page => {
+    await tap(page, 'Book a visit');
+    await type(page, 'Search a symptom or visit', 'burns when I pee');
+    await tap(page, /^UTI treatment/);
+    await tap(page, 'See times');
+  };
+
+  const reportFever = async page => {
+    await tap(page, /^Burning pee with a fever/, 'checkbox');
+    await tap(page, 'See what to do now');
+    await see(page, 'Go to urgent care today');
+  };
+
+  const appointments = () =>
+    clinic.db
+      .selectFrom('appointments')
+      .select(['serviceId', 'status'])
+      .execute();
+
+  test('“burns when I pee” leads to a booked UTI visit', async () => {
+    const page = await phoneOf(await clinic.memberWithCard());
+    await reachTheCheck(page);
+
+    await tap(page, 'None of these apply');
+    await tap(page, 'Tomorrow at 9:00 AM with Dr. Okafor', 'radio');
+    await tap(page, 'Continue');
+    await tap(page, 'Confirm and pay $90');
+    await see(page, 'You’re booked, Noa');
+
+    expect(await appointments()).toEqual([
+      { serviceId: 'uti', status: 'booked' },
+    ]);
+  });
+
+  test('with a fever it leads to urgent advice, with no hold and no charge', async () => {
+    const page = await phoneOf(await clinic.memberWithCard());
+    await reachTheCheck(page);
+
+    await reportFever(page);
+
+    expect(await appointments()).toEqual([]);
+    expect(clinic.gateway.ledger).toEqual([]);
+  });
+
+  test('no request carries the search or the answers', async () => {
+    const page = await phoneOf(await clinic.memberWithCard());
+    const sent = [];
+    page.on('request', request =>
+      sent.push(`${request.url()} ${request.postData()}`),
+    );
+
+    await reachTheCheck(page);
+    await reportFever(page);
+
+    expect(sent).not.toEqual([]);
+    expect(sent.join()).not.toMatch(/burn|fever|\buti\b/i);
+  });
 });
