@@ -1,4 +1,4 @@
-import { openTab, see, tap, type } from '../../dev/browser/openPhone';
+import { openTab } from '../../dev/browser/openPhone';
 import { seedSampleClinic } from '../../dev/sample/seed';
 import { setUpJourney } from '../support/setUpJourney';
 import { signInWithMailedCode } from './steps';

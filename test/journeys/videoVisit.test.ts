@@ -91,18 +91,19 @@ test('video returns both ways when someone who left joins again', async () => {
   expect(await bothSeeVideo(noa, doctor)).toBe(true);
 });
 
+const videoIsLowAndLeft = () => {
+  const { x, y } = document.querySelector('video').getBoundingClientRect();
+  return x < 80 && y > 500;
+};
+
 test('the self view follows a drag', async () => {
   const { noa } = await memberWaiting();
-  const selfView = noa.locator('video');
 
-  await selfView.hover();
+  await noa.locator('video').hover();
   await noa.mouse.down();
   await noa.mouse.move(80, 600, { steps: 4 });
   await noa.mouse.up();
 
-  const { x, y } = await selfView.boundingBox();
-  expect({ isLeft: x < 80, isLow: y > 500 }).toEqual({
-    isLeft: true,
-    isLow: true,
-  });
+  // It springs the rest of the way.
+  await expect(noa.waitForFunction(videoIsLowAndLeft)).resolves.toBeTruthy();
 });

@@ -242,6 +242,8 @@ describe('deleting the account', () => {
     await tap('Delete for good');
 
     expect(await screen.findByText(/^Your sign-in ended/)).toBeOnTheScreen();
+    const deletion = beforeDeleting.mock.results.at(-1).value;
+    await expect(deletion).rejects.toThrow('Nothing was deleted.');
     expect(screen.queryByText('Your account is deleted')).toBeNull();
   });
 
