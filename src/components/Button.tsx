@@ -98,6 +98,7 @@ export const ButtonRow = ({ children }: { children: ReactNode }) => (
 const styles = StyleSheet.create({
   button: {
     minHeight: CONTROL_HEIGHT,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { useTextScale } from './textScale';
 import { Touchable } from './Touchable';
 
-/** Large text that leaves less than this needs the whole line, so the picture goes above it. */
+/** Large text that leaves less than this needs the whole line, so the picture and the control go above it. */
 const WIDTH_FOR_PICTURE = 210;
 
 export interface RowContent {
@@ -46,28 +46,41 @@ export const ListRow = ({
   ) : (
     leading
   );
-
-  const content = (
-    <Row gap={12} style={styles.row}>
-      {!isCrowded && picture}
-      <Column fill>
-        {isCrowded && picture && <Row style={styles.above}>{picture}</Row>}
-        <Text
-          variant={subtitle ? 'label' : 'reading'}
-          color={danger ? 'danger' : 'ink'}
-        >
-          {title}
-        </Text>
-        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-      </Column>
-      {value ? (
-        <Text color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing ?? (onPress && <Icon icon={ChevronRight} />)}
-    </Row>
+  const end = trailing ?? (onPress && <Icon icon={ChevronRight} />);
+  const words = (
+    <>
+      <Text
+        variant={subtitle ? 'label' : 'reading'}
+        color={danger ? 'danger' : 'ink'}
+      >
+        {title}
+      </Text>
+      {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+    </>
   );
+
+  const content =
+    isCrowded && picture ? (
+      <Column style={styles.row}>
+        <Row justify="space-between" style={styles.above}>
+          {picture}
+          {end}
+        </Row>
+        {words}
+        {value ? <Text color="muted">{value}</Text> : null}
+      </Column>
+    ) : (
+      <Row gap={12} style={styles.row}>
+        {picture}
+        <Column fill>{words}</Column>
+        {value ? (
+          <Text color="muted" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {end}
+      </Row>
+    );
 
   return onPress ? (
     <Touchable aria-label={label} onPress={() => onPress()}>

@@ -20,9 +20,6 @@ import {
   describeReopening,
 } from './chatHours';
 
-// This text never scrolls away, so it grows only so far.
-const PINNED = { maxFontSizeMultiplier: 1.4 };
-
 const EmergencyBanner = () => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -33,8 +30,8 @@ const EmergencyBanner = () => {
       onPress={() => navigation.navigate('HelpNow')}
       style={styles.emergency}
     >
-      <Text color="accentInk" centered {...PINNED}>
-        <Text variant="strong" color="accentInk" {...PINNED}>
+      <Text color="accentInk" centered>
+        <Text variant="strong" color="accentInk">
           Not for emergencies
         </Text>{' '}
         — call&nbsp;local&nbsp;emergency&nbsp;services
@@ -69,21 +66,12 @@ export const ChatHeader = () => {
               color="onBand"
               numberOfLines={2}
               style={styles.name}
-              {...PINNED}
             >
               {name ?? 'Your care coordinators'}
             </Text>
-            {name ? (
-              <Text color="onBandMuted" {...PINNED}>
-                Care coordinator
-              </Text>
-            ) : null}
+            {name ? <Text color="onBandMuted">Care coordinator</Text> : null}
           </Row>
-          {hours ? (
-            <Text color="onBandMuted" {...PINNED}>
-              {hours}
-            </Text>
-          ) : null}
+          {hours ? <Text color="onBandMuted">{hours}</Text> : null}
         </Column>
       </Row>
       <EmergencyBanner />

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useUser } from '../../shared/hooks/useUser';
 import { useServices } from '../../shared/services/services';
+import { SMALL_BOX_SCALE } from '../../styles/fonts';
 import { Group } from './Group';
 import { NotificationSettings } from './NotificationSettings';
 import { ProfileBand } from './ProfileBand';
@@ -24,12 +25,14 @@ import {
 import { SignOutSheet } from './SignOutSheet';
 
 const AppVersion = () => (
-  <Column align="center">
+  <Column>
     <Row gap={6} justify="center" wrap>
       <Art art={logoMarkArt} width={28} height={28} />
-      <Text color="muted">Andante · Care at your pace</Text>
+      <Text color="muted" maxFontSizeMultiplier={SMALL_BOX_SCALE}>
+        Andante · Care at your pace
+      </Text>
     </Row>
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" centered>
       Version {useServices().device.appVersion}
     </Text>
   </Column>

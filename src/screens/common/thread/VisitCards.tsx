@@ -13,6 +13,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useShareOfRow } from '../../../components/textScale';
 import { useCatalog } from '../../../network/catalog';
 import { useDeviceZone } from '../../../shared/hooks/useDevice';
 import { useUser } from '../../../shared/hooks/useUser';
@@ -32,13 +33,14 @@ interface Props {
 
 const VisitCard = ({ kind, serviceId, facts, onPress }: Props) => {
   const styles = useStyles();
+  const share = useShareOfRow();
   const { name, category } = SERVICES[serviceId];
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap={10}>
+      <Row gap={10} wrap>
         <CategoryArch category={category} size={48} />
-        <Column fill>
+        <Column style={share}>
           <Text variant="captionStrong" tint={category}>
             {kind}
           </Text>

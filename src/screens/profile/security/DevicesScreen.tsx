@@ -9,7 +9,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Header } from '../../../components/Header';
 import { IconTile } from '../../../components/Icon';
 import { IconLine } from '../../../components/IconLine';
-import { Column, Row } from '../../../components/Layout';
+import { Column, Row, SplitRow } from '../../../components/Layout';
 import { Link } from '../../../components/Link';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -44,20 +44,21 @@ const DeviceCard = ({
           tint={isThisDevice ? 'primary' : 'neutral'}
         />
         <Column gap={2} fill>
-          <Row align="flex-start">
-            <Text variant="label" fill>
-              {name}
-            </Text>
-            {isThisDevice ? (
-              <Tag title="This phone" />
-            ) : (
-              <Link
-                title="Sign out"
-                label={`Sign out ${name}`}
-                onPress={onSignOut}
-              />
-            )}
-          </Row>
+          <SplitRow
+            end={
+              isThisDevice ? (
+                <Tag title="This phone" />
+              ) : (
+                <Link
+                  title="Sign out"
+                  label={`Sign out ${name}`}
+                  onPress={onSignOut}
+                />
+              )
+            }
+          >
+            <Text variant="label">{name}</Text>
+          </SplitRow>
           <Text color="muted">
             {isThisDevice
               ? 'In use now'
