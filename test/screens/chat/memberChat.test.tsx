@@ -164,9 +164,11 @@ describe('delivery', () => {
 describe('the composer', () => {
   test('typing redraws no list', async () => {
     await openChat();
+    // A keystroke also flushes any drawing left over from opening the chat.
+    fireEvent.changeText(screen.getByLabelText('Message'), 'O');
     const drawList = jest.spyOn(FlatList.prototype, 'render');
 
-    for (const typed of ['H', 'Hi', 'Hi!']) {
+    for (const typed of ['', 'H', 'Hi', 'Hi!']) {
       fireEvent.changeText(screen.getByLabelText('Message'), typed);
     }
 
