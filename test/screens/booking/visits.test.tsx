@@ -41,6 +41,17 @@ describe('a virtual visit from 2:00 to 2:30 PM', () => {
     },
   );
 
+  test('closes at 14:46 for a member who is still checking their camera', async () => {
+    const app = await openAppAt('14:44');
+    await tap('Join');
+    await screen.findByTestId('own video');
+
+    clinic.clock.advance({ minutes: 2 });
+    await app.bringBack();
+
+    expect(await see('This call isn’t open')).toBeOnTheScreen();
+  });
+
   test('is in Past with Join off at 14:46, even with no connection', async () => {
     const app = await openAppAt('14:44');
     await screen.findByLabelText('Join');

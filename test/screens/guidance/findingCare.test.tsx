@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ALDER_HOUSE } from '../../builders/catalog';
 import { insertProvider } from '../../builders/people';
-import { openApp, openTab, tap, type } from '../../support/openApp';
+import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -155,21 +155,6 @@ describe('a clinic with twelve providers', () => {
       screen.getByRole('radio', { name: /Gynecologist/ }),
     ).toHaveTextContent(/José Peña/);
   });
-});
-
-test('a booked visit shows how to prepare', async () => {
-  const { member } = await clinic.bookedVisit({
-    serviceId: 'uti',
-    locationId: ALDER_HOUSE,
-  });
-  await openApp(clinic, { as: member });
-  await openTab('Visits');
-
-  await tap(/UTI treatment/);
-
-  expect(
-    await screen.findByText(/^Arrive at the clinic able to pee/),
-  ).toBeOnTheScreen();
 });
 
 describe('the short check', () => {

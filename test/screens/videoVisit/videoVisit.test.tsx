@@ -80,17 +80,6 @@ describe('before joining', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a call closes when the time to join has passed', async () => {
-    const { bringBack } = await openAs('member');
-    await tap('Join');
-    await screen.findByTestId('own video');
-
-    clinic.clock.advance({ hours: 1 });
-    await bringBack();
-
-    expect(await screen.findByText('This call isn’t open')).toBeOnTheScreen();
-  });
-
   test('a stream that arrives after the member has left is released', async () => {
     const { calls } = await openAs('member');
     const cameraAsked = new Promise(asked => {

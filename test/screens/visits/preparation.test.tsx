@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ALDER_HOUSE } from '../../builders/catalog';
 import { insertTopics } from '../../builders/topics';
-import { openApp, tap, type } from '../../support/openApp';
+import { openApp, openTab, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
 const clinic = setUpClinic();
@@ -125,6 +125,21 @@ test('leaving a half-written story asks first', async () => {
   await tap('Close');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a booked visit shows how to prepare', async () => {
+  const { member } = await clinic.bookedVisit({
+    serviceId: 'uti',
+    locationId: ALDER_HOUSE,
+  });
+  await openApp(clinic, { as: member });
+  await openTab('Visits');
+
+  await tap(/UTI treatment/);
+
+  expect(
+    await screen.findByText(/^Arrive at the clinic able to pee/),
+  ).toBeOnTheScreen();
 });
 
 test('“I’m here” tells the provider', async () => {
