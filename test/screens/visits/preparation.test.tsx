@@ -128,10 +128,10 @@ test('leaving a half-written story asks first', async () => {
 });
 
 test('a booked visit shows how to prepare', async () => {
-  const { member } = await clinic.bookedVisit({
+  ({ member } = await clinic.bookedVisit({
     serviceId: 'uti',
     locationId: ALDER_HOUSE,
-  });
+  }));
   await openApp(clinic, { as: member });
   await openTab('Visits');
 
