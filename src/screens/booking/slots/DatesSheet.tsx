@@ -40,7 +40,8 @@ export const DatesSheet = ({
         {USUAL_LENGTHS.map(days => (
           <Chip
             key={days}
-            title={`Next ${days} days`}
+            title={`${days} days`}
+            label={`Next ${days} days`}
             selected={range.from === today && lengthOf(range) === days}
             onPress={() => choose(rangeFrom(today, days, today))}
           />

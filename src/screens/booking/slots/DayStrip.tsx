@@ -7,6 +7,8 @@ import { themedStyles } from '../../../styles/theme';
 import { formatDay } from '../../../utils/dates';
 import { type DayRange, daysOf } from './filters';
 
+const DAY_WIDTH = 47;
+
 interface DayProps {
   day: string;
   isOpen: boolean;
@@ -96,7 +98,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: GUTTER,
   },
   day: {
-    ...arch(47),
+    ...arch(DAY_WIDTH),
+    width: DAY_WIDTH,
     flexGrow: 1,
     maxWidth: 64,
     minHeight: 70,
