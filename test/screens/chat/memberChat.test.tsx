@@ -163,14 +163,17 @@ describe('delivery', () => {
 
 describe('the composer', () => {
   test('typing redraws no list', async () => {
+    const typeGreeting = () => {
+      for (const typed of ['', 'H', 'Hi', 'Hi!']) {
+        fireEvent.changeText(screen.getByLabelText('Message'), typed);
+      }
+    };
     await openChat();
-    // A keystroke also flushes any drawing left over from opening the chat.
-    fireEvent.changeText(screen.getByLabelText('Message'), 'O');
+    // Keystrokes also flush any drawing left over from opening the chat.
+    typeGreeting();
     const drawList = jest.spyOn(FlatList.prototype, 'render');
 
-    for (const typed of ['', 'H', 'Hi', 'Hi!']) {
-      fireEvent.changeText(screen.getByLabelText('Message'), typed);
-    }
+    typeGreeting();
 
     expect(screen.getByDisplayValue('Hi!')).toBeOnTheScreen();
     expect(drawList).not.toHaveBeenCalled();
