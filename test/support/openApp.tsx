@@ -6,6 +6,7 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../src/App';
@@ -61,6 +62,10 @@ export const openApp = async (
     goOnline: () => act(async () => phone.connectivity.setOnline(true)),
   };
 };
+
+/** Joining a call needs the app's socket, and a test can tap sooner than that connects. */
+export const untilConnected = ({ context }, { sockets = 1 } = {}) =>
+  waitFor(() => expect(context.io.of('/').sockets.size).toBe(sockets));
 
 /** Waits for a control to be there and enabled, then taps it. */
 export const tap = async (name, role = 'button') =>

@@ -3,7 +3,13 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import { IN_FIVE_MINUTES } from '../../support/calls';
 import { memberInCare } from '../../support/chart';
 import { requestRefill } from '../../support/chat';
-import { openApp, openTab, tap, type } from '../../support/openApp';
+import {
+  openApp,
+  openTab,
+  tap,
+  type,
+  untilConnected,
+} from '../../support/openApp';
 import { enterPin, openLocked } from '../../support/pin';
 import { phoneInAirplaneMode } from '../../support/savedPhone';
 import { setUpClinic } from '../../support/setUpClinic';
@@ -114,6 +120,7 @@ describe('a tapped notice', () => {
     beforeEach(async () => {
       const { member, visit } = await clinic.bookedVisit(IN_FIVE_MINUTES);
       const app = await openApp(clinic, { as: member });
+      await untilConnected(clinic);
       await tap('Join');
       await tap('Join visit');
       await screen.findByText('Waiting for Dr. Okafor');

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { PIN_TRIES } from '../../../src/shared/pin/pinLock';
 import { IN_FIVE_MINUTES } from '../../support/calls';
-import { tap, type } from '../../support/openApp';
+import { tap, type, untilConnected } from '../../support/openApp';
 import { enterPin, openLocked } from '../../support/pin';
 import { setUpClinic } from '../../support/setUpClinic';
 
@@ -69,6 +69,7 @@ test('the lock doesn’t interrupt a call', async () => {
     (await clinic.bookedVisit(IN_FIVE_MINUTES)).member,
   );
   await enterPin();
+  await untilConnected(clinic);
   await tap('Join');
   await tap('Join visit');
   await screen.findByText('Waiting for Dr. Okafor');

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../server/src/errors';
 import { cancel } from '../../support/booking';
 import { callOn, IN_FIVE_MINUTES } from '../../support/calls';
-import { choose, openApp, tap, type } from '../../support/openApp';
+import {
+  choose,
+  openApp,
+  tap,
+  type,
+  untilConnected,
+} from '../../support/openApp';
 import { nextEvent } from '../../support/person';
 import { setUpClinic } from '../../support/setUpClinic';
 
@@ -22,6 +28,7 @@ const openAs = async role => {
   const otherPerson = role === 'member' ? people.provider : people.member;
   const otherSide = callOn(await otherPerson.connect(), visit);
   const app = await openApp(clinic, { as: people[role] });
+  await untilConnected(clinic, { sockets: 2 });
 
   return { ...app, ...people, visit, otherSide, calls: app.phone.calls };
 };
