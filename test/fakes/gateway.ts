@@ -4,7 +4,7 @@ import type {
 } from '../../server/src/payments/gateway';
 
 /** `loses_reply` moves the money and then times out. `is_down` times out before it. */
-type Behaviour = 'works' | 'declines' | 'loses_reply' | 'is_down';
+type Behavior = 'works' | 'declines' | 'loses_reply' | 'is_down';
 
 export interface LedgerEntry {
   kind: 'charge' | 'refund';
@@ -13,7 +13,7 @@ export interface LedgerEntry {
 }
 
 interface FakeGateway extends PaymentGateway {
-  behaviour: Behaviour;
+  behavior: Behavior;
   /** The money that has really moved. */
   ledger: LedgerEntry[];
 }
@@ -24,15 +24,15 @@ export const createFakeGateway = (): FakeGateway => {
   const charges = new Map<string, ChargeResult>();
   const refunds = new Set<string>();
 
-  const timeOutIf = (behaviour: Behaviour) => {
-    if (gateway.behaviour === behaviour) {
+  const timeOutIf = (behavior: Behavior) => {
+    if (gateway.behavior === behavior) {
       throw new Error('The gateway timed out');
     }
   };
 
   const gateway: FakeGateway = {
     billing: 'card',
-    behaviour: 'works',
+    behavior: 'works',
     ledger: [],
 
     charge: async ({ idempotencyKey: key, amountCents, cardToken }) => {
@@ -40,7 +40,7 @@ export const createFakeGateway = (): FakeGateway => {
       let result = charges.get(key);
       if (!result) {
         const declines =
-          gateway.behaviour === 'declines' ||
+          gateway.behavior === 'declines' ||
           cardToken?.endsWith(DECLINED_CARD_ENDING);
         result = declines
           ? { approved: false }

@@ -52,7 +52,7 @@ export const setUpClinic = (options?: ServerOptions) => {
 
     clinic.clock.set(START_OF_TESTS);
     clinic.mailbox.sent.length = 0;
-    Object.assign(clinic.gateway, { behaviour: 'works', ledger: [] });
+    Object.assign(clinic.gateway, { behavior: 'works', ledger: [] });
   });
 
   afterAll(() => clinic.stop());

@@ -52,7 +52,7 @@ const chooseAndPay = async ({ clinic, phoneOf, shoot }: Stage) => {
   await shoot(page, 'confirm-expired');
   await tap(page, 'Hold this time again');
 
-  clinic.gateway.behaviour = 'declines';
+  clinic.gateway.behavior = 'declines';
   await tap(page, PAY);
   await see(page, 'declined');
   await shoot(page, 'confirm-declined');
@@ -66,12 +66,12 @@ const chooseAndPay = async ({ clinic, phoneOf, shoot }: Stage) => {
   await tap(page, 'Keep editing');
   await addCard(page, '5555555555554444');
 
-  clinic.gateway.behaviour = 'loses_reply';
+  clinic.gateway.behavior = 'loses_reply';
   await see(page, 'Mastercard');
   await tap(page, PAY);
   await see(page, 'still confirming');
   await shoot(page, 'confirm-waiting');
-  clinic.gateway.behaviour = 'works';
+  clinic.gateway.behavior = 'works';
   await see(page, 'You’re booked');
   await shoot(page, 'booked');
 };

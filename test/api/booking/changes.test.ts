@@ -73,9 +73,9 @@ describe('cancelling', () => {
   });
 
   test('while the gateway is down refunds at a later sweep', async () => {
-    clinic.gateway.behaviour = 'is_down';
+    clinic.gateway.behavior = 'is_down';
     await cancel(member, visit);
-    clinic.gateway.behaviour = 'works';
+    clinic.gateway.behavior = 'works';
     clinic.clock.advance({ minutes: 1 });
 
     await clinic.sweep();

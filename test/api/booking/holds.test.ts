@@ -72,7 +72,7 @@ test('a new hold releases the member’s earlier one', async () => {
 });
 
 test('a new hold waits for a payment that is being confirmed', async () => {
-  clinic.gateway.behaviour = 'loses_reply';
+  clinic.gateway.behavior = 'loses_reply';
   await book(member, provider, at('10:00'));
 
   const { body } = await hold(member, provider, at('13:00'));

@@ -15,10 +15,10 @@ const moneyMoved = () =>
 const upcoming = async () =>
   (await member.get('/appointments', { when: 'upcoming' })).body.items;
 
-const payWhileGateway = async behaviour => {
-  clinic.gateway.behaviour = behaviour;
+const payWhileGateway = async behavior => {
+  clinic.gateway.behavior = behavior;
   const reply = await pay(member, held);
-  clinic.gateway.behaviour = 'works';
+  clinic.gateway.behavior = 'works';
   return reply;
 };
 

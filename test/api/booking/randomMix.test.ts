@@ -23,7 +23,7 @@ const step = fc.record({
   provider: fc.nat(1),
   quarterHours: fc.nat(7),
   minutes: fc.constantFrom(1, 3, 11, 45),
-  behaviour: fc.constantFrom(
+  behavior: fc.constantFrom(
     'works',
     'works',
     'declines',
@@ -43,7 +43,7 @@ const openStage = async () => {
   );
   const latest = new Map();
 
-  return async ({ act, quarterHours, minutes, behaviour, ...who }) => {
+  return async ({ act, quarterHours, minutes, behavior, ...who }) => {
     const [member, provider] = [members[who.member], providers[who.provider]];
     const start = addMinutes(at('10:00'), quarterHours * 15).toISOString();
     const visit = latest.get(member);
@@ -66,7 +66,7 @@ const openStage = async () => {
       wait: () => clinic.clock.advance({ minutes }),
       sweep: clinic.sweep,
       gateway: () => {
-        clinic.gateway.behaviour = behaviour;
+        clinic.gateway.behavior = behavior;
       },
     };
     return acts[act]();
@@ -87,7 +87,7 @@ test('no mix of holds, payments, timeouts, moves and cancellations double-books 
           expect(replies.map(reply => reply?.status)).not.toContain(500);
         }
 
-        clinic.gateway.behaviour = 'works';
+        clinic.gateway.behavior = 'works';
         clinic.clock.advance({ minutes: 1 });
         await clinic.sweep();
 

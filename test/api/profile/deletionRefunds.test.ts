@@ -61,10 +61,10 @@ describe('booked visits', () => {
 
   test('a refund that the gateway missed is sent after the account is gone', async () => {
     const { member } = await clinic.bookedVisit();
-    clinic.gateway.behaviour = 'is_down';
+    clinic.gateway.behavior = 'is_down';
     await member.delete('/me');
 
-    clinic.gateway.behaviour = 'works';
+    clinic.gateway.behavior = 'works';
     clinic.clock.advance({ minutes: 5 });
     await clinic.sweep();
 
@@ -96,7 +96,7 @@ describe('a hold', () => {
   });
 
   const sweepLater = async () => {
-    clinic.gateway.behaviour = 'works';
+    clinic.gateway.behavior = 'works';
     clinic.clock.advance({ minutes: 5 });
     await clinic.sweep();
   };
@@ -108,7 +108,7 @@ describe('a hold', () => {
   });
 
   test('whose payment is being confirmed is planned as a refund', async () => {
-    clinic.gateway.behaviour = 'loses_reply';
+    clinic.gateway.behavior = 'loses_reply';
     await pay(member, held);
 
     expect((await planOf(member)).visits).toMatchObject([
@@ -117,7 +117,7 @@ describe('a hold', () => {
   });
 
   test('whose payment is confirmed after deletion is refunded', async () => {
-    clinic.gateway.behaviour = 'loses_reply';
+    clinic.gateway.behavior = 'loses_reply';
     await pay(member, held);
     await member.delete('/me');
 

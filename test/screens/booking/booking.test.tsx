@@ -96,11 +96,11 @@ describe('paying', () => {
   test('after a decline, a new card books the visit with the reason kept', async () => {
     await holdTenTomorrow(clinic, member);
     await type('Reason for your visit', REASON);
-    clinic.gateway.behaviour = 'declines';
+    clinic.gateway.behavior = 'declines';
     await tap('Confirm and pay $90');
 
     await tap('Use another card');
-    clinic.gateway.behaviour = 'works';
+    clinic.gateway.behavior = 'works';
     await tap('Add a card');
     await type('Card number', '5555555555554444');
     await type('Expiry', '0829');
@@ -115,11 +115,11 @@ describe('paying', () => {
 
   test('a payment with no answer is confirmed by itself, with one charge', async () => {
     await holdTenTomorrow(clinic, member);
-    clinic.gateway.behaviour = 'loses_reply';
+    clinic.gateway.behavior = 'loses_reply';
     await tap('Confirm and pay $90');
     await see('We’re still confirming this booking');
 
-    clinic.gateway.behaviour = 'works';
+    clinic.gateway.behavior = 'works';
 
     await see(BOOKED);
     expect(clinic.gateway.ledger).toMatchObject([
