@@ -2,12 +2,10 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { SMALL_BOX_SCALE } from '../../../styles/fonts';
-import { arch, GUTTER, radii } from '../../../styles/spacing';
+import { arch, GUTTER, radii, TOUCH_TARGET } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 import { formatDay } from '../../../utils/dates';
 import { type DayRange, daysOf } from './filters';
-
-const DAY_WIDTH = 47;
 
 interface DayProps {
   day: string;
@@ -98,8 +96,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: GUTTER,
   },
   day: {
-    ...arch(DAY_WIDTH),
-    width: DAY_WIDTH,
+    ...arch(47),
+    width: TOUCH_TARGET,
     flexGrow: 1,
     maxWidth: 64,
     minHeight: 70,
