@@ -116,6 +116,21 @@ describe('the very next search', () => {
     expect(await openStarts(member)).toEqual([at('11:00')]);
   });
 
+  test('offers a time that has just come within 90 days', async () => {
+    const day = '2027-04-07';
+    await insertWeeklyHours(clinic.context, provider.id, {
+      from: 10.5,
+      to: 12,
+    });
+    await openStarts(member);
+
+    clinic.clock.advance({ minutes: 30 });
+
+    expect(
+      await openStarts(await clinic.member(), { from: day, to: day }),
+    ).toEqual([at('09:00', day), at('10:30', day)]);
+  });
+
   test('sees a change so old that it has been forgotten', async () => {
     await clinic.db.deleteFrom('weeklyHours').execute();
     await sql`update changes set made_at = made_at - interval '2 days'`.execute(
