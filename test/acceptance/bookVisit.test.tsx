@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { continueWith, see } from '../support/bookingSteps';
 import {
-  continueWith,
+  at,
   FRIDAY_MORNINGS,
-  see,
+  openStarts,
   TEN_TOMORROW,
-} from '../support/bookingSteps';
-import { at, openStarts } from '../support/booking';
+} from '../support/booking';
 import { openApp, tap } from '../support/openApp';
 import { setUpClinic } from '../support/setUpClinic';
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { holdTenTomorrow, see } from '../support/bookingSteps';
 import {
+  at,
   FRIDAY_MORNINGS,
-  holdTenTomorrow,
-  see,
+  openStarts,
   TEN_TOMORROW,
-} from '../support/bookingSteps';
-import { at, openStarts } from '../support/booking';
+} from '../support/booking';
 import { tap } from '../support/openApp';
 import { setUpClinic } from '../support/setUpClinic';
 

@@ -3,8 +3,6 @@ import { navigationRef } from '../../src/routes/navigationRef';
 import { TEN_TOMORROW } from './booking';
 import { openApp, openTab, tap } from './openApp';
 
-export { FRIDAY_MORNINGS, TEN_TOMORROW } from './booking';
-
 export const see = text => screen.findByText(text);
 
 export const goTo = (route, params) =>

@@ -1,17 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from '@andante/contract/time';
 import { createFakePhone } from '../../fakes/phone/phone';
-import { at, hold, openStarts } from '../../support/booking';
+import {
+  at,
+  FRIDAY_MORNINGS,
+  hold,
+  openStarts,
+  TEN_TOMORROW,
+} from '../../support/booking';
 import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 import {
   continueWith,
-  FRIDAY_MORNINGS,
   goTo,
   holdTenTomorrow,
   openTimes,
   see,
-  TEN_TOMORROW,
 } from '../../support/bookingSteps';
 
 const clinic = setUpClinic();

@@ -1,14 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { at } from '../../support/booking';
+import { at, FRIDAY_MORNINGS, TEN_TOMORROW } from '../../support/booking';
 import { openApp, tap } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
-import {
-  continueWith,
-  FRIDAY_MORNINGS,
-  openTimes,
-  see,
-  TEN_TOMORROW,
-} from '../../support/bookingSteps';
+import { continueWith, openTimes, see } from '../../support/bookingSteps';
 
 const clinic = setUpClinic();
 let member;

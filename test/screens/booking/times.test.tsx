@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MILLPOND } from '../../builders/catalog';
-import { at } from '../../support/booking';
-import {
-  FRIDAY_MORNINGS,
-  openTimes,
-  see,
-  TEN_TOMORROW,
-} from '../../support/bookingSteps';
+import { at, FRIDAY_MORNINGS, TEN_TOMORROW } from '../../support/booking';
+import { openTimes, see } from '../../support/bookingSteps';
 import { openApp, tap, type } from '../../support/openApp';
 import { setUpClinic } from '../../support/setUpClinic';
 
