@@ -1,5 +1,6 @@
-import type { Catalog } from '@andante/contract/catalog';
+import type { Catalog, Provider } from '@andante/contract/catalog';
 import { useQuery } from '@tanstack/react-query';
+import { useUser } from '../shared/hooks/useUser';
 import { useHttp } from './client';
 import { savedOnPhone } from './savedCopies';
 
@@ -12,4 +13,11 @@ export const useCatalog = () => {
     staleTime: 5 * 60_000,
     ...savedOnPhone,
   });
+};
+
+/** The signed-in provider as the catalog lists them, once it has loaded. */
+export const useOwnPractice = (): Provider | undefined => {
+  const user = useUser();
+
+  return useCatalog().data?.providers.find(({ id }) => id === user.id);
 };

@@ -3,17 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { FormText } from '../../../components/fields/FormFields';
 import { FormScreen } from '../../../components/fields/FormScreen';
 import { NotLoadedScreen } from '../../../components/NotLoadedScreen';
-import { useCatalog } from '../../../network/catalog';
+import { useCatalog, useOwnPractice } from '../../../network/catalog';
 import { useSaveBio } from '../../../network/profile';
-import { useUser } from '../../../shared/hooks/useUser';
 import { formHandlers } from '../../../utils/forms';
 
 const TITLE = 'Your bio';
 
 export const EditBioScreen = () => {
   const navigation = useNavigation();
-  const { id } = useUser();
   const catalog = useCatalog();
+  const bio = useOwnPractice()?.bio;
   const save = useSaveBio();
 
   const handlers = formHandlers(bioInput, async values => {
@@ -25,7 +24,6 @@ export const EditBioScreen = () => {
     return <NotLoadedScreen title={TITLE} closes query={catalog} />;
   }
 
-  const bio = catalog.data.providers.find(provider => provider.id === id)?.bio;
   return (
     <FormScreen
       title={TITLE}

@@ -1,6 +1,6 @@
 import { HillHeader } from '../../../components/Header';
+import { useOwnPractice } from '../../../network/catalog';
 import { useUser } from '../../../shared/hooks/useUser';
-import { useOwnPractice } from './useOwnPractice';
 
 export const ScheduleHeader = ({
   title,

@@ -10,6 +10,7 @@ import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import { Tag } from '../../../../components/Tag';
 import { useWaitingVisitIds } from '../../../../network/calls';
+import { useOwnPractice } from '../../../../network/catalog';
 import { useRefillsToDecideCount } from '../../../../network/refills';
 import { useDay } from '../../../../network/schedule';
 import { useDeviceZone } from '../../../../shared/hooks/useDevice';
@@ -19,7 +20,6 @@ import { countOf } from '../../../../utils/words';
 import { UnfinishedSummaries } from '../../visit/UnfinishedSummaries';
 import { DateStepper } from '../DateStepper';
 import { ScheduleHeader } from '../ScheduleHeader';
-import { useOwnPractice } from '../useOwnPractice';
 import { CancelDaySheet } from './CancelDaySheet';
 import { DayVisits } from './DayVisits';
 
