@@ -17,8 +17,8 @@ export const useTextScale = (): number =>
   Math.min(useWindowDimensions().fontScale, useContext(TextScaleLimit));
 
 /** A style that fills a wrapping row, and takes a new line before its words would break. */
-export const useShareOfRow = (): ViewStyle => ({
+export const useShareOfRow = (leastWidth = LONG_WORD): ViewStyle => ({
   flexGrow: 1,
   flexShrink: 1,
-  flexBasis: LONG_WORD * useTextScale(),
+  flexBasis: leastWidth * useTextScale(),
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../shared/hooks/useNow';
 import { Row } from '../Layout';
-import { useTextScale } from '../textScale';
+import { useShareOfRow } from '../textScale';
 import { FormDate, FormSelect, FormText, useFormField } from './FormFields';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
@@ -33,11 +33,7 @@ const HALF_WIDTH = 160;
 /** A member's name, birth date, pronouns, state and phone, inside a form. */
 export const ProfileFields = () => {
   const today = useToday();
-  const half = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: HALF_WIDTH * useTextScale(),
-  };
+  const half = useShareOfRow(HALF_WIDTH);
   const pronouns = useFormField<string>('pronouns');
   const [choice, setChoice] = useState<string | null>(null);
   const savedChoice =

@@ -1,10 +1,8 @@
 import type { PageFonts } from '../../../shared/services/articleView.service';
 import type { Colors } from '../../../styles/colors';
-import { fonts, textStyles } from '../../../styles/fonts';
+import { fonts, MAX_TEXT_SCALE, textStyles } from '../../../styles/fonts';
 import { radii } from '../../../styles/spacing';
 import { markdownToHtml } from './markdownToHtml';
-
-const MAX_FONT_SCALE = 2;
 
 interface Look {
   colors: Colors;
@@ -18,7 +16,7 @@ const styleSheet = ({ colors, fontScale, pageFonts: { sourceOf } }: Look) => `
   @font-face { font-family: Reading; font-weight: 700; src: ${sourceOf(fonts.bold)}; }
   @font-face { font-family: Heading; font-weight: 500; src: ${sourceOf(fonts.serifMedium)}; }
   html {
-    font: ${textStyles.reading.fontSize * Math.min(fontScale, MAX_FONT_SCALE)}px/1.5 Reading, system-ui, sans-serif;
+    font: ${textStyles.reading.fontSize * Math.min(fontScale, MAX_TEXT_SCALE)}px/1.5 Reading, system-ui, sans-serif;
     -webkit-text-size-adjust: 100%;
     color: ${colors.ink};
     background: ${colors.ground};

@@ -4,7 +4,7 @@ import Hyperlink from 'react-native-hyperlink';
 import { ErrorNote } from '../../../components/Note';
 import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import type { ColorName } from '../../../styles/colors';
-import { textStyles } from '../../../styles/fonts';
+import { MAX_TEXT_SCALE, textStyles } from '../../../styles/fonts';
 import { radii } from '../../../styles/spacing';
 import { themedStyles, useTheme } from '../../../styles/theme';
 
@@ -38,7 +38,7 @@ const LinkedText = ({ text, color }: { text: string; color: ColorName }) => {
       >
         <NativeText
           selectable
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[textStyles.reading, { color: colors[color] }]}
         >
           {text}

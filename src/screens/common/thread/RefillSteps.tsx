@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { SMALL_BOX_SCALE } from '../../../styles/fonts';
 import { radii } from '../../../styles/spacing';
 import { themedStyles } from '../../../styles/theme';
 
@@ -69,7 +70,7 @@ export const RefillSteps = ({ refill = {} }: { refill?: Partial<Refill> }) => {
             centered
             variant={index === reached ? 'captionStrong' : 'caption'}
             color={index === reached ? currentInk : 'muted'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={SMALL_BOX_SCALE}
           >
             {STEP_NAMES[step]}
           </Text>

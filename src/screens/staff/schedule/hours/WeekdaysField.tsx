@@ -3,6 +3,7 @@ import { Field } from '../../../../components/fields/Field';
 import { Row } from '../../../../components/Layout';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { SMALL_BOX_SCALE } from '../../../../styles/fonts';
 import { arch } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
 
@@ -47,7 +48,7 @@ export const WeekdaysField = ({ value: chosen, error, onChange }: Props) => {
                 <Text
                   variant="captionStrong"
                   color={isChosen ? 'onPrimary' : 'ink'}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={SMALL_BOX_SCALE}
                   centered
                 >
                   {name.slice(0, 3)}

@@ -17,7 +17,7 @@ import type { Span, Stretch } from './layOutWeek';
 const ICON_SIZE = 14;
 /** The width that a block needs for each thing that it can show. */
 const ROOM_FOR = { icon: 18, name: 76, iconAndName: 96 };
-const MAX_TEXT_SCALE = 1.2;
+const BLOCK_TEXT_SCALE = 1.2;
 
 const withoutHalfOfDay = (minute: number) =>
   formatWallClock(minute).split(' ')[0];
@@ -54,7 +54,7 @@ export const ShiftBlock = ({ shift, location, span, onPress }: ShiftProps) => {
 
   const showsName = span.width >= ROOM_FOR.name;
   const showsIcon = !showsName || span.width >= ROOM_FOR.iconAndName;
-  const words = { tint, maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
+  const words = { tint, maxFontSizeMultiplier: BLOCK_TEXT_SCALE } as const;
 
   return (
     <Touchable

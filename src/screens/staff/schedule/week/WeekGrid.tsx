@@ -7,6 +7,7 @@ import { Column, Row } from '../../../../components/Layout';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { useToday } from '../../../../shared/hooks/useNow';
+import { SMALL_BOX_SCALE } from '../../../../styles/fonts';
 import { arch, GUTTER } from '../../../../styles/spacing';
 import { themedStyles } from '../../../../styles/theme';
 import { formatDay, formatWallClock } from '../../../../utils/dates';
@@ -43,14 +44,14 @@ const DayButton = ({ day, shifts, isOff, isToday, onPress }: DayProps) => {
           <Text
             variant="caption"
             color={isToday ? 'onPrimary' : 'muted'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={SMALL_BOX_SCALE}
           >
             {formatDay(day, 'ddd')}
           </Text>
           <Text
             variant="subhead"
             color={isToday ? 'onPrimary' : 'ink'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={SMALL_BOX_SCALE}
           >
             {formatDay(day, 'D')}
           </Text>
